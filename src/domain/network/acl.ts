@@ -40,6 +40,11 @@ export function evaluateAcl({ rules }: CompiledAcl, packet: Packet): AclVerdict 
   return { isPermitted: rules[ruleIndex]?.action === 'permit', ruleIndex };
 }
 
+/** Rules are displayed as 10, 20, 30 and so on. */
+export function getSequenceNumber(ruleIndex: number): number {
+  return (ruleIndex + 1) * 10;
+}
+
 function formatOperand(operand: string): string {
   return operand.replace(/^(.+)\/32$/, 'host $1');
 }

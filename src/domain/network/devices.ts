@@ -27,6 +27,16 @@ export function listDhcpScopes(device: Device): DhcpScope[] {
   return device.kind === 'switch' ? [] : (device.dhcpScopes ?? []);
 }
 
+export function listSwitchPorts(device: Device): SwitchPort[] {
+  return device.kind === 'switch' ? device.ports : [];
+}
+
+/** A switch's VLAN database, which always includes the default VLAN. */
+export function listVlans(device: Device): { id: number; name: string }[] {
+  if (device.kind !== 'switch') return [];
+  return [{ id: DEFAULT_VLAN, name: 'default' }, ...(device.vlans ?? [])];
+}
+
 export function getUntaggedVlan(port: SwitchPort): number {
   return port.vlan ?? DEFAULT_VLAN;
 }

@@ -31,13 +31,14 @@ const serverShape = {
 };
 
 /** With `address: 'dhcp'`, the lease replaces `gateway` and `dnsServer`. */
-export const hostSettingsSchema = linkSettingsSchema.extend({
+export const hostAddressingSchema = z.strictObject({
   address: z.union([z.literal('dhcp'), cidrSchema]),
   gateway: addressSchema.optional(),
   dnsServer: addressSchema.optional(),
 });
 
-const hostSchema = hostSettingsSchema.extend({
+const hostSchema = hostAddressingSchema.extend({
+  ...linkSettingsSchema.shape,
   kind: z.literal('host'),
   id: z.string().min(1),
   /** Absent for a device without a terminal, such as a printer. */
@@ -120,7 +121,7 @@ export const networkSchema = z.strictObject({
 export type Network = z.infer<typeof networkSchema>;
 export type Device = Network['devices'][number];
 export type Host = z.infer<typeof hostSchema>;
-export type HostSettings = z.infer<typeof hostSettingsSchema>;
+export type HostAddressing = z.infer<typeof hostAddressingSchema>;
 export type Switch = z.infer<typeof switchSchema>;
 export type SwitchPort = z.infer<typeof switchPortSchema>;
 export type Router = z.infer<typeof routerSchema>;

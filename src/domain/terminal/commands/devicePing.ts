@@ -1,0 +1,37 @@
+import { countWhere } from '../../collections/arrays';
+import type { ProbeResult } from '../../network/probes';
+import type { Command } from '../command';
+import { resolveTarget, sendEchoRequests } from '../probing';
+
+export const UNRECOGNIZED_HOST_MESSAGE = '% Unrecognized host or address.';
+
+const SYMBOLS: Record<ProbeResult['outcome'], { symbol: string; meaning: string }> = {
+  reply: { symbol: '!', meaning: 'reply' },
+  timeout: { symbol: '.', meaning: 'timed out' },
+  sendFailed: { symbol: '.', meaning: 'no route to the network' },
+  networkUnreachable: { symbol: 'U', meaning: 'network unreachable' },
+  hostUnreachable: { symbol: 'U', meaning: 'host unreachable' },
+  portUnreachable: { symbol: 'U', meaning: 'port unreachable' },
+  prohibited: { symbol: 'U', meaning: 'administratively prohibited' },
+  ttlExpired: { symbol: '&', meaning: 'TTL expired' },
+};
+
+export const devicePing: Command = {
+  platforms: ['switch', 'router'],
+  summary: 'Test whether a host answers',
+  syntaxes: ['ping <target>'],
+  run(invocation) {
+    const target = resolveTarget(invocation);
+    if (target.address === null) return [UNRECOGNIZED_HOST_MESSAGE];
+    const results = sendEchoRequests(invocation, target.address, 5);
+    const symbols = results.map(({ outcome }) => SYMBOLS[outcome]);
+    const replyCount = countWhere(results, ({ outcome }) => outcome === 'reply');
+    const successPercent = (100 * replyCount) / results.length;
+    return [
+      `Sending ${results.length} ICMP Echos to ${target.addressText}:`,
+      symbols.map(({ symbol }) => symbol).join(''),
+      `Success rate is ${successPercent} percent (${replyCount}/${results.length})`,
+      ...[...new Set(symbols)].map(({ symbol, meaning }) => `  ${symbol} = ${meaning}`),
+    ];
+  },
+};

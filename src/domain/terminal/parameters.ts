@@ -1,0 +1,93 @@
+import { formatAddress, parseAddress, type Ipv4Address } from '../ipv4/address';
+import { listListeningPorts } from '../network/connection';
+import { listHosts } from '../network/devices';
+import type { Device, DnsRecord, Network } from '../network/network';
+import { listInterfaces } from '../network/networkState';
+import type { TerminalContext } from './command';
+
+/** `label` says what an address belongs to. */
+export type Suggestion = { token: string; label?: string };
+
+type Parameter = {
+  acceptsToken: (token: string) => boolean;
+  listSuggestions: (context: TerminalContext) => Suggestion[];
+};
+
+function listDnsRecords(network: Network): DnsRecord[] {
+  return listHosts(network).flatMap(({ dnsRecords }) => dnsRecords ?? []);
+}
+
+function suggestAddress(address: Ipv4Address | null | undefined, label: string): Suggestion[] {
+  return typeof address === 'number' ? [{ token: formatAddress(address), label }] : [];
+}
+
+function suggestAddresses({ state, gateway, dnsServer, routes }: TerminalContext): Suggestion[] {
+  return [
+    ...suggestAddress(gateway, 'gateway'),
+    ...suggestAddress(dnsServer, 'DNS'),
+    ...routes.flatMap(({ nextHop }) => suggestAddress(nextHop, 'next hop')),
+    ...listInterfaces(state).flatMap(({ cidr, deviceId }) =>
+      suggestAddress(cidr?.address, deviceId),
+    ),
+    ...listDnsRecords(state.network).map(({ address }) => ({ token: address })),
+    { token: '127.0.0.1', label: 'loopback' },
+  ];
+}
+
+function suggestNames({ state, device }: TerminalContext): Suggestion[] {
+  if (device.kind !== 'host') return [];
+  return listDnsRecords(state.network).map(({ name }) => ({ token: name }));
+}
+
+function suggestTcpPorts({ state }: TerminalContext): Suggestion[] {
+  const ports = state.network.devices.flatMap((device) => listListeningPorts(device, 'tcp'));
+  return ports.sort((a, b) => a - b).map((port) => ({ token: String(port) }));
+}
+
+function listPortNames(device: Device): string[] {
+  if (device.kind === 'host') return [];
+  return (device.kind === 'switch' ? device.ports : device.interfaces).map(({ name }) => name);
+}
+
+export function formatUnknownInterface(device: Device): string[] {
+  return ['% No such interface.', `Try: ${listPortNames(device).join(', ')}`];
+}
+
+/** Matches `g0/1`, `gi0/1` and `gigabitethernet0/1` to `Gi0/1`. */
+export function matchesInterfaceName(name: string, token: string): boolean {
+  const [, type = '', number = ''] = /^([a-z]+)(\d.*)$/.exec(token) ?? [];
+  const fullName = name.toLowerCase().replace(/^gi/, 'gigabitethernet');
+  return fullName.startsWith(type) && fullName.replace(/^[a-z]+/, '') === number;
+}
+
+const isHostToken = (token: string) => /^[a-z0-9]/.test(token);
+const isAddressToken = (token: string) => parseAddress(token) !== null;
+const isInterfaceToken = (token: string) => /^[a-z]+\d/.test(token);
+
+export const PARAMETERS: ReadonlyMap<string, Parameter> = new Map(
+  Object.entries<Parameter>({
+    '<target>': {
+      acceptsToken: isHostToken,
+      listSuggestions: (context) => [...suggestNames(context), ...suggestAddresses(context)],
+    },
+    '<name>': { acceptsToken: isHostToken, listSuggestions: suggestNames },
+    '<address>': { acceptsToken: isAddressToken, listSuggestions: suggestAddresses },
+    '<@server>': {
+      acceptsToken: (token) => token.startsWith('@') && isAddressToken(token.slice(1)),
+      listSuggestions: (context) =>
+        suggestAddresses(context).map((entry) => ({ ...entry, token: `@${entry.token}` })),
+    },
+    '<interface>': {
+      acceptsToken: isInterfaceToken,
+      listSuggestions: ({ device }) => listPortNames(device).map((token) => ({ token })),
+    },
+    '<port>': {
+      acceptsToken: (token) => /^[1-9]\d*$/.test(token) && Number(token) <= 65535,
+      listSuggestions: suggestTcpPorts,
+    },
+    '<count>': {
+      acceptsToken: (token) => /^([1-9]\d?|100)$/.test(token),
+      listSuggestions: () => [],
+    },
+  }),
+);

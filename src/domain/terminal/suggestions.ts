@@ -1,0 +1,44 @@
+import { getDeviceState, type NetworkState } from '../network/networkState';
+import { getPlatform } from './command';
+import { listCommands } from './commandTable';
+import { PARAMETERS, type Suggestion } from './parameters';
+import {
+  filterSyntaxes,
+  listElementsAt,
+  listSyntaxes,
+  parseTokens,
+  preferPrimarySyntaxes,
+  splitTokens,
+} from './syntax';
+
+export type NextTokens = {
+  suggestions: Suggestion[];
+  /** True when `input` is already a whole command. */
+  isComplete: boolean;
+};
+
+function removeDuplicates(suggestions: Suggestion[]): Suggestion[] {
+  return suggestions.filter(
+    ({ token }, index) => suggestions.findIndex((other) => other.token === token) === index,
+  );
+}
+
+/** Lists the chips that can follow `input`, whose tokens may be abbreviated. */
+export function suggestNextTokens(
+  state: NetworkState,
+  deviceId: string,
+  input: string,
+): NextTokens {
+  const context = { ...getDeviceState(state, deviceId), state };
+  const platform = getPlatform(context.device);
+  const syntaxes = platform ? listSyntaxes(listCommands(platform)) : [];
+  const tokens = splitTokens(input);
+  const candidates = preferPrimarySyntaxes(filterSyntaxes(syntaxes, tokens));
+  const suggestions = listElementsAt(candidates, tokens.length).flatMap(
+    (element) => PARAMETERS.get(element)?.listSuggestions(context) ?? { token: element },
+  );
+  return {
+    suggestions: removeDuplicates(suggestions),
+    isComplete: parseTokens(syntaxes, tokens).kind === 'match',
+  };
+}
