@@ -1,0 +1,30 @@
+import type { FaultDefinition } from '../faultDefinition';
+import { changeAddressing, createEvidence, listStaticHosts } from '../faultTargets';
+import { getSegment } from '../site';
+
+export const wrongGateway: FaultDefinition = {
+  title: 'Wrong default gateway',
+  objectiveId: '5.3',
+  topic: 'Gateway and mask faults',
+  minLevel: 1,
+  symptoms: [
+    "Since the router was replaced over the weekend, {host} can't {action}.",
+    "Some machines were set up again by hand yesterday. Now {host} can't {action}.",
+  ],
+  hints: [
+    'Test a device in the same subnet, then one in another subnet.',
+    'Both ends need a working gateway: one for the request and one for the reply.',
+  ],
+  listVariants: (site) =>
+    listStaticHosts(site).map((host) => {
+      const { gateway, unusedAddress } = getSegment(site, host.id);
+      return {
+        ...changeAddressing(host, { gateway: unusedAddress }),
+        cause: `${host.id}'s default gateway was \`${unusedAddress}\`, which no device has, so nothing that it sent could leave its subnet.`,
+        fixSummary: `Set ${host.id}'s gateway to \`${gateway}\`.`,
+        evidence: [
+          createEvidence(host, host.os === 'windows' ? 'ipconfig' : 'ip route', unusedAddress),
+        ],
+      };
+    }),
+};

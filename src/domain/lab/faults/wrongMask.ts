@@ -1,0 +1,46 @@
+import { formatAddress } from '../../ipv4/address';
+import { getMask, requireCidr } from '../../ipv4/subnet';
+import { removePrefixLength, SITE_PREFIX_LENGTH, STATIC_BLOCK_PREFIX_LENGTH } from '../addressPlan';
+import type { FaultDefinition } from '../faultDefinition';
+import { changeAddressing, createEvidence, listStaticHosts } from '../faultTargets';
+
+const WRONG_MASKS = [
+  {
+    prefixLength: SITE_PREFIX_LENGTH,
+    effect:
+      "it treated the site's other subnets as local and never sent their traffic to the gateway",
+  },
+  { prefixLength: STATIC_BLOCK_PREFIX_LENGTH, effect: 'its gateway fell outside its own subnet' },
+];
+
+export const wrongMask: FaultDefinition = {
+  title: 'Wrong subnet mask',
+  objectiveId: '5.3',
+  topic: 'Gateway and mask faults',
+  minLevel: 1,
+  symptoms: [
+    "A contractor retyped some network settings last night. Now {host} can't {action}.",
+    "{host} can't {action}, although it shows as connected.",
+  ],
+  hints: [
+    'Test a device in the same subnet, then one in another subnet.',
+    'A host uses its mask to decide what is local. Compare each mask with the documentation.',
+  ],
+  listVariants: (site) =>
+    listStaticHosts(site).flatMap((host) =>
+      WRONG_MASKS.map(({ prefixLength, effect }) => {
+        const address = `${removePrefixLength(host.address)}/${prefixLength}`;
+        const expectedLength = requireCidr(host.address).prefixLength;
+        return {
+          ...changeAddressing(host, { address }),
+          cause: `${host.id} had a /${prefixLength} mask instead of /${expectedLength}, so ${effect}.`,
+          fixSummary: `Set ${host.id}'s mask to \`${formatAddress(getMask(expectedLength))}\`.`,
+          evidence: [
+            host.os === 'windows'
+              ? createEvidence(host, 'ipconfig', formatAddress(getMask(prefixLength)))
+              : createEvidence(host, 'ip addr', address),
+          ],
+        };
+      }),
+    ),
+};

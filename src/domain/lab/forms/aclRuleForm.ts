@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { formatAddress, parseAddress } from '../../ipv4/address';
+import { formatCidr, parseCidr, type Cidr } from '../../ipv4/subnet';
+import { aclRuleSchema, type AclRule } from '../../network/network';
+import { clearHostBits } from '../../network/routing';
+import { normalizeTypedText, parseWholeNumber } from '../../text/typedInput';
+import {
+  acceptValue,
+  defineField,
+  isBlank,
+  parseFields,
+  rejectField,
+  type FormResult,
+} from './fields';
+
+const MAX_PORT = 65535;
+
+/** Reads an address, CIDR notation, or an address with a subnet mask or a wildcard mask. */
+function parseBlock(text: string): Cidr | null {
+  const address = parseAddress(text);
+  if (address !== null) return { address, prefixLength: 32 };
+  const [, addressText, wildcardText = ''] = /^(\S+)\s+(0[.,]\S+)$/.exec(text) ?? [];
+  const wildcard = parseAddress(wildcardText);
+  return parseCidr(wildcard === null ? text : `${addressText} ${formatAddress(~wildcard)}`);
+}
+
+function parseOperand(text: string): string | null {
+  const normalized = normalizeTypedText(text)
+    .toLowerCase()
+    .replace(/^host\s+/, '');
+  if (/^(any|0\.0\.0\.0\s+255\.255\.255\.255)?$/.test(normalized)) return 'any';
+  const block = parseBlock(normalized);
+  return block && formatCidr(clearHostBits(block));
+}
+
+function parsePort(text: string): number | undefined | null {
+  if (isBlank(text)) return undefined;
+  const port = parseWholeNumber(text);
+  return port !== null && port >= 1 && port <= MAX_PORT ? port : null;
+}
+
+const operandField = defineField(
+  parseOperand,
+  'Enter any, an address, or a subnet such as 10.0.0.0/24',
+);
+
+const fieldsSchema = z.object({
+  action: aclRuleSchema.shape.action,
+  protocol: aclRuleSchema.shape.protocol,
+  source: operandField,
+  destination: operandField,
+  port: defineField(parsePort, `Enter a port from 1 to ${MAX_PORT}`),
+});
+
+export type AclRuleFormValues = z.input<typeof fieldsSchema>;
+
+const NEW_RULE: AclRule = { action: 'permit', protocol: 'ip', source: 'any', destination: 'any' };
+
+/** A blank field means "any", because the in-app keypad has no letters. */
+export function formatAclRuleForm(rule = NEW_RULE): AclRuleFormValues {
+  return {
+    ...rule,
+    source: rule.source.replace('any', ''),
+    destination: rule.destination.replace('any', ''),
+    port: String(rule.port ?? ''),
+  };
+}
+
+export function parseAclRuleForm(values: AclRuleFormValues): FormResult<AclRule> {
+  return parseFields(fieldsSchema, values, (rule) => {
+    const hasPorts = rule.protocol === 'tcp' || rule.protocol === 'udp';
+    return hasPorts || rule.port === undefined
+      ? acceptValue(rule)
+      : rejectField('port', 'Only TCP and UDP rules have a port');
+  });
+}
