@@ -47,3 +47,12 @@ export function toggleElement<T>(elements: readonly T[], element: T): T[] {
     ? elements.filter((other) => other !== element)
     : [...elements, element];
 }
+
+/** Replaces each element that has the key of an update, and appends the other updates. */
+export function upsertElements<T>(
+  elements: readonly T[],
+  updates: readonly T[],
+  getKey: (element: T) => string,
+): T[] {
+  return [...new Map([...elements, ...updates].map((entry) => [getKey(entry), entry])).values()];
+}

@@ -1,0 +1,63 @@
+import { countWhere, getElement, replaceElement, sortBy } from '../collections/arrays';
+import { getDomainId, type Domain } from '../content/blueprint';
+import { isHardQuestion, type Question } from '../content/question';
+import { shuffleElements, type Random } from '../random/random';
+import { getFamiliarity, type QuestionProgress } from '../stats/questionProgress';
+import { interleaveDomains } from '../study/selectQuestions';
+import { allocateByWeight } from './allocation';
+
+const MIN_DEMANDING_PERCENT = 10;
+
+type DrawInput = {
+  domains: readonly Pick<Domain, 'id' | 'weightPercent'>[];
+  questions: readonly Question[];
+  questionCount: number;
+  progress: QuestionProgress;
+  random: Random;
+};
+
+function isDemanding(question: Question): boolean {
+  return question.type === 'multi' || isHardQuestion(question);
+}
+
+/** Swaps in multiple-response or hard questions, each within its domain, up to the quota. */
+function meetDemandingQuota(drawn: Question[], undrawn: readonly Question[]): Question[] {
+  const quota = Math.ceil((drawn.length * MIN_DEMANDING_PERCENT) / 100);
+  let result = drawn;
+  for (const candidate of undrawn.filter(isDemanding)) {
+    if (countWhere(result, isDemanding) >= quota) break;
+    const domainId = getDomainId(candidate.objectiveId);
+    const leastPreferredIndex = result
+      .map((question) => getDomainId(question.objectiveId) === domainId && !isDemanding(question))
+      .lastIndexOf(true);
+    if (leastPreferredIndex >= 0) result = replaceElement(result, leastPreferredIndex, candidate);
+  }
+  return result;
+}
+
+/** Draws by domain weight, from unseen and missed questions first. */
+export function drawExamQuestions({
+  domains,
+  questions,
+  questionCount,
+  progress,
+  random,
+}: DrawInput): { questions: Question[]; shortfallCount: number } {
+  const candidates = sortBy(shuffleElements(questions, random), ({ id }) =>
+    getFamiliarity(progress, id) === 'seen' ? 1 : 0,
+  );
+  const weights = domains.map((domain) => domain.weightPercent);
+  const counts = allocateByWeight(weights, questionCount);
+  const allocated = domains.flatMap((domain, index) =>
+    candidates
+      .filter((question) => getDomainId(question.objectiveId) === domain.id)
+      .slice(0, getElement(counts, index)),
+  );
+  const unallocated = candidates.filter((question) => !allocated.includes(question));
+  const shortfallCount = questionCount - allocated.length;
+  const drawn = meetDemandingQuota(
+    [...allocated, ...unallocated.slice(0, shortfallCount)],
+    unallocated.slice(shortfallCount),
+  );
+  return { questions: interleaveDomains(drawn, random), shortfallCount };
+}

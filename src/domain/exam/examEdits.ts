@@ -1,0 +1,62 @@
+import { replaceElement, toggleElement } from '../collections/arrays';
+import type { Question } from '../content/question';
+import type { Confidence, QuestionItem } from '../history/items';
+import { markItemShown, type ExamItem, type ExamSession } from '../history/session';
+import { toggleOption } from '../study/answers';
+import { toTimestamp } from '../time/timestamp';
+
+export type ItemEdit =
+  | { type: 'open' }
+  | { type: 'toggleFlag' }
+  | { type: 'toggleOption'; question: Question; optionId: string }
+  | { type: 'toggleStrike'; optionId: string }
+  | { type: 'setConfidence'; confidence: Confidence };
+
+function setSelection(item: QuestionItem, selectedIds: string[], nowMs: number): QuestionItem {
+  return {
+    ...item,
+    response: selectedIds.length > 0 ? { selectedIds, answeredAt: toTimestamp(nowMs) } : null,
+    struckIds: item.struckIds.filter((id) => !selectedIds.includes(id)),
+  };
+}
+
+/** An option is never both selected and struck out: the later action wins. */
+function editQuestionItem(item: QuestionItem, edit: ItemEdit, nowMs: number): QuestionItem {
+  const selectedIds = item.response?.selectedIds ?? [];
+  switch (edit.type) {
+    case 'toggleOption':
+      return setSelection(item, toggleOption(edit.question, selectedIds, edit.optionId), nowMs);
+    case 'toggleStrike':
+      return setSelection(
+        { ...item, struckIds: toggleElement(item.struckIds, edit.optionId) },
+        selectedIds.filter((id) => id !== edit.optionId),
+        nowMs,
+      );
+    case 'setConfidence':
+      return { ...item, confidence: edit.confidence };
+    default:
+      return item;
+  }
+}
+
+function editItem(item: ExamItem, edit: ItemEdit, nowMs: number): ExamItem {
+  if (edit.type === 'toggleFlag') return { ...item, isFlagged: !item.isFlagged };
+  return editQuestionItem(item, edit, nowMs);
+}
+
+export function editExam(
+  session: ExamSession,
+  itemIndex: number,
+  edit: ItemEdit,
+  nowMs: number,
+): ExamSession {
+  const item = session.items[itemIndex];
+  if (!item) return session;
+  if (edit.type === 'open') {
+    return { ...session, currentIndex: itemIndex, items: markItemShown(session.items, itemIndex) };
+  }
+  // A press that arrives after its item has left the screen changes nothing.
+  if (itemIndex !== session.currentIndex) return session;
+  const editedItem = editItem(item, edit, nowMs);
+  return { ...session, items: replaceElement(session.items, itemIndex, editedItem) };
+}

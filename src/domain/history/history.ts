@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { timestampSchema } from '../time/timestamp';
+import type { DrillAttempt } from './drillAttempt';
+import type { Session } from './session';
+
+/** A removed bookmark stays as a record, so that an older backup cannot bring it back. */
+export const bookmarkSchema = z.object({
+  questionId: z.string(),
+  isBookmarked: z.boolean(),
+  updatedAt: timestampSchema,
+});
+
+/** The first time that a question's key was shown outside a session: in exam review or search. */
+export const keyRevealSchema = z.object({ questionId: z.string(), revealedAt: timestampSchema });
+
+export type Bookmark = z.infer<typeof bookmarkSchema>;
+export type KeyReveal = z.infer<typeof keyRevealSchema>;
+
+/** Every user record. All statistics, queues and card states are derived from it. */
+export type History = {
+  /** Oldest first, by `startedAt`. */
+  sessions: readonly Session[];
+  /** Oldest first, by `attemptedAt`. */
+  drillAttempts: readonly DrillAttempt[];
+  bookmarks: readonly Bookmark[];
+  keyReveals: readonly KeyReveal[];
+};
+
+export const EMPTY_HISTORY: History = {
+  sessions: [],
+  drillAttempts: [],
+  bookmarks: [],
+  keyReveals: [],
+};

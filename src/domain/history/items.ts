@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import type { Question } from '../content/question';
+import { timestampSchema } from '../time/timestamp';
+
+export const CONFIDENCE_LEVELS = ['low', 'medium', 'high'] as const;
+export const CARD_GRADES = ['again', 'good', 'easy'] as const;
+
+const itemFields = {
+  /** Copied from the content, so that a result keeps its breakdown when the content changes. */
+  objectiveId: z.string(),
+  wasShown: z.boolean(),
+  durationMs: z.number().nonnegative(),
+};
+
+const responseSchema = z.object({
+  selectedIds: z.array(z.string()).min(1),
+  answeredAt: timestampSchema,
+});
+
+export const questionItemSchema = z.object({
+  ...itemFields,
+  kind: z.literal('question'),
+  questionId: z.string(),
+  response: responseSchema.nullable(),
+  /** Null until the user picks a level. An exam answer then has the default, Medium. */
+  confidence: z.enum(CONFIDENCE_LEVELS).nullable(),
+  isFlagged: z.boolean(),
+  struckIds: z.array(z.string()),
+  /** Null until scored. */
+  isCorrect: z.boolean().nullable(),
+});
+
+export const flashcardItemSchema = z.object({
+  ...itemFields,
+  kind: z.literal('flashcard'),
+  questionId: z.string(),
+  revealedAt: timestampSchema.nullable(),
+  response: z.object({ grade: z.enum(CARD_GRADES), gradedAt: timestampSchema }).nullable(),
+});
+
+export type Confidence = (typeof CONFIDENCE_LEVELS)[number];
+export type CardGrade = (typeof CARD_GRADES)[number];
+export type QuestionItem = z.infer<typeof questionItemSchema>;
+export type FlashcardItem = z.infer<typeof flashcardItemSchema>;
+
+export function createQuestionItem({ id, objectiveId }: Question): QuestionItem {
+  return {
+    kind: 'question',
+    questionId: id,
+    objectiveId,
+    wasShown: false,
+    durationMs: 0,
+    response: null,
+    confidence: null,
+    isFlagged: false,
+    struckIds: [],
+    isCorrect: null,
+  };
+}
+
+export function createFlashcardItem({ id, objectiveId }: Question): FlashcardItem {
+  return {
+    kind: 'flashcard',
+    questionId: id,
+    objectiveId,
+    wasShown: false,
+    durationMs: 0,
+    revealedAt: null,
+    response: null,
+  };
+}
+
+/** The level that the user picked, or the default that an answer gets without one. */
+export function getDisplayedConfidence(item: QuestionItem): Confidence | null {
+  return item.confidence ?? (item.response ? 'medium' : null);
+}

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { timestampSchema, toTimestamp } from '../time/timestamp';
+
+/** A missing or invalid field takes its default, and leaves the other fields as they are. */
+export const settingsSchema = z.object({
+  isAutoPauseEnabled: z.boolean().catch(true),
+  isHapticsEnabled: z.boolean().catch(true),
+  textScale: z.literal([0.9, 1, 1.15, 1.3]).catch(1),
+  appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+  updatedAt: timestampSchema,
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({ updatedAt: toTimestamp(0) });

@@ -1,0 +1,71 @@
+import { isScoredExam } from '../exam/scoring';
+import type { Confidence, QuestionItem } from '../history/items';
+import { isStudySession, type Session } from '../history/session';
+import type { Timestamp } from '../time/timestamp';
+import { addAttempt, createTally, type Tally } from './tally';
+
+export type QuestionStat = Tally & {
+  questionId: string;
+  /** The most recent scored item. An unanswered exam item is scored, but is not an attempt. */
+  lastItem: QuestionItem;
+  lastScoredAt: Timestamp;
+};
+
+export type QuestionProgress = {
+  statsByQuestionId: Map<string, QuestionStat>;
+  seenQuestionIds: Set<string>;
+  /** Accuracy by the confidence that the user picked. Default confidence is left out. */
+  calibration: Record<Confidence, Tally>;
+};
+
+/** A running, paused or abandoned exam counts in no statistic or queue. */
+export function isCountedSession(session: Session): boolean {
+  return isStudySession(session) || isScoredExam(session);
+}
+
+export function getScoredAt(item: QuestionItem, session: Session): Timestamp {
+  return item.response?.answeredAt ?? session.submittedAt ?? session.updatedAt;
+}
+
+function addScoredItem(progress: QuestionProgress, item: QuestionItem, scoredAt: Timestamp): void {
+  const { questionId } = item;
+  let stat = progress.statsByQuestionId.get(questionId);
+  if (!stat) {
+    stat = { questionId, attemptCount: 0, correctCount: 0, lastItem: item, lastScoredAt: scoredAt };
+    progress.statsByQuestionId.set(questionId, stat);
+  }
+  if (scoredAt >= stat.lastScoredAt) {
+    stat.lastItem = item;
+    stat.lastScoredAt = scoredAt;
+  }
+  if (!item.response) return;
+  addAttempt(stat, item.isCorrect === true);
+  if (item.confidence) addAttempt(progress.calibration[item.confidence], item.isCorrect === true);
+}
+
+/** The one pass over all responses. Other statistics start from its per-question result. */
+export function deriveQuestionProgress(sessions: readonly Session[]): QuestionProgress {
+  const progress: QuestionProgress = {
+    statsByQuestionId: new Map(),
+    seenQuestionIds: new Set(),
+    calibration: { low: createTally(), medium: createTally(), high: createTally() },
+  };
+  for (const session of sessions.filter(isCountedSession)) {
+    for (const item of session.items) {
+      if ('questionId' in item && item.wasShown) progress.seenQuestionIds.add(item.questionId);
+      if (item.kind === 'question' && item.isCorrect !== null) {
+        addScoredItem(progress, item, getScoredAt(item, session));
+      }
+    }
+  }
+  return progress;
+}
+
+export function getFamiliarity(
+  progress: QuestionProgress,
+  questionId: string,
+): 'unseen' | 'missed' | 'seen' {
+  if (!progress.seenQuestionIds.has(questionId)) return 'unseen';
+  const stat = progress.statsByQuestionId.get(questionId);
+  return stat?.lastItem.isCorrect === false ? 'missed' : 'seen';
+}

@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import type { HapticKind, Services } from './services';
+
+const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
+  selection: selectionAsync,
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+  error: () => notificationAsync(NotificationFeedbackType.Error),
+};
+
+export const deviceServices: Services = {
+  storage: AsyncStorage,
+  getNowMs: Date.now,
+  random: Math.random,
+  createUuid: randomUUID,
+  playHaptic: (kind) => void HAPTIC_PLAYERS[kind](),
+  setKeepAwake: (isEnabled) => void (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
+};

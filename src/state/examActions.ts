@@ -1,0 +1,88 @@
+import { createActor } from 'xstate';
+import { domains } from '../catalog/blueprint';
+import { findQuestion, questions } from '../catalog/questions';
+import { drawExamQuestions } from '../domain/exam/drawExamQuestions';
+import { EXAM_FORMATS } from '../domain/exam/examFormats';
+import { createExamMachine, type ExamActor } from '../domain/exam/examMachine';
+import { createExamSession, reopenExam } from '../domain/exam/examSession';
+import { createQuestionItem } from '../domain/history/items';
+import {
+  isExamSession,
+  isUnfinished,
+  type ExamMode,
+  type ExamSession,
+} from '../domain/history/session';
+import { selectOpenStudySession, selectProgress, selectUnfinishedExam } from './selectors';
+import type { StoreContext } from './storeContext';
+
+export function createExamActions(context: StoreContext) {
+  const { store, services, saveSession } = context;
+  const examMachine = createExamMachine(services.getNowMs, { findQuestion });
+
+  /** Starts an actor that saves its session whenever the session changes. */
+  function startActor(session: ExamSession): ExamActor {
+    const actor = createActor(examMachine, { input: session });
+    let savedSession: ExamSession | null = null;
+    actor.subscribe((snapshot) => {
+      if (snapshot.context.session === savedSession) return;
+      savedSession = snapshot.context.session;
+      saveSession(savedSession);
+    });
+    return actor.start();
+  }
+
+  function stopExamActor(): void {
+    store.getState().examActor?.stop();
+    store.setState({ examActor: null });
+  }
+
+  function replaceExamActor(session: ExamSession): void {
+    stopExamActor();
+    store.setState({ examActor: startActor(session) });
+  }
+
+  function discardExam(session: ExamSession): void {
+    const { examActor } = store.getState();
+    const isCurrent = examActor?.getSnapshot().context.session.id === session.id;
+    (isCurrent ? examActor : startActor(session)).send({ type: 'DISCARD' });
+  }
+
+  /** An open study session could show the keys of its questions while the exam is paused. */
+  function getExamCandidates() {
+    const studyItems = selectOpenStudySession(store.getState().history.sessions)?.items ?? [];
+    const studyQuestionIds = new Set(studyItems.map((item) => item.questionId));
+    return questions.filter(({ id }) => !studyQuestionIds.has(id));
+  }
+
+  return {
+    stopExamActor,
+    discardExam,
+
+    /** Does nothing while another exam is unfinished. */
+    startExam(mode: ExamMode): void {
+      const { sessions } = store.getState().history;
+      if (selectUnfinishedExam(sessions)) return;
+      const draw = drawExamQuestions({
+        domains,
+        questions: getExamCandidates(),
+        questionCount: EXAM_FORMATS[mode].questionCount,
+        progress: selectProgress(sessions),
+        random: services.random,
+      });
+      const items = draw.questions.map(createQuestionItem);
+      const { shortfallCount } = draw;
+      const origin = context.createSessionOrigin();
+      replaceExamActor(createExamSession({ mode, items, shortfallCount }, origin));
+    },
+
+    /** Rebuilds the actor from the newest unfinished exam, and abandons any older one. */
+    restoreExamActor(): void {
+      const { history, settings } = store.getState();
+      const unfinishedExams = history.sessions.filter(isExamSession).filter(isUnfinished);
+      const newestExam = unfinishedExams.pop();
+      unfinishedExams.forEach(discardExam);
+      if (newestExam) replaceExamActor(reopenExam(newestExam, settings.isAutoPauseEnabled));
+      else stopExamActor();
+    },
+  };
+}

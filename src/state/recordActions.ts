@@ -1,0 +1,37 @@
+import type { DrillResult } from '../domain/history/drillAttempt';
+import type { Settings } from '../domain/settings/settings';
+import { markUpdated, toTimestamp } from '../domain/time/timestamp';
+import type { StoreContext } from './storeContext';
+
+/** Actions that each write one small record. */
+export function createRecordActions({ store, services, saveRecords }: StoreContext) {
+  const { getNowMs, createUuid } = services;
+  return {
+    updateSettings(changes: Partial<Omit<Settings, 'updatedAt'>>): void {
+      const settings = markUpdated({ ...store.getState().settings, ...changes }, getNowMs());
+      void saveRecords({ settings });
+    },
+
+    recordDrillAttempt(result: DrillResult): void {
+      const attempt = { ...result, id: createUuid(), attemptedAt: toTimestamp(getNowMs()) };
+      void saveRecords({ drillAttempts: [attempt] });
+    },
+
+    recordKeyReveal(questionId: string): void {
+      const { keyReveals } = store.getState().history;
+      if (keyReveals.some((reveal) => reveal.questionId === questionId)) return;
+      void saveRecords({ keyReveals: [{ questionId, revealedAt: toTimestamp(getNowMs()) }] });
+    },
+
+    toggleBookmark(questionId: string): void {
+      const { isBookmarked, updatedAt } = store
+        .getState()
+        .history.bookmarks.find((bookmark) => bookmark.questionId === questionId) ?? {
+        isBookmarked: false,
+        updatedAt: toTimestamp(0),
+      };
+      const bookmark = { questionId, isBookmarked: !isBookmarked, updatedAt };
+      void saveRecords({ bookmarks: [markUpdated(bookmark, getNowMs())] });
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import type { Question } from '../domain/content/question';
+import { orderCards } from '../domain/flashcards/schedule';
+import { createFlashcardItem, createQuestionItem, type CardGrade } from '../domain/history/items';
+import {
+  createSessionFields,
+  EMPTY_SCOPE,
+  isFlashcardSession,
+  isGuidedSession,
+  isStudySession,
+  isUnfinished,
+  type Scope,
+  type Session,
+  type StudySession,
+} from '../domain/history/session';
+import { filterQuestions } from '../domain/study/scope';
+import { orderGuidedQuestions } from '../domain/study/selectQuestions';
+import {
+  answerQuestion,
+  gradeCard,
+  leaveItem,
+  revealCard,
+  type GuidedAnswer,
+} from '../domain/study/studySession';
+import { selectAvailableQuestions, selectCardStates, selectProgress } from './selectors';
+import { setNotice, type StoreContext } from './storeContext';
+
+export type StudyRequest = { questionCount: number } & (
+  | { mode: 'guided' | 'flashcards'; scope: Scope; isHardOnly: boolean }
+  | { mode: 'review'; questions: readonly Question[] }
+);
+
+type ItemTarget = { sessionId: string; itemIndex: number };
+
+export function createStudyActions(context: StoreContext) {
+  const { store, saveSession } = context;
+  const { getNowMs, random } = context.services;
+
+  function orderQuestions(request: StudyRequest): Question[] {
+    const { sessions } = store.getState().history;
+    if (request.mode === 'review') return selectAvailableQuestions(sessions, request.questions);
+    const available = selectAvailableQuestions(sessions);
+    const candidates = filterQuestions(available, request.scope, request.isHardOnly);
+    const progress = selectProgress(sessions);
+    if (request.mode === 'guided') return orderGuidedQuestions(candidates, progress, random);
+    const cardStates = selectCardStates(sessions);
+    return orderCards(candidates, { cardStates, progress, nowMs: getNowMs(), random });
+  }
+
+  function createSession(request: StudyRequest, questions: Question[]): StudySession {
+    const { mode } = request;
+    const origin = context.createSessionOrigin();
+    const scope = mode === 'review' ? EMPTY_SCOPE : request.scope;
+    return mode === 'flashcards'
+      ? { ...createSessionFields(questions.map(createFlashcardItem), origin), mode, scope }
+      : { ...createSessionFields(questions.map(createQuestionItem), origin), mode, scope };
+  }
+
+  function updateSession<T extends Session>(
+    sessionId: string,
+    hasExpectedMode: (session: Session) => session is T,
+    update: (session: T, nowMs: number) => Session,
+  ): void {
+    const session = context.findSession(sessionId);
+    if (session && hasExpectedMode(session)) saveSession(update(session, getNowMs()));
+  }
+
+  return {
+    /** Ends any open study session, keeping its answers. Returns null if no question matches. */
+    startStudySession(request: StudyRequest): StudySession | null {
+      const questions = orderQuestions(request).slice(0, request.questionCount);
+      setNotice(store, 'noQuestions', questions.length === 0);
+      if (questions.length === 0) return null;
+      const { sessions } = store.getState().history;
+      for (const openSession of sessions.filter(isStudySession).filter(isUnfinished)) {
+        saveSession({ ...openSession, status: 'abandoned' });
+      }
+      const session = createSession(request, questions);
+      saveSession(session);
+      return session;
+    },
+
+    answerQuestion({ sessionId, itemIndex }: ItemTarget, question: Question, answer: GuidedAnswer) {
+      updateSession(sessionId, isGuidedSession, (session, nowMs) =>
+        answerQuestion(session, question, { ...answer, itemIndex, nowMs }),
+      );
+    },
+
+    leaveItem({ sessionId, itemIndex }: ItemTarget) {
+      updateSession(sessionId, isStudySession, (session, nowMs) =>
+        leaveItem(session, { itemIndex, nowMs }),
+      );
+    },
+
+    revealCard({ sessionId, itemIndex }: ItemTarget) {
+      updateSession(sessionId, isFlashcardSession, (session, nowMs) =>
+        revealCard(session, { itemIndex, nowMs }),
+      );
+    },
+
+    gradeCard({ sessionId, itemIndex }: ItemTarget, grade: CardGrade, durationMs: number) {
+      updateSession(sessionId, isFlashcardSession, (session, nowMs) =>
+        gradeCard(session, { itemIndex, nowMs, grade, durationMs }),
+      );
+    },
+  };
+}

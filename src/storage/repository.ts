@@ -1,0 +1,107 @@
+import type { DrillAttempt } from '../domain/history/drillAttempt';
+import type { History } from '../domain/history/history';
+import type { Settings } from '../domain/settings/settings';
+import type { KeyValueStorage, Services } from '../services/services';
+import { decodeEntries, type DrillChunk } from './decodeEntries';
+import { encodeValue } from './envelope';
+import { createKey, DELETION_PENDING_KEY, SETTINGS_KEY } from './keys';
+import { readEntries } from './readEntries';
+import { createWriteQueue } from './writeQueue';
+
+const DRILL_CHUNK_SIZE = 100;
+
+/** New or changed records. Drill attempts are always new. */
+export type RecordChanges = Partial<History> & { settings?: Settings };
+
+export type Repository = Awaited<ReturnType<typeof openRepository>>['repository'];
+
+async function deleteHistoryKeys(storage: KeyValueStorage): Promise<void> {
+  await storage.setItem(DELETION_PENDING_KEY, encodeValue(true));
+  const keys = await storage.getAllKeys();
+  const historyKeys = keys.filter((key) => key !== SETTINGS_KEY && key !== DELETION_PENDING_KEY);
+  if (historyKeys.length > 0) await storage.multiRemove(historyKeys);
+  await storage.multiRemove([DELETION_PENDING_KEY]);
+}
+
+/** Loads every record, and returns them with the only object that writes to storage. */
+export async function openRepository(
+  { storage, createUuid }: Pick<Services, 'storage' | 'createUuid'>,
+  onFlushed: (isSaved: boolean) => void,
+) {
+  const { entries, hasReadError, isDeletionPending } = await readEntries(storage);
+  const { history, settings, drillChunks, corruptEntries, newerKeys } = decodeEntries(entries);
+
+  const queue = createWriteQueue(onFlushed);
+  const corruptTextsByKey = new Map(corruptEntries.map(({ key, text }) => [key, text]));
+  let openChunk = drillChunks.find((chunk) => chunk.attempts.length < DRILL_CHUNK_SIZE);
+  let changedSettings: Settings | undefined;
+
+  /** A corrupt value is neither removed nor overwritten until its copy is stored. */
+  async function quarantineIfCorrupt(key: string): Promise<void> {
+    const text = corruptTextsByKey.get(key);
+    if (text === undefined) return;
+    await storage.setItem(createKey('quarantine', key), text);
+    await storage.multiRemove([key]);
+    corruptTextsByKey.delete(key);
+  }
+
+  function enqueueValue(key: string, data: unknown): void {
+    if (newerKeys.has(key)) return;
+    queue.enqueue(key, async () => {
+      await quarantineIfCorrupt(key);
+      await storage.setItem(key, encodeValue(data));
+    });
+  }
+
+  function enqueueDrillAttempt(attempt: DrillAttempt): void {
+    const { id, attempts }: DrillChunk =
+      openChunk && openChunk.attempts.length < DRILL_CHUNK_SIZE
+        ? openChunk
+        : { id: createUuid(), attempts: [] };
+    openChunk = { id, attempts: [...attempts, attempt] };
+    enqueueValue(createKey('drillChunk', id), openChunk);
+  }
+
+  function saveRecords(changes: RecordChanges): Promise<boolean> {
+    changes.sessions?.forEach((session) => enqueueValue(createKey('session', session.id), session));
+    changes.drillAttempts?.forEach(enqueueDrillAttempt);
+    changes.bookmarks?.forEach((bookmark) =>
+      enqueueValue(createKey('bookmark', bookmark.questionId), bookmark),
+    );
+    changes.keyReveals?.forEach((reveal) =>
+      enqueueValue(createKey('keyReveal', reveal.questionId), reveal),
+    );
+    if (changes.settings) {
+      changedSettings = changes.settings;
+      enqueueValue(SETTINGS_KEY, changes.settings);
+    }
+    return queue.flush();
+  }
+
+  /** Also lifts the write block of a read error: no history is left to protect. */
+  function deleteHistory(): Promise<boolean> {
+    openChunk = undefined;
+    for (const keys of [corruptTextsByKey, newerKeys]) {
+      for (const key of keys.keys()) if (key !== SETTINGS_KEY) keys.delete(key);
+    }
+    queue.replaceAll(() => deleteHistoryKeys(storage));
+    queue.start();
+    // Settings outlive the history, and their write may have been among those dropped.
+    return saveRecords({ settings: changedSettings });
+  }
+
+  if (isDeletionPending) queue.replaceAll(() => deleteHistoryKeys(storage));
+  for (const { key } of corruptEntries) queue.enqueue(key, () => quarantineIfCorrupt(key));
+  if (!hasReadError) queue.start();
+
+  return {
+    history,
+    settings,
+    loadReport: {
+      hasReadError,
+      hasCorruptData: corruptEntries.length > 0,
+      hasNewerData: newerKeys.size > 0,
+    },
+    repository: { saveRecords, deleteHistory, retryWrites: queue.flush, enableWrites: queue.start },
+  };
+}

@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native-unistyles';
+import { Text } from './Text';
+import { SIZES } from './theme/themes';
+import { Touchable, type TouchableProps } from './Touchable';
+
+type Props = Pick<TouchableProps, 'onPress' | 'aria-label'> & {
+  label: string;
+  /** When given, the chip is a radio button. */
+  isSelected?: boolean;
+  isMonospace?: boolean;
+  isFlexible?: boolean;
+};
+
+/** A small outlined control: a filter, a level or a suggestion. */
+export function Chip({ label, isSelected, isMonospace, isFlexible, ...touchableProps }: Props) {
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      isSelection
+      style={styles.chip(isSelected, isFlexible)}
+      {...touchableProps}
+    >
+      <Text variant="control" color={isSelected ? 'primary' : 'text'} isMonospace={isMonospace}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  chip: (isSelected: boolean | undefined, isFlexible: boolean | undefined) => ({
+    flex: isFlexible ? 1 : undefined,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: isFlexible ? 2 : 14,
+    borderRadius: theme.radii.field,
+    borderWidth: 1,
+    borderColor: theme.colors[isSelected ? 'primary' : isFlexible ? 'controlBorder' : 'border'],
+    backgroundColor: isSelected ? theme.colors.primarySubtle : theme.colors.surface,
+  }),
+}));

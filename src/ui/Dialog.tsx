@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import type { ButtonProps } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { IconTile } from './IconTile';
+import { Overlay } from './Overlay';
+import { Row } from './Stack';
+import { Text } from './Text';
+import type { Tone } from './theme/colors';
+import { useLayout } from './useLayout';
+
+type PanelProps = {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  message: string;
+  buttons: readonly ButtonProps[];
+  children?: ReactNode;
+};
+
+export function DialogPanel({ icon, tone = 'primary', title, message, buttons, children }: PanelProps) {
+  const { isLandscapePhone } = useLayout();
+  return (
+    <View style={styles.panel(isLandscapePhone)}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Row>
+          <IconTile icon={icon} tone={tone} size="large" />
+          <Text role="heading" variant="heading" isFlexible>
+            {title}
+          </Text>
+        </Row>
+        <Text variant="label" color="textSecondary">
+          {message}
+        </Text>
+        {children}
+        <ButtonRow buttons={buttons} isStacked={!isLandscapePhone} />
+      </ScrollView>
+    </View>
+  );
+}
+
+/** Open for as long as it is mounted. */
+export function Dialog({ onClose, ...panelProps }: PanelProps & { onClose: () => void }) {
+  return (
+    <Overlay label={panelProps.title} onClose={onClose}>
+      <DialogPanel {...panelProps} />
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  panel: (isLandscape: boolean) => ({
+    width: '90%',
+    maxWidth: isLandscape ? 560 : 400,
+    maxHeight: '92%',
+    marginVertical: 'auto',
+    borderRadius: theme.radii.hero,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    overflow: 'hidden',
+    backgroundColor: theme.colors.surface,
+  }),
+  content: { gap: 16, padding: 20 },
+}));

@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
+import { useUnistyles } from 'react-native-unistyles';
+import type { ColorName } from './theme/colors';
+
+type Props = {
+  icon: LucideIcon;
+  color?: ColorName;
+  size?: number;
+  strokeWidth?: number;
+  isFilled?: boolean;
+};
+
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 20,
+  strokeWidth = 2,
+  isFilled = false,
+}: Props) {
+  const { colors } = useUnistyles().theme;
+  return (
+    <Glyph
+      aria-hidden
+      color={colors[color]}
+      fill={isFilled ? colors[color] : 'none'}
+      size={size}
+      strokeWidth={strokeWidth}
+      style={{ flexShrink: 0 }}
+    />
+  );
+});

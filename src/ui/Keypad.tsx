@@ -1,0 +1,131 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import Delete from 'lucide-react-native/icons/delete';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import type { ColorName } from './theme/colors';
+import { SIZES } from './theme/themes';
+import { Touchable } from './Touchable';
+
+const DIGIT_ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+];
+const SYMBOL_LABELS: Record<string, string> = { '.': 'Dot', '/': 'Slash', '–': 'Dash' };
+const KEY_GAP = 6;
+
+type KeypadSymbol = '.' | '/' | '–';
+
+type Props = {
+  /** The keys to the left and right of 0. */
+  symbols: readonly [KeypadSymbol] | readonly [KeypadSymbol, KeypadSymbol];
+  /** Longer texts that one press inserts. */
+  shortcuts?: readonly string[];
+  onInsert: (text: string) => void;
+  onDelete: () => void;
+  onClear: () => void;
+  onNextField?: () => void;
+  submitLabel: string;
+  onSubmit: () => void;
+};
+
+type IconKeyProps = {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  onLongPress?: () => void;
+};
+
+function IconKey({ icon, label, ...handlers }: IconKeyProps) {
+  return (
+    <Touchable aria-label={label} isSelection style={styles.key(0, 'surfaceMuted')} {...handlers}>
+      <Icon icon={icon} />
+    </Touchable>
+  );
+}
+
+/** The in-app number pad: phone number pads lack `/` and `–`, and in some regions `.`. */
+export function Keypad({
+  symbols: [leftSymbol, ...rightSymbols],
+  shortcuts = [],
+  onInsert,
+  onDelete,
+  onClear,
+  onNextField,
+  submitLabel,
+  onSubmit,
+}: Props) {
+  const rows = [...DIGIT_ROWS, [leftSymbol, '0', ...rightSymbols]];
+  return (
+    <View style={styles.column(0)}>
+      {shortcuts.length > 0 && (
+        <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.shortcuts}>
+          {shortcuts.map((shortcut) => (
+            <Touchable key={shortcut} aria-label={`Insert ${shortcut}`} isSelection onPress={() => onInsert(shortcut)} style={styles.shortcut}>
+              <Text variant="control" color="primary" isMonospace>
+                {shortcut}
+              </Text>
+            </Touchable>
+          ))}
+        </ScrollView>
+      )}
+      <View style={styles.row}>
+        <View style={styles.column(3.15)}>
+          {rows.map((row) => (
+            <View key={row.join('')} style={styles.row}>
+              {row.map((character) => (
+                <Touchable
+                  key={character}
+                  aria-label={SYMBOL_LABELS[character] ?? character}
+                  isSelection
+                  onPress={() => onInsert(character)}
+                  style={styles.key(character === '0' && row.length === 2 ? 2.07 : 1, 'surfaceMuted')}
+                >
+                  <Text variant="heading" weight="medium">
+                    {character}
+                  </Text>
+                </Touchable>
+              ))}
+            </View>
+          ))}
+        </View>
+        <View style={styles.column(1)}>
+          <IconKey icon={Delete} label="Delete" onPress={onDelete} onLongPress={onClear} />
+          {onNextField && <IconKey icon={ArrowDown} label="Next field" onPress={onNextField} />}
+          <Touchable onPress={onSubmit} style={styles.key(1, 'primary')}>
+            <Text variant="button" color="onPrimary">
+              {submitLabel}
+            </Text>
+          </Touchable>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: { flexDirection: 'row', gap: KEY_GAP },
+  column: (flex: number) => ({ flex: flex || undefined, gap: KEY_GAP }),
+  key: (flex: number, background: ColorName) => ({
+    flex: flex || undefined,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: SIZES.touchTarget,
+    borderRadius: theme.radii.field,
+    backgroundColor: theme.colors[background],
+  }),
+  shortcuts: { flexGrow: 1, gap: KEY_GAP },
+  shortcut: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: 10,
+    borderRadius: theme.radii.field,
+    backgroundColor: theme.colors.primarySubtle,
+  },
+}));

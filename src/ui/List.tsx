@@ -1,0 +1,64 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { SIZES } from './theme/themes';
+
+// LegendList takes plain style objects only.
+const LIST_STYLE = { flex: 1 };
+const CONTENT_STYLE = { paddingHorizontal: SIZES.screenMargin, paddingTop: 4 };
+
+type Props<Row> = {
+  rows: readonly Row[];
+  getKey: (row: Row) => string;
+  /** Rows render again whenever this function changes. */
+  renderRow: (row: Row, index: number) => ReactElement;
+  estimatedRowHeight: number;
+  header?: ReactElement;
+  footer?: ReactElement;
+  emptyState?: ReactElement;
+  listRef?: Ref<LegendListRef>;
+};
+
+/** A virtualized list, for a `Screen` with `layout="list"`. */
+export function List<Row>({
+  rows,
+  getKey,
+  renderRow,
+  estimatedRowHeight,
+  header,
+  footer,
+  emptyState,
+  listRef,
+}: Props<Row>) {
+  return (
+    <View style={styles.column}>
+      <LegendList
+        ref={listRef}
+        data={rows}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => renderRow(item, index)}
+        extraData={renderRow}
+        estimatedItemSize={estimatedRowHeight}
+        recycleItems={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={header && <View style={styles.section}>{header}</View>}
+        ListFooterComponent={footer && <View style={styles.section}>{footer}</View>}
+        ListEmptyComponent={emptyState}
+        style={LIST_STYLE}
+        contentContainerStyle={CONTENT_STYLE}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: SIZES.readingWidth + 2 * SIZES.screenMargin,
+    alignSelf: 'center',
+  },
+  section: { gap: SIZES.cardGap, paddingBottom: SIZES.cardGap },
+});

@@ -1,0 +1,35 @@
+import { scaleLinear } from 'd3-scale';
+import { memo } from 'react';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Svg, { Rect } from 'react-native-svg';
+import { useUnistyles } from 'react-native-unistyles';
+import type { ColorName } from './theme/colors';
+import { DURATIONS_MS } from './theme/themes';
+import { useAnimatedNumber } from './useAnimatedNumber';
+
+const AnimatedRect = Animated.createAnimatedComponent(Rect);
+
+/** A measured 0% keeps a stub of color, which tells it apart from no data. */
+const scaleLengthPercent = scaleLinear([0, 100], [2, 100]).clamp(true);
+
+type Props = { percent: number | null; color?: ColorName; height?: number };
+
+/** Decorative: the value must also be shown as text. */
+export const ProgressBar = memo(function ProgressBar({
+  percent,
+  color = 'primary',
+  height = 6,
+}: Props) {
+  const { colors } = useUnistyles().theme;
+  const lengthPercent = useAnimatedNumber(
+    percent === null ? 0 : scaleLengthPercent(percent),
+    DURATIONS_MS.chart,
+  );
+  const animatedProps = useAnimatedProps(() => ({ width: `${lengthPercent.get()}%` }));
+  return (
+    <Svg aria-hidden width="100%" height={height}>
+      <Rect width="100%" height={height} rx={height / 2} fill={colors.surfaceMuted} />
+      <AnimatedRect animatedProps={animatedProps} height={height} rx={height / 2} fill={colors[color]} />
+    </Svg>
+  );
+});

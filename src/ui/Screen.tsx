@@ -1,0 +1,113 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode, type Ref } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+import { SIZES } from './theme/themes';
+import { useLayout } from './useLayout';
+
+const FILL_STYLE = { flex: 1 };
+const SIDE_FOOTER_WIDTH = 320;
+
+type Props = {
+  header?: ReactNode;
+  /** Holds the primary action. On a phone in landscape it stands beside the content. */
+  footer?: ReactNode;
+  children: ReactNode;
+  /** `scroll` scrolls the content; `fixed` only pads it; `list` leaves both to a `List`. */
+  layout?: 'scroll' | 'fixed' | 'list';
+  /** Allows two columns. By default the content stops at the reading width. */
+  isWide?: boolean;
+  /** For screens that show the system keyboard. */
+  avoidsKeyboard?: boolean;
+  scrollRef?: Ref<ScrollView>;
+};
+
+/** Owns the safe areas, scrolling and the keyboard. */
+export function Screen({
+  header,
+  footer,
+  children,
+  layout = 'scroll',
+  isWide = false,
+  avoidsKeyboard = false,
+  scrollRef,
+}: Props) {
+  const insets = useSafeAreaInsets();
+  const { isLandscapePhone } = useLayout();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const hasBottomFooter = Boolean(footer) && !isLandscapePhone;
+  const maxWidth = (isWide ? SIZES.wideWidth : SIZES.readingWidth) + 2 * SIZES.screenMargin;
+
+  const screen = (
+    <View style={styles.screen(insets, isLandscapePhone)}>
+      <View style={styles.main(hasBottomFooter ? 0 : bottomInset)}>
+        {header && <View style={styles.header(maxWidth)}>{header}</View>}
+        {layout === 'scroll' && (
+          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+            <View style={styles.content(maxWidth, false)}>{children}</View>
+          </ScrollView>
+        )}
+        {layout === 'fixed' && <View style={styles.content(maxWidth, true)}>{children}</View>}
+        {layout === 'list' && children}
+      </View>
+      {footer && (
+        <View style={styles.footer(isLandscapePhone, bottomInset)}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      )}
+    </View>
+  );
+  if (!avoidsKeyboard) return screen;
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={FILL_STYLE}>
+      {screen}
+    </KeyboardAvoidingView>
+  );
+}
+
+const CENTERED_COLUMN = {
+  width: '100%',
+  alignSelf: 'center',
+  paddingHorizontal: SIZES.screenMargin,
+} as const;
+
+const styles = StyleSheet.create((theme) => ({
+  screen: (insets: EdgeInsets, isHorizontal: boolean) => ({
+    flex: 1,
+    flexDirection: isHorizontal ? 'row' : 'column',
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    backgroundColor: theme.colors.background,
+  }),
+  main: (paddingBottom: number) => ({ flex: 1, paddingBottom }),
+  header: (maxWidth: number) => ({ ...CENTERED_COLUMN, maxWidth, gap: 12, paddingVertical: 8 }),
+  scrollContent: { flexGrow: 1 },
+  content: (maxWidth: number, isFixed: boolean) => ({
+    ...CENTERED_COLUMN,
+    ...(isFixed ? { flex: 1 } : { flexGrow: 1 }),
+    maxWidth,
+    gap: SIZES.cardGap,
+    paddingTop: 4,
+    paddingBottom: SIZES.cardGap,
+  }),
+  footer: (isBesideContent: boolean, bottomInset: number) => ({
+    width: isBesideContent ? SIDE_FOOTER_WIDTH : '100%',
+    justifyContent: 'flex-end',
+    paddingTop: 12,
+    paddingBottom: Math.max(bottomInset, 12),
+    borderColor: theme.colors.border,
+    borderTopWidth: isBesideContent ? 0 : 1,
+    borderLeftWidth: isBesideContent ? 1 : 0,
+    backgroundColor: theme.colors.surface,
+  }),
+  footerContent: {
+    ...CENTERED_COLUMN,
+    flexShrink: 1,
+    maxWidth: SIZES.readingWidth + 2 * SIZES.screenMargin,
+    gap: 10,
+  },
+}));

@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Text } from './Text';
+import { SIZES } from './theme/themes';
+import { Touchable } from './Touchable';
+
+export type Segment<Value> = { value: Value; label: string };
+
+type Props<Value> = {
+  /** Names the group for screen readers. */
+  label: string;
+  segments: readonly Segment<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+/** Segments wrap onto a second line when their labels do not fit. */
+export function SegmentedControl<Value>({ label, segments, value, onChange }: Props<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {segments.map((segment, index) => {
+        const isSelected = segment.value === value;
+        return (
+          <Touchable
+            key={index}
+            role="radio"
+            aria-checked={isSelected}
+            isSelection
+            onPress={() => onChange(segment.value)}
+            style={styles.target}
+          >
+            <View style={styles.segment(isSelected)}>
+              <Text variant="control" color={isSelected ? 'primary' : 'textSecondary'} align="center">
+                {segment.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: 14,
+    backgroundColor: theme.colors.surfaceMuted,
+  },
+  target: { flexGrow: 1, minWidth: SIZES.touchTarget, maxWidth: '100%', padding: 3 },
+  segment: (isSelected: boolean) => ({
+    justifyContent: 'center',
+    minHeight: SIZES.touchTarget - 6,
+    paddingHorizontal: 4,
+    borderRadius: 11,
+    backgroundColor: isSelected ? theme.colors.surfaceRaised : theme.colors.transparent,
+    boxShadow: isSelected ? theme.shadows.control : undefined,
+  }),
+}));

@@ -1,0 +1,54 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { SIZES } from './theme/themes';
+
+type Props = {
+  title: string;
+  trailing?: ReactNode;
+  footer?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/** A bottom sheet, shown inside an `Overlay`. */
+export function SheetPanel({ title, trailing, footer, onClose, children }: Props) {
+  return (
+    <View style={styles.panel}>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading" isFlexible>
+          {title}
+        </Text>
+        {trailing}
+        <IconButton icon={X} label="Close" onPress={onClose} />
+      </View>
+      <ScrollView contentContainerStyle={styles.section}>{children}</ScrollView>
+      {footer && <View style={styles.section}>{footer}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  panel: {
+    width: '100%',
+    maxWidth: SIZES.readingWidth,
+    maxHeight: '94%',
+    marginTop: 'auto',
+    gap: 12,
+    paddingTop: 16,
+    paddingBottom: Math.max(runtime.insets.bottom, 16),
+    borderTopLeftRadius: theme.radii.hero,
+    borderTopRightRadius: theme.radii.hero,
+    backgroundColor: theme.colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: SIZES.screenMargin,
+  },
+  section: { gap: 12, paddingHorizontal: SIZES.screenMargin },
+}));

@@ -1,0 +1,68 @@
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Card } from './Card';
+import { getColumnWidths } from './tableLayout';
+import { Text } from './Text';
+import { useLayout, useMeasuredWidth } from './useLayout';
+
+const CARD_PADDING = 12;
+const CARD_BORDER_WIDTH = 1;
+const COLUMN_GAP = 8;
+
+type Props = {
+  columns: readonly string[];
+  rows: readonly (readonly string[])[];
+  /** Emphasizes the first cell of each row. */
+  hasRowHeaders?: boolean;
+};
+
+/** Cells wrap between words. If the words alone are too wide, the table scrolls sideways. */
+export function Table({ columns, rows, hasRowHeaders = false }: Props) {
+  const { totalTextScale, isNarrow } = useLayout();
+  const { width, onLayout } = useMeasuredWidth();
+  const cellVariant = isNarrow && columns.length > 2 ? 'badge' : 'caption';
+  const availableWidth =
+    width - 2 * (CARD_PADDING + CARD_BORDER_WIDTH) - COLUMN_GAP * (columns.length - 1);
+  const fontSize = (cellVariant === 'badge' ? 12 : 13) * totalTextScale;
+  const columnWidths = getColumnWidths([columns, ...rows], availableWidth, fontSize);
+
+  return (
+    <Card paddingVertical={4} paddingHorizontal={CARD_PADDING} onLayout={onLayout}>
+      <ScrollView horizontal bounces={false} tabIndex={0} persistentScrollbar>
+        <View role="table">
+          {[columns, ...rows].map((cells, rowIndex) => (
+            <View key={rowIndex} role="row" style={styles.row(rowIndex > 0)}>
+              {cells.map((cell, columnIndex) => {
+                const isColumnHeader = rowIndex === 0;
+                const isRowHeader = hasRowHeaders && columnIndex === 0;
+                return (
+                  <View key={columnIndex} role={isColumnHeader ? 'columnheader' : 'cell'} style={{ width: columnWidths[columnIndex] }}>
+                    {isColumnHeader ? (
+                      <Text variant="badge" color="textSecondary">
+                        {cell}
+                      </Text>
+                    ) : (
+                      <Text variant={cellVariant} weight={isRowHeader ? 'semibold' : 'regular'} color={isRowHeader ? 'primary' : 'text'}>
+                        {cell}
+                      </Text>
+                    )}
+                  </View>
+                );
+              })}
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: (hasDivider: boolean) => ({
+    flexDirection: 'row',
+    gap: COLUMN_GAP,
+    paddingVertical: 7,
+    borderTopWidth: hasDivider ? 1 : 0,
+    borderColor: theme.colors.border,
+  }),
+}));

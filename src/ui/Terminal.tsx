@@ -1,0 +1,65 @@
+import { Text as NativeText, ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import type { ColorName } from './theme/colors';
+import { useLayout, useMeasuredWidth } from './useLayout';
+
+const PADDING = 12;
+const BASE_FONT_SIZE = 12.5;
+const MIN_FONT_SIZE = 9.5;
+/** The advance of a JetBrains Mono glyph, in ems, with a margin for rounding. */
+const GLYPH_WIDTH_RATIO = 0.605;
+const PROMPT_PATTERN = /^(PS )?([\w@.:~\\()/-]*[$#>]|[A-Z]:\\>)( |$)/;
+
+export type TerminalLine = { text: string; color: ColorName };
+
+/** Colors each line that starts with a shell or device prompt. */
+export function parseTranscript(text: string): TerminalLine[] {
+  return text.split('\n').map((line) => ({
+    text: line,
+    color: PROMPT_PATTERN.test(line) ? 'heroAccent' : 'terminalText',
+  }));
+}
+
+/**
+ * Command output never wraps, because its columns carry meaning. The font shrinks until the longest
+ * line fits. With enlarged text it shrinks less, and the output scrolls sideways.
+ */
+export function Terminal({ lines }: { lines: readonly TerminalLine[] }) {
+  const { totalTextScale } = useLayout();
+  const { width, onLayout } = useMeasuredWidth();
+  const columnCount = Math.max(1, ...lines.map(({ text }) => text.length));
+  const fittingFontSize = (width - 2 * PADDING) / (columnCount * GLYPH_WIDTH_RATIO);
+  const fontSize = Math.max(
+    Math.min(BASE_FONT_SIZE * totalTextScale, fittingFontSize),
+    MIN_FONT_SIZE * Math.max(1, totalTextScale / 1.3),
+  );
+  return (
+    <View onLayout={onLayout} style={styles.frame}>
+      <ScrollView horizontal bounces={false}>
+        <View style={styles.output}>
+          {lines.map(({ text, color }, index) => (
+            <NativeText key={index} allowFontScaling={false} style={styles.line(fontSize, color)}>
+              {text || ' '}
+            </NativeText>
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  frame: {
+    borderRadius: theme.radii.button,
+    overflow: 'hidden',
+    backgroundColor: theme.colors.terminal,
+  },
+  output: { padding: PADDING },
+  line: (fontSize: number, color: ColorName) => ({
+    fontFamily: theme.fontFamilies.monospace.regular,
+    fontVariant: ['no-contextual'],
+    fontSize,
+    lineHeight: fontSize * 1.55,
+    color: theme.colors[color],
+  }),
+}));

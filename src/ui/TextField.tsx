@@ -1,0 +1,115 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { Icon } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import type { ColorName } from './theme/colors';
+import { SIZES, type TextVariant } from './theme/themes';
+import { getFontStyle, getMaxSystemScale, type Typography } from './theme/typography';
+import { useTextScale } from './UiProvider';
+import { getVerdictAppearance } from './Verdict';
+
+export type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
+  /** Read by screen readers. The caller draws the visible label. */
+  label: string;
+  errorMessage?: string;
+  /** Marks a checked answer. */
+  isCorrect?: boolean;
+  /** Shows the focus ring even without focus, for the field that a keypad types into. */
+  isActive?: boolean;
+  variant?: TextVariant;
+  isMonospace?: boolean;
+  isCentered?: boolean;
+  leading?: ReactNode;
+  onFocus?: () => void;
+  onBlur?: () => void;
+  ref?: Ref<TextInput>;
+};
+
+export function TextField({
+  label,
+  errorMessage,
+  isCorrect,
+  isActive = false,
+  variant = 'label',
+  isMonospace = true,
+  isCentered = false,
+  leading,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const { colors } = useUnistyles().theme;
+  const textScale = useTextScale();
+  const [isFocused, setIsFocused] = useState(false);
+  const verdict = isCorrect === undefined ? undefined : getVerdictAppearance(isCorrect);
+  const hasRing = (isActive || isFocused) && !verdict;
+  const statusColor = errorMessage ? 'danger' : verdict?.tone;
+  const typography: Typography = { variant, isMonospace, weight: 'medium' };
+
+  return (
+    <Stack gap={4}>
+      <View style={styles.frame(statusColor ?? (hasRing ? 'primary' : 'border'), hasRing)}>
+        {leading}
+        <TextInput
+          aria-label={verdict ? `${label}, ${verdict.label.toLowerCase()}` : label}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          disableFullscreenUI
+          maxFontSizeMultiplier={getMaxSystemScale(variant, textScale)}
+          placeholderTextColor={colors.textSecondary}
+          onFocus={() => {
+            setIsFocused(true);
+            onFocus?.();
+          }}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
+          style={styles.input(typography, textScale, verdict?.tone ?? 'text', isCentered)}
+          {...inputProps}
+        />
+        {verdict && <Icon icon={verdict.icon} color={verdict.tone} size={18} />}
+      </View>
+      {errorMessage !== undefined && (
+        <Text role="alert" variant="caption" color="danger">
+          {errorMessage}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  frame: (borderColor: ColorName, hasRing: boolean) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 10,
+    borderRadius: theme.radii.field,
+    borderWidth: 1,
+    borderColor: theme.colors[borderColor],
+    outlineWidth: hasRing ? 3 : 0,
+    outlineStyle: 'solid',
+    outlineColor: theme.colors.primarySubtle,
+    backgroundColor: theme.colors.surface,
+  }),
+  input: (typography: Typography, textScale: number, color: ColorName, isCentered: boolean) => ({
+    ...getFontStyle(theme, typography, textScale),
+    // On iOS, a line height shifts the text of a single-line input downward.
+    lineHeight: undefined,
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: 0,
+    paddingVertical: 10,
+    // The frame draws the focus ring.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    color: theme.colors[color],
+    textAlign: isCentered ? 'center' : 'left',
+  }),
+}));

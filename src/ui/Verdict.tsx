@@ -1,0 +1,49 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { IconTile } from './IconTile';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { DURATIONS_MS } from './theme/themes';
+import { useHaptics } from './UiProvider';
+import { useAnimatedNumber } from './useAnimatedNumber';
+
+export function getVerdictAppearance(isCorrect: boolean) {
+  return isCorrect
+    ? ({ icon: Check, tone: 'success', label: 'Correct' } as const)
+    : ({ icon: X, tone: 'danger', label: 'Incorrect' } as const);
+}
+
+/** Plays the haptic of a result and reads `message` aloud, once, when the caller mounts. */
+export function useResultAnnouncement(isCorrect: boolean, message: string): void {
+  const playHaptic = useHaptics();
+  useEffect(() => {
+    playHaptic(isCorrect ? 'success' : 'error');
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [playHaptic, isCorrect, message]);
+}
+
+/** The result of an answer just given: an icon, a word, a color, a haptic and an announcement. */
+export function Verdict({ isCorrect, detail }: { isCorrect: boolean; detail: string }) {
+  const { icon, tone, label } = getVerdictAppearance(isCorrect);
+  const opacity = useAnimatedNumber(1, DURATIONS_MS.feedback, 0.2);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useResultAnnouncement(isCorrect, `${label}. ${detail}`);
+  return (
+    <Animated.View style={fadeStyle}>
+      <Row>
+        <IconTile icon={icon} tone={tone} size="large" />
+        <Stack gap={0} isFlexible>
+          <Text variant="subheading" color={tone}>
+            {label}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        </Stack>
+      </Row>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,22 @@
+export const DOUBLE_PRESS_WINDOW_MS = 200;
+
+/**
+ * Drops the second half of a double press. It is shared by all buttons, because the first press
+ * often replaces its button with another: Submit becomes Next.
+ */
+export function createPressGuard() {
+  let lockTimeout: ReturnType<typeof setTimeout> | undefined;
+
+  function releaseLock(): void {
+    clearTimeout(lockTimeout);
+    lockTimeout = undefined;
+  }
+
+  function tryAcquireLock(): boolean {
+    if (lockTimeout !== undefined) return false;
+    lockTimeout = setTimeout(releaseLock, DOUBLE_PRESS_WINDOW_MS);
+    return true;
+  }
+
+  return { tryAcquireLock, releaseLock };
+}

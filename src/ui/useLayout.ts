@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { SIZES } from './theme/themes';
+import { useTextScale } from './UiProvider';
+
+const MIN_WIDE_WIDTH = 700;
+const MIN_TALL_HEIGHT = 500;
+const MIN_FULL_HEIGHT = 700;
+const MIN_REGULAR_WIDTH = 350;
+
+export function useLayout() {
+  const { width, height, fontScale } = useWindowDimensions();
+  const totalTextScale = useTextScale() * fontScale;
+  const isLandscapePhone = height < MIN_TALL_HEIGHT && width > height;
+  return {
+    /** Two columns fit: a tablet, or a phone in landscape. */
+    isWide: width >= MIN_WIDE_WIDTH,
+    isTablet: width >= MIN_WIDE_WIDTH && !isLandscapePhone,
+    isLandscapePhone,
+    /** A small phone or large text: rows of controls should stack. */
+    isNarrow: width / totalTextScale < MIN_REGULAR_WIDTH,
+    /** Little height is left beside a keypad or a tall footer. */
+    isShort: height < MIN_FULL_HEIGHT,
+    totalTextScale,
+  };
+}
+
+/** Measures a view. Until its first layout, the width is that of a screen's reading column. */
+export function useMeasuredWidth() {
+  const windowWidth = useWindowDimensions().width;
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const columnWidth = Math.min(windowWidth - 2 * SIZES.screenMargin, SIZES.readingWidth);
+  return {
+    width: measuredWidth || columnWidth,
+    onLayout: (event: LayoutChangeEvent) => setMeasuredWidth(event.nativeEvent.layout.width),
+  };
+}
