@@ -8,6 +8,7 @@ const LAYERS = [
   'App.tsx',
   'navigation',
   'features',
+  'flows',
   'routes.ts',
   'components',
   'ui',

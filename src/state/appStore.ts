@@ -45,8 +45,7 @@ export async function loadAppStore(services: Services) {
     },
 
     handleBackground(): void {
-      const { examActor, settings: currentSettings } = store.getState();
-      if (currentSettings.isAutoPauseEnabled) examActor?.send({ type: 'PAUSE' });
+      if (store.getState().settings.isAutoPauseEnabled) examActions.pauseExam();
       void repository.retryWrites();
     },
 

@@ -58,6 +58,10 @@ export function createExamActions(context: StoreContext) {
     stopExamActor,
     discardExam,
 
+    pauseExam(): void {
+      store.getState().examActor?.send({ type: 'PAUSE' });
+    },
+
     /** Does nothing while another exam is unfinished. */
     startExam(mode: ExamMode): void {
       const { sessions } = store.getState().history;

@@ -3,6 +3,7 @@ import { sortBy } from '../domain/collections/arrays';
 import type { Question } from '../domain/content/question';
 import { isScoredExam } from '../domain/exam/scoring';
 import { deriveCardStates } from '../domain/flashcards/schedule';
+import type { History } from '../domain/history/history';
 import {
   isExamSession,
   isFlashcardSession,
@@ -34,8 +35,25 @@ export const selectScoredExams = memoizeByReference((sessions: Sessions) =>
   sortBy(sessions.filter(isScoredExam), (exam) => exam.submittedAt),
 );
 
-export function selectReviewQueue(sessions: Sessions, name: ReviewQueueName): Question[] {
-  return findQuestions(getQueuedQuestionIds(selectProgress(sessions), name));
+export const selectReviewQueues = memoizeByReference(
+  (sessions: Sessions): Record<ReviewQueueName, Question[]> => {
+    const getQueue = (name: ReviewQueueName) =>
+      findQuestions(getQueuedQuestionIds(selectProgress(sessions), name));
+    return {
+      missed: getQueue('missed'),
+      lowConfidence: getQueue('lowConfidence'),
+      confidentlyIncorrect: getQueue('confidentlyIncorrect'),
+    };
+  },
+);
+
+/** Least recently answered first, like the other review queues. */
+export function selectBookmarkedQuestions({ sessions, bookmarks }: History): Question[] {
+  const { statsByQuestionId } = selectProgress(sessions);
+  const questionIds = bookmarks.flatMap(({ questionId, isBookmarked }) =>
+    isBookmarked ? questionId : [],
+  );
+  return findQuestions(sortBy(questionIds, (id) => statsByQuestionId.get(id)?.lastScoredAt ?? ''));
 }
 
 export function selectUnfinishedExam(sessions: Sessions): ExamSession | undefined {
@@ -46,16 +64,18 @@ export function selectOpenStudySession(sessions: Sessions): StudySession | undef
   return sessions.filter(isStudySession).filter(isUnfinished).at(-1);
 }
 
-/** Leaves out the questions of an unfinished exam, whose keys must stay hidden. */
+/** The questions of the unfinished exam, whose keys must stay hidden. */
+export const selectWithheldQuestionIds = memoizeByReference((sessions: Sessions) => {
+  const items = selectUnfinishedExam(sessions)?.items ?? [];
+  return new Set(items.flatMap((item) => (item.kind === 'question' ? item.questionId : [])));
+});
+
 export function selectAvailableQuestions(
   sessions: Sessions,
   candidates: readonly Question[] = questions,
 ): Question[] {
-  const examItems = selectUnfinishedExam(sessions)?.items ?? [];
-  const examQuestionIds = new Set(
-    examItems.flatMap((item) => (item.kind === 'question' ? item.questionId : [])),
-  );
-  return candidates.filter(({ id }) => !examQuestionIds.has(id));
+  const withheldIds = selectWithheldQuestionIds(sessions);
+  return candidates.filter(({ id }) => !withheldIds.has(id));
 }
 
 export function selectSeenPercent(sessions: Sessions): number {

@@ -78,7 +78,15 @@ export function createStoreContext(
     return { id: createUuid(), nowMs: getNowMs(), shuffleSeed: drawSeed(random) };
   }
 
-  return { store, repository, services, saveRecords, findSession, saveSession, createSessionOrigin };
+  return {
+    store,
+    repository,
+    services,
+    saveRecords,
+    findSession,
+    saveSession,
+    createSessionOrigin,
+  };
 }
 
 export function setNotice(store: StoreApi<StoreState>, kind: NoticeKind, isShown: boolean): void {

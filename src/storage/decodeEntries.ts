@@ -38,5 +38,11 @@ export function decodeEntries(entries: readonly StoredEntry[]) {
     bookmarks: decodeMatching((key) => hasPrefix(key, 'bookmark'), bookmarkSchema),
     keyReveals: decodeMatching((key) => hasPrefix(key, 'keyReveal'), keyRevealSchema),
   };
-  return { history, settings: settings ?? DEFAULT_SETTINGS, drillChunks, corruptEntries, newerKeys };
+  return {
+    history,
+    settings: settings ?? DEFAULT_SETTINGS,
+    drillChunks,
+    corruptEntries,
+    newerKeys,
+  };
 }

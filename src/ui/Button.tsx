@@ -64,11 +64,7 @@ export function Button({
       >
         <Row gap={8} justify="center">
           {icon && <Icon icon={icon} color={foreground} size={18} />}
-          <Text
-            variant={isSmall ? 'control' : 'button'}
-            color={foreground}
-            align="center"
-          >
+          <Text variant={isSmall ? 'control' : 'button'} color={foreground} align="center">
             {label}
           </Text>
           {trailingIcon && <Icon icon={trailingIcon} color={foreground} size={18} />}

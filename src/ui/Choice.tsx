@@ -30,7 +30,12 @@ export function Choice({ shape, text, isSelected, isStruck, onPress, accessory }
         style={styles.target(Boolean(accessory))}
       >
         <SelectionMark shape={shape} isChecked={isSelected} />
-        <RichText text={text} color={isStruck ? 'textSecondary' : 'text'} isStruck={isStruck} isFlexible />
+        <RichText
+          text={text}
+          color={isStruck ? 'textSecondary' : 'text'}
+          isStruck={isStruck}
+          isFlexible
+        />
       </Touchable>
       {accessory}
     </View>

@@ -20,7 +20,14 @@ type PanelProps = {
   children?: ReactNode;
 };
 
-export function DialogPanel({ icon, tone = 'primary', title, message, buttons, children }: PanelProps) {
+export function DialogPanel({
+  icon,
+  tone = 'primary',
+  title,
+  message,
+  buttons,
+  children,
+}: PanelProps) {
   const { isLandscapePhone } = useLayout();
   return (
     <View style={styles.panel(isLandscapePhone)}>

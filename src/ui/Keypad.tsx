@@ -62,9 +62,20 @@ export function Keypad({
   return (
     <View style={styles.column(0)}>
       {shortcuts.length > 0 && (
-        <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.shortcuts}>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.shortcuts}
+        >
           {shortcuts.map((shortcut) => (
-            <Touchable key={shortcut} aria-label={`Insert ${shortcut}`} isSelection onPress={() => onInsert(shortcut)} style={styles.shortcut}>
+            <Touchable
+              key={shortcut}
+              aria-label={`Insert ${shortcut}`}
+              isSelection
+              onPress={() => onInsert(shortcut)}
+              style={styles.shortcut}
+            >
               <Text variant="control" color="primary" isMonospace>
                 {shortcut}
               </Text>
@@ -82,7 +93,10 @@ export function Keypad({
                   aria-label={SYMBOL_LABELS[character] ?? character}
                   isSelection
                   onPress={() => onInsert(character)}
-                  style={styles.key(character === '0' && row.length === 2 ? 2.07 : 1, 'surfaceMuted')}
+                  style={styles.key(
+                    character === '0' && row.length === 2 ? 2.07 : 1,
+                    'surfaceMuted',
+                  )}
                 >
                   <Text variant="heading" weight="medium">
                     {character}

@@ -40,7 +40,12 @@ export function ListRow({
     <>
       {leading}
       <Stack gap={0} isFlexible>
-        <Text variant="label" weight="semibold" color={titleColor} numberOfLines={maxTitleLineCount}>
+        <Text
+          variant="label"
+          weight="semibold"
+          color={titleColor}
+          numberOfLines={maxTitleLineCount}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

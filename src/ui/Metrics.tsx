@@ -8,11 +8,22 @@ export function Metrics({ metrics, isOnHero = false }: Props) {
   return (
     <Row gap={4} align="flex-start">
       {metrics.map(({ value, label }) => (
-        <Stack key={label} gap={0} isFlexible accessible role="group" aria-label={`${label}: ${value}`}>
+        <Stack
+          key={label}
+          gap={0}
+          isFlexible
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+        >
           <Text variant="heading" color={isOnHero ? 'heroText' : 'text'} align="center" isTabular>
             {value}
           </Text>
-          <Text variant="caption" color={isOnHero ? 'heroTextSecondary' : 'textSecondary'} align="center">
+          <Text
+            variant="caption"
+            color={isOnHero ? 'heroTextSecondary' : 'textSecondary'}
+            align="center"
+          >
             {label}
           </Text>
         </Stack>

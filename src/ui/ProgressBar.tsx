@@ -29,7 +29,12 @@ export const ProgressBar = memo(function ProgressBar({
   return (
     <Svg aria-hidden width="100%" height={height}>
       <Rect width="100%" height={height} rx={height / 2} fill={colors.surfaceMuted} />
-      <AnimatedRect animatedProps={animatedProps} height={height} rx={height / 2} fill={colors[color]} />
+      <AnimatedRect
+        animatedProps={animatedProps}
+        height={height}
+        rx={height / 2}
+        fill={colors[color]}
+      />
     </Svg>
   );
 });

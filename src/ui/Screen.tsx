@@ -21,6 +21,8 @@ type Props = {
   isWide?: boolean;
   /** For screens that show the system keyboard. */
   avoidsKeyboard?: boolean;
+  /** A new key remounts scrolling content at its top. The header and footer stay mounted. */
+  contentKey?: string | number;
   scrollRef?: Ref<ScrollView>;
 };
 
@@ -32,6 +34,7 @@ export function Screen({
   layout = 'scroll',
   isWide = false,
   avoidsKeyboard = false,
+  contentKey,
   scrollRef,
 }: Props) {
   const insets = useSafeAreaInsets();
@@ -46,7 +49,12 @@ export function Screen({
       <View style={styles.main(hasBottomFooter ? 0 : bottomInset)}>
         {header && <View style={styles.header(maxWidth)}>{header}</View>}
         {layout === 'scroll' && (
-          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+          <ScrollView
+            key={contentKey}
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.scrollContent}
+          >
             <View style={styles.content(maxWidth, false)}>{children}</View>
           </ScrollView>
         )}
@@ -62,7 +70,11 @@ export function Screen({
   );
   if (!avoidsKeyboard) return screen;
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={FILL_STYLE}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={FILL_STYLE}
+    >
       {screen}
     </KeyboardAvoidingView>
   );

@@ -30,7 +30,11 @@ export function SegmentedControl<Value>({ label, segments, value, onChange }: Pr
             style={styles.target}
           >
             <View style={styles.segment(isSelected)}>
-              <Text variant="control" color={isSelected ? 'primary' : 'textSecondary'} align="center">
+              <Text
+                variant="control"
+                color={isSelected ? 'primary' : 'textSecondary'}
+                align="center"
+              >
                 {segment.label}
               </Text>
             </View>

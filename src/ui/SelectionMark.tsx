@@ -13,7 +13,12 @@ export function SelectionMark({ shape, isChecked }: Props) {
     <View style={styles.mark(shape, isFilled)}>
       {isFilled && shape === 'radio' && <View style={styles.dot} />}
       {isFilled && shape === 'checkbox' && (
-        <Icon icon={isChecked === 'mixed' ? Minus : Check} color="onPrimary" size={14} strokeWidth={3} />
+        <Icon
+          icon={isChecked === 'mixed' ? Minus : Check}
+          color="onPrimary"
+          size={14}
+          strokeWidth={3}
+        />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -13,6 +13,10 @@ type Props = {
   onClose: () => void;
   children: ReactNode;
 };
+
+export function useSheetContentWidth(): number {
+  return Math.min(useWindowDimensions().width, SIZES.readingWidth) - 2 * SIZES.screenMargin;
+}
 
 /** A bottom sheet, shown inside an `Overlay`. */
 export function SheetPanel({ title, trailing, footer, onClose, children }: Props) {

@@ -13,7 +13,12 @@ const THUMB_TRAVEL = 20;
 
 const PALETTES = {
   surface: { label: 'text', caption: 'textSecondary', track: 'primary', thumb: 'onPrimary' },
-  hero: { label: 'heroText', caption: 'heroTextSecondary', track: 'heroAccent', thumb: 'heroStart' },
+  hero: {
+    label: 'heroText',
+    caption: 'heroTextSecondary',
+    track: 'heroAccent',
+    thumb: 'heroStart',
+  },
 } as const;
 
 type Props = {
@@ -26,7 +31,14 @@ type Props = {
 };
 
 /** A labelled switch. The whole row is its touch target. */
-export function Switch({ label, caption, leading, value, onChange, background = 'surface' }: Props) {
+export function Switch({
+  label,
+  caption,
+  leading,
+  value,
+  onChange,
+  background = 'surface',
+}: Props) {
   const palette = PALETTES[background];
   const offset = useAnimatedNumber(value ? THUMB_TRAVEL : 0, DURATIONS_MS.feedback);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -40,7 +52,11 @@ export function Switch({ label, caption, leading, value, onChange, background = 
     >
       {leading}
       <Stack gap={0} isFlexible>
-        <Text variant="label" weight={leading || caption ? 'semibold' : 'medium'} color={palette.label}>
+        <Text
+          variant="label"
+          weight={leading || caption ? 'semibold' : 'medium'}
+          color={palette.label}
+        >
           {label}
         </Text>
         {caption !== undefined && (

@@ -36,13 +36,21 @@ export function Table({ columns, rows, hasRowHeaders = false }: Props) {
                 const isColumnHeader = rowIndex === 0;
                 const isRowHeader = hasRowHeaders && columnIndex === 0;
                 return (
-                  <View key={columnIndex} role={isColumnHeader ? 'columnheader' : 'cell'} style={{ width: columnWidths[columnIndex] }}>
+                  <View
+                    key={columnIndex}
+                    role={isColumnHeader ? 'columnheader' : 'cell'}
+                    style={{ width: columnWidths[columnIndex] }}
+                  >
                     {isColumnHeader ? (
                       <Text variant="badge" color="textSecondary">
                         {cell}
                       </Text>
                     ) : (
-                      <Text variant={cellVariant} weight={isRowHeader ? 'semibold' : 'regular'} color={isRowHeader ? 'primary' : 'text'}>
+                      <Text
+                        variant={cellVariant}
+                        weight={isRowHeader ? 'semibold' : 'regular'}
+                        color={isRowHeader ? 'primary' : 'text'}
+                      >
                         {cell}
                       </Text>
                     )}

@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
+import { endOfDay } from 'date-fns/endOfDay';
 import { getElement, groupBy, sortBy } from '../collections/arrays';
 import type { Question } from '../content/question';
 import type { CardGrade } from '../history/items';
@@ -45,9 +45,10 @@ export function getDueQuestions(
   cardStates: ReadonlyMap<string, CardState>,
   nowMs: number,
 ): Question[] {
+  const endOfToday = endOfDay(nowMs).toISOString();
   const dueCards = questions.flatMap((question) => {
     const dueAt = cardStates.get(question.id)?.dueAt;
-    return dueAt && startOfDay(dueAt).getTime() <= nowMs ? { question, dueAt } : [];
+    return dueAt && dueAt <= endOfToday ? { question, dueAt } : [];
   });
   return sortBy(dueCards, ({ dueAt }) => dueAt).map(({ question }) => question);
 }

@@ -39,7 +39,9 @@ export function findWeakestObjectives(
   const measuredObjectives = objectives.flatMap((objective) => {
     const tally = talliesByObjectiveId.get(objective.id);
     const percent = getAccuracyPercent(tally, MIN_ATTEMPT_COUNT);
-    return tally && percent !== null ? { objective, percent, attemptCount: tally.attemptCount } : [];
+    return tally && percent !== null
+      ? { objective, percent, attemptCount: tally.attemptCount }
+      : [];
   });
   return sortBy(measuredObjectives, ({ percent }) => percent).slice(0, STUDY_NEXT_COUNT);
 }

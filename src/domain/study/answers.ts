@@ -11,7 +11,11 @@ export function scoreQuestion(question: Question, selectedIds: readonly string[]
 }
 
 /** Applies a press on `optionId`. At `selectCount`, a further option does not select. */
-export function toggleOption(question: Question, selectedIds: string[], optionId: string): string[] {
+export function toggleOption(
+  question: Question,
+  selectedIds: string[],
+  optionId: string,
+): string[] {
   if (question.type === 'single') return [optionId];
   const toggledIds = toggleElement(selectedIds, optionId);
   return toggledIds.length > question.selectCount ? selectedIds : toggledIds;

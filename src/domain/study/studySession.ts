@@ -19,6 +19,10 @@ function isCurrentItem(session: StudySession, itemIndex: number): boolean {
   return session.status === 'active' && session.currentIndex === itemIndex;
 }
 
+export function getCurrentQuestionId({ items, currentIndex }: StudySession): string {
+  return getElement<{ questionId: string }>(items, currentIndex).questionId;
+}
+
 function advanceSession<T extends StudySession>(session: T, nowMs: number): T {
   const nextIndex = session.currentIndex + 1;
   if (nextIndex === session.items.length) {

@@ -18,6 +18,7 @@ const tokens = {
   typeScale: {
     display: { fontSize: 48, lineHeight: 56, weight: 'bold', letterSpacing: -1 },
     title: { fontSize: 30, lineHeight: 36, weight: 'bold', letterSpacing: -0.6 },
+    figure: { fontSize: 25, lineHeight: 30, weight: 'bold', letterSpacing: -0.6 },
     heading: { fontSize: 20, lineHeight: 26, weight: 'bold', letterSpacing: -0.3 },
     subheading: { fontSize: 17, lineHeight: 24, weight: 'semibold', letterSpacing: -0.1 },
     body: { fontSize: 16, lineHeight: 24, weight: 'regular', letterSpacing: 0 },

@@ -13,6 +13,7 @@ export type Typography = {
 const MAX_TOTAL_SCALES: Record<TextVariant, number> = {
   display: 1.15,
   title: 1.3,
+  figure: 1.3,
   heading: 1.5,
   subheading: 1.7,
   body: 2,

@@ -1,0 +1,67 @@
+import { createStore, delMany, getMany, keys, set, setMany, type UseStore } from 'idb-keyval';
+import type { KeyValueStorage } from '../src/services/services';
+import { createKey } from '../src/storage/keys';
+import type { RecordChanges } from '../src/storage/repository';
+import { buildHistory, HISTORY_SIZES, type HistorySize } from '../testing/builders/history';
+import { writeRecords } from '../testing/builders/writeRecords';
+import { createFakeServices } from '../testing/fakes/createFakeServices';
+import { createMemoryStorage } from '../testing/fakes/createMemoryStorage';
+
+type Entries = [string, string][];
+
+type Scenario = {
+  /** Fills the scenario's database whenever it is empty. */
+  createEntries?: () => Promise<Entries>;
+  storageOverrides?: Partial<KeyValueStorage>;
+};
+
+async function encodeRecords(records: RecordChanges): Promise<Entries> {
+  const storage = createMemoryStorage();
+  await writeRecords(createFakeServices({ storage }), records);
+  return [...storage.values];
+}
+
+const encodeHistory = (size: HistorySize) => encodeRecords(buildHistory(size, Date.now()));
+const rejectCall = () => Promise.reject(new Error('simulated storage failure'));
+
+const SCENARIOS: Record<string, Scenario> = {
+  default: {},
+  'sample-history': { createEntries: () => encodeHistory(HISTORY_SIZES.sample) },
+  'usual-history': { createEntries: () => encodeHistory(HISTORY_SIZES.usual) },
+  'large-history': { createEntries: () => encodeHistory(HISTORY_SIZES.tenfold) },
+  'write-failure': { storageOverrides: { setItem: rejectCall } },
+  'read-failure': {
+    createEntries: () => encodeHistory(HISTORY_SIZES.sample),
+    storageOverrides: { multiGet: rejectCall },
+  },
+  'corrupt-storage': {
+    createEntries: async () => [
+      ...(await encodeHistory(HISTORY_SIZES.sample)),
+      [createKey('session', 'truncated'), '{"version":1,"da'],
+    ],
+  },
+};
+
+function createIndexedDbStorage(store: UseStore): KeyValueStorage {
+  return {
+    getAllKeys: () => keys<string>(store),
+    async multiGet(requestedKeys) {
+      const values = await getMany<string | undefined>([...requestedKeys], store);
+      return requestedKeys.map((key, index) => [key, values[index] ?? null]);
+    },
+    setItem: (key, value) => set(key, value, store),
+    multiRemove: (removedKeys) => delMany([...removedKeys], store),
+  };
+}
+
+/** Each scenario has its own IndexedDB database. localStorage fills at about 10,000 responses. */
+export async function openScenarioStorage(name: string): Promise<KeyValueStorage> {
+  const scenario = SCENARIOS[name];
+  if (!scenario)
+    throw new Error(`scenario "${name}" is not one of ${Object.keys(SCENARIOS).join(', ')}`);
+  const store = createStore(`network-trainer-${name}`, 'values');
+  if (scenario.createEntries && (await keys(store)).length === 0) {
+    await setMany(await scenario.createEntries(), store);
+  }
+  return { ...createIndexedDbStorage(store), ...scenario.storageOverrides };
+}

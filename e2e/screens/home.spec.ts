@@ -1,0 +1,46 @@
+import { test } from '../support/fixtures';
+
+test('tabs without history', async ({ app }) => {
+  await app.launch();
+  await app.getByText('Readiness by domain').waitFor();
+  await app.captureScreen('home-empty');
+  await app.tapButton('Review weak areas');
+  await app.captureScreen('review-empty');
+  await app.openTab('Exams');
+  await app.captureScreen('exams-empty');
+  await app.openTab('Stats');
+  await app.captureScreen('stats-empty');
+});
+
+test('home, review and settings with history', async ({ app }) => {
+  await app.launch({ scenario: 'sample-history' });
+  await app.getByText('Readiness by domain').waitFor();
+  await app.captureScreen('home');
+  await app.tapButton('Review weak areas');
+  await app.captureScreen('review');
+  await app.tapButton('Back');
+  await app.tapButton('Settings');
+  await app.captureScreen('settings');
+  await app.tapButton('Delete all history');
+  await app.captureScreen('settings-delete-dialog');
+});
+
+test('stats with history', async ({ app }) => {
+  await app.launch({ scenario: 'sample-history' });
+  await app.openTab('Stats');
+  await app.captureScreen('stats');
+  await app.tapRole('button', 'Expand Network Implementation');
+  await app.getByText(/^When you feel sure/).scrollIntoViewIfNeeded();
+  await app.captureScreen('stats-accuracy');
+  await app.tapButton('History');
+  await app.captureScreen('exam-history');
+});
+
+for (const scenario of ['read-failure', 'corrupt-storage', 'write-failure']) {
+  test(`notice for ${scenario}`, async ({ app }) => {
+    await app.launch({ scenario });
+    await app.tapButton('Start a guided session');
+    await app.getByRole('alert').waitFor();
+    await app.captureScreen(`notice-${scenario}`);
+  });
+}

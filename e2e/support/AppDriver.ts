@@ -1,0 +1,85 @@
+import { expect, test, type Locator, type Page } from '@playwright/test';
+import { DOUBLE_PRESS_WINDOW_MS } from '../../src/ui/pressGuard';
+import { findAccessibilityFaults, findLayoutFaults } from './screenAudit';
+
+type Role = Parameters<Page['getByRole']>[0];
+type Point = { x: number; y: number };
+
+const ANIMATION_DURATION_MS = 350;
+const DRAG_STEP_COUNT = 10;
+
+/** Operates the preview by touch, as a candidate would. */
+export class AppDriver {
+  private lastButtonTapMs = 0;
+
+  constructor(
+    readonly page: Page,
+    private readonly hasLargestText: boolean,
+  ) {}
+
+  async launch({ scenario = 'default', seed = 1 } = {}) {
+    await this.page.goto(`/?scenario=${scenario}&seed=${seed}`);
+    if (!this.hasLargestText) return;
+    await this.tapButton('Settings');
+    await this.tapRole('radio', 'Largest');
+    await this.tapButton('Back');
+  }
+
+  getByRole(role: Role, name?: string | RegExp): Locator {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  /** Screens under the current one stay in the document, so this keeps only visible matches. */
+  getByText(text: string | RegExp): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  /** For options, tabs, keys and other controls that accept rapid presses. */
+  async tapRole(role: Role, name: string | RegExp) {
+    await this.getByRole(role, name).tap();
+    this.lastButtonTapMs = 0;
+  }
+
+  /** For actions: waits until the press cannot count as the second half of a double press. */
+  async tapButton(name: string | RegExp) {
+    const waitMs = this.lastButtonTapMs + DOUBLE_PRESS_WINDOW_MS - Date.now();
+    // A timer in the page fires after the app's own, however busy the machine is.
+    await this.page.evaluate(
+      (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+      Math.max(waitMs, 0),
+    );
+    await this.getByRole('button', name).last().tap();
+    this.lastButtonTapMs = Date.now();
+  }
+
+  openTab(name: string) {
+    return this.tapRole('tab', name);
+  }
+
+  async dragByTouch(start: Point, end: Point, holdMs = 0) {
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+    await this.page.waitForTimeout(holdMs);
+    for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
+      const x = start.x + ((end.x - start.x) * step) / DRAG_STEP_COUNT;
+      const y = start.y + ((end.y - start.y) * step) / DRAG_STEP_COUNT;
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: [{ x, y }],
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await session.detach();
+  }
+
+  /** Saves `screenshots/<project>/<name>.png`, and audits the screen's layout and accessibility. */
+  async captureScreen(name: string) {
+    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    await this.page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
+    const faults = [
+      ...(await findLayoutFaults(this.page)),
+      ...(await findAccessibilityFaults(this.page)),
+    ];
+    expect.soft(faults, `faults on screen "${name}"`).toEqual([]);
+  }
+}

@@ -1,0 +1,25 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { AppDriver } from './AppDriver';
+
+export type AppOptions = { hasLargestText: boolean };
+
+/** Every test fails on a console error, and on a request for anything but the preview's files. */
+export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
+  hasLargestText: [false, { option: true }],
+  app: async ({ page, baseURL, hasLargestText }, provideFixture) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(`uncaught error: ${error.message}`));
+    page.on('console', (message) => {
+      if (message.type() === 'error') errors.push(`console error: ${message.text()}`);
+    });
+    await page.route(
+      (url) => url.origin !== baseURL,
+      (route) => {
+        errors.push(`external request: ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await provideFixture(new AppDriver(page, hasLargestText));
+    expect(errors).toEqual([]);
+  },
+});

@@ -1,0 +1,93 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { sortBy } from '../../domain/collections/arrays';
+import type { Question, QuestionOption } from '../../domain/content/question';
+import { shuffleOptions } from '../../domain/study/answers';
+import { Card } from '../../ui/Card';
+import { Divider } from '../../ui/Divider';
+import { Icon } from '../../ui/Icon';
+import { ListCard } from '../../ui/ListCard';
+import { ListRow } from '../../ui/ListRow';
+import { ResultCard } from '../../ui/ResultCard';
+import { RichText } from '../../ui/RichText';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+
+type Props = {
+  question: Question;
+  itemSeed: number;
+  selectedIds: readonly string[];
+  /** Shown under the explanation: the objective, and where to learn more. */
+  references: ReactNode;
+};
+
+function getResultCaption(isKey: boolean, isSelected: boolean): string {
+  if (!isSelected) return 'Correct answer';
+  return isKey ? 'Your answer · correct' : 'Your answer · incorrect';
+}
+
+function OtherOptions({ options }: { options: readonly QuestionOption[] }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <ListCard>
+      <ListRow
+        title={`Why not the other ${options.length === 1 ? 'one' : options.length}?`}
+        trailing={
+          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={18} />
+        }
+        aria-expanded={isExpanded}
+        isSelection
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded &&
+        options.map(({ id, text, rationale }) => (
+          <View key={id} accessible style={styles.otherOption}>
+            <RichText text={text} variant="label" weight="semibold" />
+            <RichText text={rationale} variant="label" color="textSecondary" />
+          </View>
+        ))}
+    </ListCard>
+  );
+}
+
+/** The key, the user's answer, the explanation and every option's rationale. */
+export function AnswerFeedback({ question, itemSeed, selectedIds, references }: Props) {
+  const isKey = ({ id }: QuestionOption) => question.correctIds.includes(id);
+  const isSelected = ({ id }: QuestionOption) => selectedIds.includes(id);
+  const options = shuffleOptions(question, itemSeed);
+  const markedOptions = options.filter((option) => isKey(option) || isSelected(option));
+  const otherOptions = options.filter((option) => !markedOptions.includes(option));
+  return (
+    <Stack>
+      <Stack gap={8}>
+        {sortBy(markedOptions, (option) => (isSelected(option) ? 0 : 1)).map((option) => (
+          <ResultCard
+            key={option.id}
+            isCorrect={isKey(option)}
+            caption={getResultCaption(isKey(option), isSelected(option))}
+            text={option.text}
+            detail={option.rationale}
+          />
+        ))}
+      </Stack>
+      <Card gap={8}>
+        <Row gap={8}>
+          <Icon icon={Lightbulb} color="primary" size={18} />
+          <Text role="heading" weight="semibold">
+            Why
+          </Text>
+        </Row>
+        <RichText text={question.explanation} variant="label" />
+        <Divider />
+        {references}
+      </Card>
+      {otherOptions.length > 0 && <OtherOptions options={otherOptions} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ otherOption: { gap: 2, paddingVertical: 12 } });

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { formatPercent, getScoreAppearance } from './scoreAppearance';
+
+type Props = {
+  title: string;
+  percent: number | null;
+  /** Replaces the formatted percentage. */
+  valueLabel?: string;
+  /** A row without it is drawn smaller, as the child of another. */
+  leading?: ReactNode;
+  /** Starts practice on the row's subject. */
+  onPress: () => void;
+};
+
+export function ScoreBarRow({ title, percent, valueLabel, leading, onPress }: Props) {
+  const variant = leading ? 'control' : 'caption';
+  const spokenValue = valueLabel ?? (percent === null ? 'no answers' : formatPercent(percent));
+  return (
+    <Touchable
+      aria-label={`Practice ${title}, ${spokenValue}`}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {leading}
+      <Stack gap={4} isFlexible>
+        <Row gap={8} align="flex-end">
+          <Text variant={variant} weight="medium" isFlexible>
+            {title}
+          </Text>
+          <Text
+            variant={variant}
+            weight={percent === null ? 'regular' : 'semibold'}
+            color={percent === null ? 'textSecondary' : 'text'}
+            isTabular
+          >
+            {valueLabel ?? formatPercent(percent)}
+          </Text>
+        </Row>
+        <ProgressBar percent={percent} color={getScoreAppearance(percent ?? 0).color} />
+      </Stack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 44, paddingVertical: 8 },
+});

@@ -1,0 +1,68 @@
+import Timer from 'lucide-react-native/icons/timer';
+import { PausedExamCard } from '../../components/PausedExamCard';
+import { EXAM_FORMATS } from '../../domain/exam/examFormats';
+import { RecentExams } from '../../flows/RecentExams';
+import { useExamFlow } from '../../flows/useExamFlow';
+import { useAppNavigation } from '../../routes';
+import { useFocusedHistory } from '../../state/hooks';
+import { selectScoredExams, selectUnfinishedExam } from '../../state/selectors';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { TabHeader } from '../../ui/headers';
+import { IconTile } from '../../ui/IconTile';
+import { Screen } from '../../ui/Screen';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { SimulationCard } from './SimulationCard';
+
+function CheckpointCard({ onStart }: { onStart: () => void }) {
+  const { title, questionCount, minuteCount } = EXAM_FORMATS.checkpoint;
+  return (
+    <Card>
+      <Row>
+        <IconTile icon={Timer} tone="primary" size="large" />
+        <Stack gap={0} isFlexible>
+          <Text role="heading" variant="subheading">
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {questionCount} questions · {minuteCount} minutes
+          </Text>
+        </Stack>
+      </Row>
+      <Button label="Start checkpoint" variant="secondary" isSmall onPress={onStart} />
+    </Card>
+  );
+}
+
+export function ExamsScreen() {
+  const navigation = useAppNavigation();
+  const { sessions, nowMs } = useFocusedHistory();
+  const unfinishedExam = selectUnfinishedExam(sessions);
+  const { startExam, resumeExam, dialog } = useExamFlow(unfinishedExam);
+  const exams = selectScoredExams(sessions);
+  const lastSimulation = exams.filter(({ mode }) => mode === 'simulation').at(-1);
+  return (
+    <Screen header={<TabHeader title="Exams" />}>
+      {unfinishedExam?.status === 'paused' && (
+        <PausedExamCard exam={unfinishedExam} onResume={resumeExam} />
+      )}
+      <SimulationCard
+        lastScorePercent={lastSimulation?.scorePercent}
+        onStart={() => startExam('simulation')}
+      />
+      <CheckpointCard onStart={() => startExam('checkpoint')} />
+      {exams.length > 0 && (
+        <>
+          <SectionHeader
+            title="Recent"
+            link={{ label: 'All', onPress: () => navigation.navigate('ExamHistory') }}
+          />
+          <RecentExams exams={exams} nowMs={nowMs} />
+        </>
+      )}
+      {dialog}
+    </Screen>
+  );
+}

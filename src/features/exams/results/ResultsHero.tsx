@@ -1,0 +1,69 @@
+import { HeroScoreRing } from '../../../components/stats/scoreRings';
+import { getMeanQuestionDurationMs } from '../../../domain/exam/examBreakdown';
+import { getTimeUsedMs } from '../../../domain/exam/examSession';
+import {
+  getPointsToPass,
+  isLikelyPass,
+  PASS_PERCENT,
+  roundPercent,
+  sumPoints,
+  type ScoredExam,
+} from '../../../domain/exam/scoring';
+import { formatDuration } from '../../../domain/time/format';
+import { Divider } from '../../../ui/Divider';
+import { HeroCard } from '../../../ui/HeroCard';
+import { Metrics } from '../../../ui/Metrics';
+import { Row, Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+
+function describeChange(exam: ScoredExam, previousExam: ScoredExam): string {
+  const change = roundPercent(exam.scorePercent) - roundPercent(previousExam.scorePercent);
+  if (change === 0) return `Level with the ${exam.mode} before.`;
+  return `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} on the ${exam.mode} before.`;
+}
+
+export function ResultsHero({
+  exam,
+  previousExam,
+}: {
+  exam: ScoredExam;
+  previousExam: ScoredExam | undefined;
+}) {
+  const points = sumPoints(exam.items);
+  const isLikely = isLikelyPass(exam.scorePercent);
+  const distanceToPass = isLikely
+    ? `You reached the ${PASS_PERCENT}% target.`
+    : `${getPointsToPass(points)} more correct would reach ${PASS_PERCENT}%.`;
+  return (
+    <HeroCard>
+      <Row gap={16}>
+        <HeroScoreRing percent={exam.scorePercent} />
+        <Stack gap={0} isFlexible>
+          <Text variant="caption" color="heroTextSecondary">
+            Pass estimate
+          </Text>
+          <Text variant="title" color="heroText">
+            {isLikely ? 'Likely' : 'Not yet'}
+          </Text>
+          <Text variant="caption" color="heroTextSecondary">
+            {distanceToPass} An estimate only.
+          </Text>
+        </Stack>
+      </Row>
+      <Divider color="heroTrack" />
+      <Metrics
+        isOnHero
+        metrics={[
+          { label: 'Correct', value: `${points.earned}/${points.possible}` },
+          { label: 'Time used', value: formatDuration(getTimeUsedMs(exam)) },
+          { label: 'Per question', value: formatDuration(getMeanQuestionDurationMs(exam.items)) },
+        ]}
+      />
+      {previousExam && (
+        <Text variant="caption" color="heroTextSecondary" align="center">
+          {describeChange(exam, previousExam)}
+        </Text>
+      )}
+    </HeroCard>
+  );
+}

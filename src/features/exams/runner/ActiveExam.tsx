@@ -1,0 +1,94 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Info from 'lucide-react-native/icons/info';
+import { memo, useEffect } from 'react';
+import { ConfidenceSelector } from '../../../components/question/ConfidenceSelector';
+import { getElement } from '../../../domain/collections/arrays';
+import type { ItemEdit } from '../../../domain/exam/examEdits';
+import type { ExamActor } from '../../../domain/exam/examMachine';
+import { getDisplayedConfidence } from '../../../domain/history/items';
+import { getItemSeed } from '../../../domain/study/answers';
+import { formatCount } from '../../../domain/text/format';
+import { useServices } from '../../../state/hooks';
+import { ButtonRow } from '../../../ui/ButtonRow';
+import { Callout } from '../../../ui/Callout';
+import { Screen } from '../../../ui/Screen';
+import { Row } from '../../../ui/Stack';
+import { useLayout } from '../../../ui/useLayout';
+import { ExamHeader } from './ExamHeader';
+import type { ExamPanel } from './ExamOverlay';
+import { ExamQuestion } from './ExamQuestion';
+import { NavigatorSidebar } from './NavigatorSidebar';
+import { useExamItems } from './useExamItems';
+
+type Props = { actor: ExamActor; onOpenPanel: (panel: ExamPanel) => void };
+
+export const ActiveExam = memo(function ActiveExam({ actor, onOpenPanel }: Props) {
+  const { setKeepAwake } = useServices();
+  const { isTablet } = useLayout();
+  const { items, currentIndex, openItem } = useExamItems(actor);
+  const { shuffleSeed, shortfallCount } = actor.getSnapshot().context.session;
+  const item = getElement(items, currentIndex);
+  const editItem = (edit: ItemEdit) => actor.send({ type: 'EDIT', itemIndex: currentIndex, edit });
+
+  useEffect(() => {
+    setKeepAwake(true);
+    return () => setKeepAwake(false);
+  }, [setKeepAwake]);
+
+  return (
+    <Row gap={0} align="stretch" isFlexible>
+      <Screen
+        contentKey={currentIndex}
+        header={
+          <ExamHeader
+            actor={actor}
+            onToggleFlag={() => editItem({ type: 'toggleFlag' })}
+            onOpenNavigator={isTablet ? undefined : () => onOpenPanel('navigator')}
+          />
+        }
+        footer={
+          <>
+            <ConfidenceSelector
+              value={getDisplayedConfidence(item)}
+              onChange={(confidence) => editItem({ type: 'setConfidence', confidence })}
+            />
+            <ButtonRow
+              buttons={[
+                {
+                  label: 'Prev',
+                  icon: ChevronLeft,
+                  variant: 'secondary',
+                  isDisabled: currentIndex === 0,
+                  onPress: () => openItem(currentIndex - 1),
+                },
+                currentIndex === items.length - 1
+                  ? { label: 'Submit exam', onPress: () => onOpenPanel('submit') }
+                  : {
+                      label: 'Next',
+                      trailingIcon: ChevronRight,
+                      onPress: () => openItem(currentIndex + 1),
+                    },
+              ]}
+            />
+          </>
+        }
+      >
+        {shortfallCount > 0 && currentIndex === 0 && (
+          <Callout
+            icon={Info}
+            tone="warning"
+            title="The mix is a little different"
+            message={`One domain ran short, so ${formatCount(shortfallCount, 'question')} came from the others.`}
+          />
+        )}
+        <ExamQuestion
+          item={item}
+          itemSeed={getItemSeed(shuffleSeed, currentIndex)}
+          onEdit={editItem}
+        />
+      </Screen>
+      {isTablet && <NavigatorSidebar actor={actor} onSubmit={() => onOpenPanel('submit')} />}
+    </Row>
+  );
+});

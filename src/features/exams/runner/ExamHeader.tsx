@@ -1,0 +1,43 @@
+import Flag from 'lucide-react-native/icons/flag';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Pause from 'lucide-react-native/icons/pause';
+import { getElement } from '../../../domain/collections/arrays';
+import type { ExamActor } from '../../../domain/exam/examMachine';
+import { IconButton } from '../../../ui/IconButton';
+import { ProgressBar } from '../../../ui/ProgressBar';
+import { Row, Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { ExamTimer } from './ExamTimer';
+import { useExamItems } from './useExamItems';
+
+type Props = { actor: ExamActor; onToggleFlag: () => void; onOpenNavigator?: () => void };
+
+export function ExamHeader({ actor, onToggleFlag, onOpenNavigator }: Props) {
+  const { items, currentIndex } = useExamItems(actor);
+  const { isFlagged } = getElement(items, currentIndex);
+  return (
+    <>
+      <Row gap={8}>
+        <IconButton icon={Pause} label="Pause" onPress={() => actor.send({ type: 'PAUSE' })} />
+        <Stack gap={0} isFlexible>
+          <ExamTimer actor={actor} />
+          <Text variant="caption" color="textSecondary">
+            Question {currentIndex + 1}/{items.length}
+          </Text>
+        </Stack>
+        <IconButton
+          icon={Flag}
+          label={isFlagged ? 'Remove flag' : 'Flag'}
+          tone={isFlagged ? 'warning' : undefined}
+          isFilled={isFlagged}
+          isSelection
+          onPress={onToggleFlag}
+        />
+        {onOpenNavigator && (
+          <IconButton icon={LayoutGrid} label="Question navigator" onPress={onOpenNavigator} />
+        )}
+      </Row>
+      <ProgressBar percent={(100 * (currentIndex + 1)) / items.length} height={4} />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Send from 'lucide-react-native/icons/send';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import type { ExamActor } from '../../../domain/exam/examMachine';
+import { isItemAnswered } from '../../../domain/exam/examSession';
+import { DialogPanel } from '../../../ui/Dialog';
+import { Overlay } from '../../../ui/Overlay';
+import { ItemCounts } from './ItemCounts';
+import { NavigatorSheet } from './NavigatorSheet';
+import { useExamItems } from './useExamItems';
+
+const PANEL_TITLES = {
+  navigator: 'Questions',
+  submit: 'Submit the exam?',
+  leave: 'Leave the exam?',
+  discard: 'Discard the exam?',
+};
+
+export type ExamPanel = keyof typeof PANEL_TITLES;
+
+type Props = {
+  actor: ExamActor;
+  panel: ExamPanel;
+  onChangePanel: (panel: ExamPanel | null) => void;
+  onPauseAndLeave: () => void;
+};
+
+export function ExamOverlay({ actor, panel, onChangePanel, onPauseAndLeave }: Props) {
+  const { items } = useExamItems(actor);
+  const closePanel = () => onChangePanel(null);
+  const title = PANEL_TITLES[panel];
+  const cancelButton = { label: 'Cancel', variant: 'plain', onPress: closePanel } as const;
+  const discardButton = {
+    label: 'Discard exam',
+    variant: 'danger',
+    onPress: () => actor.send({ type: 'DISCARD' }),
+  } as const;
+
+  const panels: Record<ExamPanel, ReactElement> = {
+    navigator: (
+      <NavigatorSheet actor={actor} onSubmit={() => onChangePanel('submit')} onClose={closePanel} />
+    ),
+    submit: (
+      <DialogPanel
+        icon={Send}
+        title={title}
+        message={
+          items.every(isItemAnswered)
+            ? "You can't change your answers afterward."
+            : 'Unanswered questions count as incorrect.'
+        }
+        buttons={[
+          { label: 'Submit', onPress: () => actor.send({ type: 'SUBMIT' }) },
+          { ...cancelButton, label: 'Keep working' },
+        ]}
+      >
+        <ItemCounts items={items} />
+      </DialogPanel>
+    ),
+    leave: (
+      <DialogPanel
+        icon={DoorOpen}
+        title={title}
+        message="Pause to keep your answers and stop the clock, or discard this attempt."
+        buttons={[
+          { label: 'Pause and leave', onPress: onPauseAndLeave },
+          discardButton,
+          cancelButton,
+        ]}
+      />
+    ),
+    discard: (
+      <DialogPanel
+        icon={Trash}
+        tone="danger"
+        title={title}
+        message="It won't be scored, and its answers won't count in your statistics."
+        buttons={[discardButton, cancelButton]}
+      />
+    ),
+  };
+
+  return (
+    <Overlay label={title} onClose={closePanel}>
+      {panels[panel]}
+    </Overlay>
+  );
+}

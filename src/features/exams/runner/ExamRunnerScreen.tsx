@@ -1,0 +1,67 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useSelector } from '@xstate/react';
+import { useEffect, useState } from 'react';
+import type { ExamActor } from '../../../domain/exam/examMachine';
+import { useAppNavigation } from '../../../routes';
+import { useStoreState } from '../../../state/hooks';
+import { Screen } from '../../../ui/Screen';
+import { ActiveExam } from './ActiveExam';
+import { ExamOverlay, type ExamPanel } from './ExamOverlay';
+import { PausedExam } from './PausedExam';
+
+function ExamRunner({ actor }: { actor: ExamActor }) {
+  const navigation = useAppNavigation();
+  const status = useSelector(actor, ({ context }) => context.session.status);
+  const sessionId = useSelector(actor, ({ context }) => context.session.id);
+  const [isLeaving, setIsLeaving] = useState(false);
+  const [panel, setPanel] = useState<ExamPanel | null>(null);
+
+  // Every change of status, expiry included, closes the open panel.
+  const [previousStatus, setPreviousStatus] = useState(status);
+  if (status !== previousStatus) {
+    setPreviousStatus(status);
+    setPanel(null);
+  }
+
+  usePreventRemove(status === 'active', () => setPanel('leave'));
+  useEffect(() => {
+    if (status === 'submitted' || status === 'expired') {
+      navigation.replace('ExamResults', { sessionId });
+    } else if (status === 'abandoned' || (status === 'paused' && isLeaving)) {
+      navigation.goBack();
+    }
+  }, [status, isLeaving, navigation, sessionId]);
+
+  function pauseAndLeave() {
+    setIsLeaving(true);
+    actor.send({ type: 'PAUSE' });
+  }
+
+  if (status !== 'active' && status !== 'paused') return <Screen>{null}</Screen>;
+  return (
+    <>
+      {status === 'active' ? (
+        <ActiveExam actor={actor} onOpenPanel={setPanel} />
+      ) : (
+        <PausedExam
+          actor={actor}
+          onLeave={navigation.goBack}
+          onDiscard={() => setPanel('discard')}
+        />
+      )}
+      {panel && (
+        <ExamOverlay
+          actor={actor}
+          panel={panel}
+          onChangePanel={setPanel}
+          onPauseAndLeave={pauseAndLeave}
+        />
+      )}
+    </>
+  );
+}
+
+export function ExamRunnerScreen() {
+  const actor = useStoreState(({ examActor }) => examActor);
+  return actor && <ExamRunner actor={actor} />;
+}

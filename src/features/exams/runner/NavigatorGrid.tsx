@@ -1,0 +1,118 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { isItemAnswered } from '../../../domain/exam/examSession';
+import type { ExamItem } from '../../../domain/history/session';
+import { Icon } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
+import { SIZES } from '../../../ui/theme/themes';
+import { Touchable } from '../../../ui/Touchable';
+
+const CELL_GAP = 8;
+const MIN_CELL_WIDTH = 48;
+
+const CELL_COLORS = {
+  current: { background: 'primary', border: 'primary', text: 'onPrimary' },
+  answered: { background: 'primarySubtle', border: 'primarySubtle', text: 'primary' },
+  unanswered: { background: 'surface', border: 'controlBorder', text: 'textSecondary' },
+} as const;
+
+type CellState = keyof typeof CELL_COLORS;
+
+type CellProps = {
+  itemIndex: number;
+  width: number;
+  isCurrent: boolean;
+  isAnswered: boolean;
+  isFlagged: boolean;
+  onOpen: (itemIndex: number) => void;
+};
+
+const Cell = memo(function Cell({
+  itemIndex,
+  width,
+  isCurrent,
+  isAnswered,
+  isFlagged,
+  onOpen,
+}: CellProps) {
+  const answerState = isAnswered ? 'answered' : 'unanswered';
+  const state = isCurrent ? 'current' : answerState;
+  const labelParts = [
+    `Question ${itemIndex + 1}`,
+    answerState,
+    isFlagged && 'flagged',
+    isCurrent && 'current',
+  ];
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      isSelection
+      onPress={() => onOpen(itemIndex)}
+      style={styles.cell(state, width)}
+    >
+      <Text variant="control" color={CELL_COLORS[state].text} isTabular>
+        {itemIndex + 1}
+      </Text>
+      {isFlagged && (
+        <View style={styles.flag}>
+          <Icon icon={Flag} color="heroStart" size={10} strokeWidth={3} />
+        </View>
+      )}
+    </Touchable>
+  );
+});
+
+type Props = {
+  items: readonly ExamItem[];
+  currentIndex: number;
+  width: number;
+  onOpen: (itemIndex: number) => void;
+};
+
+export function NavigatorGrid({ items, currentIndex, width, onOpen }: Props) {
+  const columnCount = Math.floor((width + CELL_GAP) / (MIN_CELL_WIDTH + CELL_GAP));
+  const cellWidth = Math.floor((width + CELL_GAP) / columnCount) - CELL_GAP;
+  return (
+    <View style={styles.grid}>
+      {items.map((item, itemIndex) => (
+        <Cell
+          key={itemIndex}
+          itemIndex={itemIndex}
+          width={cellWidth}
+          isCurrent={itemIndex === currentIndex}
+          isAnswered={isItemAnswered(item)}
+          isFlagged={item.isFlagged}
+          onOpen={onOpen}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  // The negative margin keeps a full row from wrapping on a rounding error.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CELL_GAP, marginRight: -2, paddingTop: 4 },
+  cell: (state: CellState, width: number) => ({
+    width,
+    height: SIZES.touchTarget + 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radii.field,
+    borderWidth: 1,
+    borderStyle: state === 'unanswered' ? 'dashed' : 'solid',
+    borderColor: theme.colors[CELL_COLORS[state].border],
+    backgroundColor: theme.colors[CELL_COLORS[state].background],
+  }),
+  flag: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    padding: 3,
+    borderRadius: theme.radii.pill,
+    borderWidth: 2,
+    borderColor: theme.colors.surface,
+    backgroundColor: theme.colors.chartMedium,
+  },
+}));

@@ -1,0 +1,71 @@
+import { REVIEW_QUEUE_IDENTITIES } from '../../components/reviewQueueIdentity';
+import type { Session } from '../../domain/history/session';
+import { REVIEW_QUEUE_NAMES } from '../../domain/review/reviewQueues';
+import { selectReviewQueues } from '../../state/selectors';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { ListCard } from '../../ui/ListCard';
+import { ListRow } from '../../ui/ListRow';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useLayout } from '../../ui/useLayout';
+
+type Props = { sessions: readonly Session[]; onPress: () => void };
+
+export function QueueCounts({ sessions, onPress }: Props) {
+  const { isNarrow } = useLayout();
+  const queues = REVIEW_QUEUE_NAMES.map((name) => {
+    const { title, icon, tone } = REVIEW_QUEUE_IDENTITIES[name];
+    const questionCount = selectReviewQueues(sessions)[name].length;
+    return {
+      title,
+      label: `${title}: ${questionCount}`,
+      icon: <Icon icon={icon} color={tone} size={18} />,
+      count: (
+        <Text variant="heading" isTabular>
+          {questionCount}
+        </Text>
+      ),
+    };
+  });
+
+  if (isNarrow) {
+    return (
+      <ListCard>
+        {queues.map(({ title, label, icon, count }) => (
+          <ListRow
+            key={title}
+            aria-label={label}
+            leading={icon}
+            title={title}
+            trailing={count}
+            onPress={onPress}
+          />
+        ))}
+      </ListCard>
+    );
+  }
+  return (
+    <Row gap={8} align="stretch">
+      {queues.map(({ title, label, icon, count }) => (
+        <Card
+          key={title}
+          aria-label={label}
+          gap={2}
+          paddingHorizontal={12}
+          paddingVertical={12}
+          isFlexible
+          onPress={onPress}
+        >
+          <Row gap={4} justify="space-between">
+            {count}
+            {icon}
+          </Row>
+          <Text variant="caption" color="textSecondary">
+            {title}
+          </Text>
+        </Card>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,30 @@
+import { ActivityIndicator, Image, View } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import splashIcon from '../../../assets/splash-icon.png';
+
+/** Equals `imageWidth` of the splash screen in app.json. */
+const ICON_SIZE = 200;
+
+/** Continues the native splash screen until the fonts and the history are loaded. */
+export function LoadingScreen() {
+  const { colors } = useUnistyles().theme;
+  return (
+    <View style={styles.screen}>
+      <Image alt="Network Trainer" source={splashIcon} fadeDuration={0} style={styles.icon} />
+      <View style={styles.indicator}>
+        <ActivityIndicator aria-label="Loading your history" color={colors.heroTextSecondary} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: theme.colors.heroStart,
+  },
+  icon: { width: ICON_SIZE, height: ICON_SIZE },
+  indicator: { position: 'absolute', bottom: '15%' },
+}));

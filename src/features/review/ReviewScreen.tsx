@@ -1,0 +1,89 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { domains } from '../../catalog/blueprint';
+import {
+  BOOKMARK_QUEUE_IDENTITY,
+  REVIEW_QUEUE_IDENTITIES,
+} from '../../components/reviewQueueIdentity';
+import { EMPTY_SCOPE } from '../../domain/history/session';
+import { MAX_REVIEW_QUESTION_COUNT } from '../../domain/review/reviewQueues';
+import { filterQuestions } from '../../domain/study/scope';
+import { useStudyFlow } from '../../flows/useStudyFlow';
+import { useAppNavigation } from '../../routes';
+import { useFocusedHistory } from '../../state/hooks';
+import {
+  selectAvailableQuestions,
+  selectBookmarkedQuestions,
+  selectReviewQueues,
+} from '../../state/selectors';
+import { EmptyState } from '../../ui/EmptyState';
+import { FilterChips } from '../../ui/FilterChips';
+import { BackHeader } from '../../ui/headers';
+import { Screen } from '../../ui/Screen';
+import { EMPTY_QUEUE_MESSAGE, QueueCard } from './QueueCard';
+
+const QUEUE_NAMES_BY_URGENCY = ['confidentlyIncorrect', 'missed', 'lowConfidence'] as const;
+
+const DOMAIN_FILTERS = [
+  { value: null, label: 'All domains' },
+  ...domains.map(({ id, shortName }) => ({ value: id, label: shortName })),
+];
+
+export function ReviewScreen() {
+  const navigation = useAppNavigation();
+  const history = useFocusedHistory();
+  const { startPractice, startReview } = useStudyFlow();
+  const [domainId, setDomainId] = useState<string | null>(null);
+  const header = <BackHeader title="Review" onBack={navigation.goBack} />;
+  const allQueues = [
+    ...QUEUE_NAMES_BY_URGENCY.map((name) => ({
+      identity: REVIEW_QUEUE_IDENTITIES[name],
+      questions: selectReviewQueues(history.sessions)[name],
+    })),
+    { identity: BOOKMARK_QUEUE_IDENTITY, questions: selectBookmarkedQuestions(history) },
+  ];
+
+  if (allQueues.every(({ questions }) => questions.length === 0)) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={CircleCheck}
+          title={EMPTY_QUEUE_MESSAGE}
+          message="Questions that you miss, doubt or bookmark collect here."
+          action={{ label: 'Start a guided session', onPress: () => startPractice() }}
+        />
+      </Screen>
+    );
+  }
+
+  const scope = { ...EMPTY_SCOPE, domainIds: domainId ? [domainId] : [] };
+  const queues = allQueues.map((queue) => ({
+    ...queue,
+    questions: filterQuestions(queue.questions, scope, false),
+  }));
+  const mostUrgentQueue = queues.find(({ questions }) => questions.length > 0);
+  return (
+    <Screen header={header}>
+      <FilterChips
+        label="Domain"
+        filters={DOMAIN_FILTERS}
+        value={domainId}
+        onChange={setDomainId}
+      />
+      {queues.map((queue) => {
+        const available = selectAvailableQuestions(history.sessions, queue.questions);
+        const sessionQuestions = available.slice(0, MAX_REVIEW_QUESTION_COUNT);
+        return (
+          <QueueCard
+            key={queue.identity.title}
+            identity={queue.identity}
+            queuedCount={queue.questions.length}
+            sessionQuestionCount={sessionQuestions.length}
+            isPrimary={queue === mostUrgentQueue}
+            onStart={() => startReview(sessionQuestions)}
+          />
+        );
+      })}
+    </Screen>
+  );
+}

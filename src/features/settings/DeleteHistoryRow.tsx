@@ -1,0 +1,51 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useActions } from '../../state/hooks';
+import { Dialog } from '../../ui/Dialog';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+
+const SUBTITLES = {
+  idle: undefined,
+  confirming: undefined,
+  deleting: 'Deleting…',
+  deleted: 'History deleted',
+  failed: "Couldn't finish deleting. Try again.",
+};
+
+export function DeleteHistoryRow() {
+  const { deleteHistory } = useActions();
+  const [status, setStatus] = useState<keyof typeof SUBTITLES>('idle');
+  const closeDialog = () => setStatus('idle');
+
+  async function confirmDeletion() {
+    setStatus('deleting');
+    setStatus((await deleteHistory()) ? 'deleted' : 'failed');
+  }
+
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon={Trash} tone="danger" />}
+        title="Delete all history"
+        titleColor="danger"
+        subtitle={SUBTITLES[status]}
+        trailing={null}
+        onPress={() => setStatus('confirming')}
+      />
+      {status === 'confirming' && (
+        <Dialog
+          icon={Trash}
+          tone="danger"
+          title="Delete all history?"
+          message="Your answers, exams, flashcard progress, drills and bookmarks will be gone for good. The questions and your settings stay."
+          buttons={[
+            { label: 'Delete', variant: 'danger', onPress: confirmDeletion },
+            { label: 'Cancel', variant: 'plain', onPress: closeDialog },
+          ]}
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import { formatPercent } from '../../components/stats/scoreAppearance';
+import { getAccuracyPercent } from '../../domain/stats/tally';
+import { formatInteger } from '../../domain/text/format';
+import { useStudyFlow } from '../../flows/useStudyFlow';
+import { useFocusedHistory } from '../../state/hooks';
+import {
+  selectAccuracy,
+  selectProgress,
+  selectScoredExams,
+  selectSeenPercent,
+} from '../../state/selectors';
+import { Card } from '../../ui/Card';
+import { Columns } from '../../ui/Columns';
+import { EmptyState } from '../../ui/EmptyState';
+import { TabHeader } from '../../ui/headers';
+import { Metrics } from '../../ui/Metrics';
+import { Screen } from '../../ui/Screen';
+import { AccuracySection } from './AccuracySection';
+import { CalibrationSection } from './CalibrationSection';
+import { ExamScoresSection } from './ExamScoresSection';
+import { StudyNextSection } from './StudyNextSection';
+
+export function StatsScreen() {
+  const { sessions, drillAttempts, nowMs } = useFocusedHistory();
+  const { startPractice } = useStudyFlow();
+  const accuracy = selectAccuracy(sessions);
+  const exams = selectScoredExams(sessions);
+  const hasHistory = accuracy.overall.attemptCount + exams.length + drillAttempts.length > 0;
+
+  return (
+    <Screen isWide header={<TabHeader title="Stats" />}>
+      {hasHistory ? (
+        <Columns
+          first={
+            <>
+              <Card paddingHorizontal={8}>
+                <Metrics
+                  metrics={[
+                    { label: 'Answers', value: formatInteger(accuracy.overall.attemptCount) },
+                    {
+                      label: 'Accuracy',
+                      value: formatPercent(getAccuracyPercent(accuracy.overall)),
+                    },
+                    { label: 'Bank seen', value: `${Math.floor(selectSeenPercent(sessions))}%` },
+                  ]}
+                />
+              </Card>
+              <StudyNextSection accuracy={accuracy} />
+              <ExamScoresSection exams={exams} nowMs={nowMs} />
+            </>
+          }
+          second={
+            <>
+              <AccuracySection accuracy={accuracy} />
+              <CalibrationSection calibration={selectProgress(sessions).calibration} />
+            </>
+          }
+        />
+      ) : (
+        <EmptyState
+          icon={ChartNoAxesColumn}
+          title="No stats yet"
+          message="Answer a few questions to see where you are strong and what to study next."
+          action={{ label: 'Start a guided session', onPress: () => startPractice() }}
+        />
+      )}
+    </Screen>
+  );
+}

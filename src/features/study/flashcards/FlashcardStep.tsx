@@ -1,0 +1,83 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { getElement } from '../../../domain/collections/arrays';
+import type { Question } from '../../../domain/content/question';
+import { FIRST_BOX, getIntervalDays, getNextBox } from '../../../domain/flashcards/schedule';
+import { CARD_GRADES } from '../../../domain/history/items';
+import type { FlashcardSession } from '../../../domain/history/session';
+import { formatCount } from '../../../domain/text/format';
+import { useActions, useStoreState } from '../../../state/hooks';
+import { selectCardStates } from '../../../state/selectors';
+import { useStopwatch } from '../../../state/useStopwatch';
+import { Button } from '../../../ui/Button';
+import { ButtonRow } from '../../../ui/ButtonRow';
+import { Screen } from '../../../ui/Screen';
+import { Row } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { useHaptics } from '../../../ui/UiProvider';
+import { SessionHeader } from '../SessionHeader';
+import { Flashcard } from './Flashcard';
+import { GRADE_BUTTONS } from './gradeButtons';
+
+export function FlashcardStep({
+  session,
+  question,
+}: {
+  session: FlashcardSession;
+  question: Question;
+}) {
+  const { revealCard, gradeCard, leaveItem } = useActions();
+  const playHaptic = useHaptics();
+  const getElapsedMs = useStopwatch();
+  const box = useStoreState(
+    ({ history }) => selectCardStates(history.sessions).get(question.id)?.box ?? FIRST_BOX,
+  );
+  const target = { sessionId: session.id, itemIndex: session.currentIndex };
+  const isRevealed = getElement(session.items, session.currentIndex).revealedAt !== null;
+  const revealAnswer = () => revealCard(target);
+  const skipCard = () => leaveItem(target);
+
+  const gradeButtons = CARD_GRADES.map((grade) => {
+    const dayCount = getIntervalDays(getNextBox(box, grade));
+    return {
+      ...GRADE_BUTTONS[grade],
+      caption: dayCount === 0 ? 'today' : formatCount(dayCount, 'day'),
+      onPress: () => {
+        playHaptic('selection');
+        gradeCard(target, grade, getElapsedMs());
+      },
+    };
+  });
+
+  return (
+    <Screen
+      layout="fixed"
+      header={<SessionHeader session={session} />}
+      footer={
+        isRevealed ? (
+          <ButtonRow buttons={gradeButtons} />
+        ) : (
+          <Button label="Show answer" onPress={revealAnswer} />
+        )
+      }
+    >
+      <Flashcard
+        question={question}
+        isRevealed={isRevealed}
+        onReveal={revealAnswer}
+        onSwipe={skipCard}
+      />
+      <Row>
+        <Text variant="caption" color="textSecondary" isFlexible>
+          Swipe for the next card
+        </Text>
+        <Button
+          label="Skip"
+          trailingIcon={ChevronRight}
+          variant="secondary"
+          isSmall
+          onPress={skipCard}
+        />
+      </Row>
+    </Screen>
+  );
+}

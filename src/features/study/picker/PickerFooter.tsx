@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { formatCount } from '../../../domain/text/format';
+import { Button } from '../../../ui/Button';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { Row, Stack } from '../../../ui/Stack';
+import { Switch } from '../../../ui/Switch';
+
+const COUNT_SEGMENTS = [10, 20, 40].map((value) => ({ value, label: String(value) }));
+
+type Props = {
+  itemNoun: 'question' | 'card';
+  availableCount: number;
+  isHardOnly: boolean;
+  onChangeHardOnly: (isHardOnly: boolean) => void;
+  onStart: (questionCount: number) => void;
+};
+
+export function PickerFooter({
+  itemNoun,
+  availableCount,
+  isHardOnly,
+  onChangeHardOnly,
+  onStart,
+}: Props) {
+  const [requestedCount, setRequestedCount] = useState(10);
+  const questionCount = Math.min(requestedCount, availableCount);
+  const isShort = questionCount > 0 && questionCount < requestedCount;
+  return (
+    <>
+      <Row gap={16}>
+        <SegmentedControl
+          label="Count"
+          segments={COUNT_SEGMENTS}
+          value={requestedCount}
+          onChange={setRequestedCount}
+        />
+        <Stack isFlexible>
+          <Switch label="Include hard only" value={isHardOnly} onChange={onChangeHardOnly} />
+        </Stack>
+      </Row>
+      <Button
+        label={
+          questionCount > 0
+            ? `Start ${formatCount(questionCount, itemNoun)}`
+            : 'Nothing in this selection'
+        }
+        caption={isShort ? 'All that this selection has' : undefined}
+        isDisabled={questionCount === 0}
+        onPress={() => onStart(questionCount)}
+      />
+    </>
+  );
+}

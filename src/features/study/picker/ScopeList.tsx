@@ -1,0 +1,62 @@
+import { memo, useCallback, useState } from 'react';
+import { domains } from '../../../catalog/blueprint';
+import { groupBy, sumBy, toggleElement } from '../../../domain/collections/arrays';
+import type { Question } from '../../../domain/content/question';
+import type { Accuracy } from '../../../domain/stats/accuracy';
+import {
+  createScopeTree,
+  getCheckedState,
+  getNodeTally,
+  listVisibleNodes,
+  type ScopeNode,
+} from '../../../domain/study/scopeTree';
+import { List } from '../../../ui/List';
+import { ListCardSegment } from '../../../ui/ListCard';
+import { ScopeRow } from './ScopeRow';
+
+const SCOPE_TREE = createScopeTree(domains);
+
+type Props = {
+  questions: readonly Question[];
+  accuracy: Accuracy;
+  selectedTopics: readonly string[];
+  onToggleChecked: (node: ScopeNode) => void;
+};
+
+export const ScopeList = memo(function ScopeList({
+  questions,
+  accuracy,
+  selectedTopics,
+  onToggleChecked,
+}: Props) {
+  const [expandedIds, setExpandedIds] = useState<string[]>([]);
+  const toggleExpanded = useCallback(
+    ({ id }: ScopeNode) => setExpandedIds((ids) => toggleElement(ids, id)),
+    [],
+  );
+  const nodes = listVisibleNodes(SCOPE_TREE, expandedIds);
+  const questionsByTopic = groupBy(questions, (question) => question.topic);
+  return (
+    <List
+      rows={nodes}
+      getKey={(node) => node.id}
+      estimatedRowHeight={60}
+      renderRow={(node, index) => (
+        <ListCardSegment
+          isFirst={node.level === 'domain'}
+          isLast={(nodes[index + 1]?.level ?? 'domain') === 'domain'}
+        >
+          <ScopeRow
+            node={node}
+            questionCount={sumBy(node.topics, (topic) => questionsByTopic.get(topic)?.length ?? 0)}
+            tally={getNodeTally(node, accuracy)}
+            isChecked={getCheckedState(node, selectedTopics)}
+            isExpanded={expandedIds.includes(node.id)}
+            onToggleChecked={onToggleChecked}
+            onToggleExpanded={toggleExpanded}
+          />
+        </ListCardSegment>
+      )}
+    />
+  );
+});

@@ -1,0 +1,76 @@
+import { useCallback, useMemo, useState } from 'react';
+import { getDueQuestions } from '../../../domain/flashcards/schedule';
+import { EMPTY_SCOPE } from '../../../domain/history/session';
+import { filterQuestions } from '../../../domain/study/scope';
+import { toggleNode, type ScopeNode } from '../../../domain/study/scopeTree';
+import { useStudyFlow } from '../../../flows/useStudyFlow';
+import { useFocusedHistory } from '../../../state/hooks';
+import {
+  selectAccuracy,
+  selectAvailableQuestions,
+  selectCardStates,
+} from '../../../state/selectors';
+import { TabHeader } from '../../../ui/headers';
+import { Screen } from '../../../ui/Screen';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { PickerFooter } from './PickerFooter';
+import { ScopeList } from './ScopeList';
+
+export function StudyPickerScreen() {
+  const { sessions, nowMs } = useFocusedHistory();
+  const { startSession } = useStudyFlow();
+  const [mode, setMode] = useState<'guided' | 'flashcards'>('guided');
+  const [isHardOnly, setIsHardOnly] = useState(false);
+  const [topics, setTopics] = useState<string[]>([]);
+  const toggleChecked = useCallback(
+    (node: ScopeNode) => setTopics((selected) => toggleNode(node, selected)),
+    [],
+  );
+
+  const questions = useMemo(
+    () => filterQuestions(selectAvailableQuestions(sessions), EMPTY_SCOPE, isHardOnly),
+    [sessions, isHardOnly],
+  );
+  const scope = { ...EMPTY_SCOPE, topics };
+  const scopedQuestions = filterQuestions(questions, scope, false);
+  const dueCount = getDueQuestions(scopedQuestions, selectCardStates(sessions), nowMs).length;
+
+  return (
+    <Screen
+      layout="list"
+      header={
+        <>
+          <TabHeader title="Study" />
+          <SegmentedControl
+            label="Mode"
+            segments={[
+              { value: 'guided', label: 'Guided' },
+              {
+                value: 'flashcards',
+                label: dueCount > 0 ? `Flashcards · ${dueCount} due` : 'Flashcards',
+              },
+            ]}
+            value={mode}
+            onChange={setMode}
+          />
+        </>
+      }
+      footer={
+        <PickerFooter
+          itemNoun={mode === 'guided' ? 'question' : 'card'}
+          availableCount={scopedQuestions.length}
+          isHardOnly={isHardOnly}
+          onChangeHardOnly={setIsHardOnly}
+          onStart={(questionCount) => startSession({ mode, scope, isHardOnly, questionCount })}
+        />
+      }
+    >
+      <ScopeList
+        questions={questions}
+        accuracy={selectAccuracy(sessions)}
+        selectedTopics={topics}
+        onToggleChecked={toggleChecked}
+      />
+    </Screen>
+  );
+}

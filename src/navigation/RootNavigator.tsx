@@ -1,0 +1,52 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo, useMemo } from 'react';
+import { useUnistyles } from 'react-native-unistyles';
+import { ExamHistoryScreen } from '../features/exams/ExamHistoryScreen';
+import { ExamResultsScreen } from '../features/exams/results/ExamResultsScreen';
+import { ExamRunnerScreen } from '../features/exams/runner/ExamRunnerScreen';
+import { ItemReviewScreen } from '../features/review/ItemReviewScreen';
+import { FlashcardsScreen } from '../features/study/flashcards/FlashcardsScreen';
+import { GuidedSessionScreen } from '../features/study/guided/GuidedSessionScreen';
+import type { RootStackParams } from '../routes';
+import { useStoreState } from '../state/hooks';
+import { TabNavigator } from './TabNavigator';
+
+const RootStack = createNativeStackNavigator<RootStackParams>();
+
+/** An exam whose timer is running is always on screen, also after a relaunch. */
+const RUNNING_EXAM_STATE = { routes: [{ name: 'Tabs' }, { name: 'ExamRunner' }] };
+
+export const RootNavigator = memo(function RootNavigator() {
+  const { background } = useUnistyles().theme.colors;
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+  const isExamRunning = useStoreState(
+    ({ examActor }) => examActor?.getSnapshot().value === 'active',
+  );
+  return (
+    <NavigationContainer
+      theme={theme}
+      initialState={isExamRunning ? RUNNING_EXAM_STATE : undefined}
+    >
+      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        <RootStack.Screen name="Tabs" component={TabNavigator} />
+
+        <RootStack.Screen name="GuidedSession" component={GuidedSessionScreen} />
+        {/* The back swipe would compete with the swipe to the next card. */}
+        <RootStack.Screen
+          name="Flashcards"
+          component={FlashcardsScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <RootStack.Screen name="ItemReview" component={ItemReviewScreen} />
+
+        <RootStack.Screen name="ExamRunner" component={ExamRunnerScreen} />
+        <RootStack.Screen name="ExamResults" component={ExamResultsScreen} />
+        <RootStack.Screen name="ExamHistory" component={ExamHistoryScreen} />
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+});

@@ -1,0 +1,39 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { DrillsScreen } from '../features/drills/DrillsScreen';
+import { ExamsScreen } from '../features/exams/ExamsScreen';
+import { HomeScreen } from '../features/home/HomeScreen';
+import { ReviewScreen } from '../features/review/ReviewScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { StatsScreen } from '../features/stats/StatsScreen';
+import { StudyPickerScreen } from '../features/study/picker/StudyPickerScreen';
+import type { HomeStackParams, TabParams } from '../routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+const HomeStack = createNativeStackNavigator<HomeStackParams>();
+
+function HomeNavigator() {
+  return (
+    <HomeStack.Navigator screenOptions={{ headerShown: false }}>
+      <HomeStack.Screen name="Home" component={HomeScreen} />
+      <HomeStack.Screen name="Review" component={ReviewScreen} />
+      <HomeStack.Screen name="Settings" component={SettingsScreen} />
+    </HomeStack.Navigator>
+  );
+}
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="HomeTab" component={HomeNavigator} />
+      <Tabs.Screen name="StudyTab" component={StudyPickerScreen} />
+      <Tabs.Screen name="DrillsTab" component={DrillsScreen} />
+      <Tabs.Screen name="ExamsTab" component={ExamsScreen} />
+      <Tabs.Screen name="StatsTab" component={StatsScreen} />
+    </Tabs.Navigator>
+  );
+}

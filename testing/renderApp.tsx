@@ -1,0 +1,91 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+import { App } from '../src/App';
+import type { Services } from '../src/services/services';
+import { decodeEntries } from '../src/storage/decodeEntries';
+import { readEntries } from '../src/storage/readEntries';
+import type { RecordChanges } from '../src/storage/repository';
+import { DOUBLE_PRESS_WINDOW_MS } from '../src/ui/pressGuard';
+import { writeRecords } from './builders/writeRecords';
+import { createFakeServices } from './fakes/createFakeServices';
+
+type Element = ReturnType<typeof screen.getByRole>;
+
+const LIST_LAYOUT = { x: 0, y: 0, width: 390, height: 700 };
+
+const appStateListeners = new Set<(status: AppStateStatus) => void>();
+const measuredLists = new WeakSet<Element>();
+
+/** LegendList renders no rows until it has a size. */
+function layOutLists() {
+  const lists = screen.UNSAFE_root.findAll(
+    (node) => node.type === 'RCTScrollView' && node.props.onLayout,
+  );
+  for (const list of lists.filter((node) => !measuredLists.has(node))) {
+    measuredLists.add(list);
+    fireEvent(list, 'layout', { nativeEvent: { layout: LIST_LAYOUT } });
+  }
+}
+
+/** Advances the clock and the timers, and lets promises and renders finish. */
+export async function advanceTime(durationMs: number) {
+  layOutLists();
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressElement(element: Element) {
+  fireEvent.press(element);
+  await advanceTime(DOUBLE_PRESS_WINDOW_MS);
+}
+
+export function pressRole(role: string, name: string | RegExp) {
+  return pressElement(screen.getByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressRole('button', name);
+}
+
+export function openTab(name: string) {
+  return pressRole('tab', name);
+}
+
+export async function setAppState(status: AppStateStatus) {
+  await act(async () => [...appStateListeners].forEach((listener) => listener(status)));
+}
+
+/** Renders the whole app on fake services, with `records` already in storage. */
+export async function renderApp({
+  records,
+  ...overrides
+}: Partial<Services> & { records?: RecordChanges } = {}) {
+  const services = createFakeServices(overrides);
+  if (records) await writeRecords(services, records);
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+
+  async function launchApp() {
+    render(<App services={services} />);
+    await advanceTime(0);
+  }
+
+  await launchApp();
+  return {
+    services,
+
+    /** Ends the process without a `background` event, waits, and launches on the same storage. */
+    async relaunchApp(closedDurationMs = 0) {
+      screen.unmount();
+      await jest.advanceTimersByTimeAsync(0);
+      jest.setSystemTime(Date.now() + closedDurationMs);
+      await launchApp();
+    },
+
+    async readStoredHistory() {
+      const { entries } = await readEntries(services.storage);
+      return decodeEntries(entries).history;
+    },
+  };
+}
