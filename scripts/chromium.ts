@@ -18,5 +18,8 @@ function findChromium(): string {
 }
 
 export function getLaunchOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+  };
 }

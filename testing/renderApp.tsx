@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, Dimensions, type AppStateStatus } from 'react-native';
 import { App } from '../src/App';
 import type { Services } from '../src/services/services';
 import { decodeEntries } from '../src/storage/decodeEntries';
@@ -11,6 +11,7 @@ import { createFakeServices } from './fakes/createFakeServices';
 
 type Element = ReturnType<typeof screen.getByRole>;
 
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const LIST_LAYOUT = { x: 0, y: 0, width: 390, height: 700 };
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
@@ -29,8 +30,8 @@ function layOutLists() {
 
 /** Advances the clock and the timers, and lets promises and renders finish. */
 export async function advanceTime(durationMs: number) {
-  layOutLists();
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  await act(async () => layOutLists());
 }
 
 export async function pressElement(element: Element) {
@@ -61,6 +62,7 @@ export async function renderApp({
 }: Partial<Services> & { records?: RecordChanges } = {}) {
   const services = createFakeServices(overrides);
   if (records) await writeRecords(services, records);
+  Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };

@@ -6,7 +6,12 @@ import { SIZES } from './theme/themes';
 
 // LegendList takes plain style objects only.
 const LIST_STYLE = { flex: 1 };
-const CONTENT_STYLE = { paddingHorizontal: SIZES.screenMargin, paddingTop: 4 };
+const CONTENT_STYLE = {
+  paddingLeft: SIZES.screenMargin,
+  paddingRight: SIZES.screenMargin,
+  paddingTop: 4,
+};
+const FIRST_ROW_INDEXES = [0];
 
 type Props<Row> = {
   rows: readonly Row[];
@@ -17,6 +22,8 @@ type Props<Row> = {
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
+  /** Keeps the first row at the top while the others scroll. */
+  isFirstRowSticky?: boolean;
   listRef?: Ref<LegendListRef>;
 };
 
@@ -29,6 +36,7 @@ export function List<Row>({
   header,
   footer,
   emptyState,
+  isFirstRowSticky = false,
   listRef,
 }: Props<Row>) {
   return (
@@ -40,6 +48,7 @@ export function List<Row>({
         renderItem={({ item, index }) => renderRow(item, index)}
         extraData={renderRow}
         estimatedItemSize={estimatedRowHeight}
+        stickyHeaderIndices={isFirstRowSticky ? FIRST_ROW_INDEXES : undefined}
         recycleItems={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

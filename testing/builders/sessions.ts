@@ -126,3 +126,11 @@ export function buildScoredExam(
     scorePercent: getScorePercent(sumPoints(items)),
   };
 }
+
+export function buildOpenGuidedSession(questions: readonly Question[]): GuidedSession {
+  return {
+    ...createSessionFields(questions.map(createQuestionItem), buildOrigin()),
+    mode: 'guided',
+    scope: EMPTY_SCOPE,
+  };
+}

@@ -28,7 +28,7 @@ export function QuestionResultRow({ item, itemIndex, detail, onPress }: Props) {
       leading={<IconTile icon={icon} tone={tone} />}
       title={`${itemIndex + 1}. ${question ? stripMarkup(question.scenario) : UNAVAILABLE_TITLE}`}
       maxTitleLineCount={1}
-      subtitle={[label, topic, detail].filter(Boolean).join(' · ')}
+      subtitle={`${topic}\n${[label, detail].filter(Boolean).join(' · ')}`}
       trailing={
         <>
           {item.isFlagged && <Icon icon={Flag} color="warning" size={16} />}

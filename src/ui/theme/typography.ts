@@ -9,27 +9,28 @@ export type Typography = {
   isTabular?: boolean;
 };
 
-/** The app's text size times the system's stops here. Headings and controls stop sooner. */
-const MAX_TOTAL_SCALES: Record<TextVariant, number> = {
-  display: 1.15,
-  title: 1.3,
-  figure: 1.3,
-  heading: 1.5,
-  subheading: 1.7,
-  body: 2,
-  button: 1.4,
-  label: 2,
-  control: 1.5,
-  caption: 1.7,
-  badge: 1.5,
-  micro: 1.3,
+/** `maxScale` limits the product of the app's text size and the system's. */
+const VARIANT_RULES: Record<TextVariant, { weight: FontWeight; maxScale: number }> = {
+  display: { weight: 'bold', maxScale: 1.15 },
+  title: { weight: 'bold', maxScale: 1.3 },
+  figure: { weight: 'bold', maxScale: 1.3 },
+  heading: { weight: 'bold', maxScale: 1.5 },
+  subheading: { weight: 'semibold', maxScale: 1.7 },
+  body: { weight: 'regular', maxScale: 2 },
+  button: { weight: 'semibold', maxScale: 1.4 },
+  label: { weight: 'regular', maxScale: 2 },
+  control: { weight: 'semibold', maxScale: 1.5 },
+  caption: { weight: 'regular', maxScale: 1.7 },
+  badge: { weight: 'semibold', maxScale: 1.5 },
+  micro: { weight: 'semibold', maxScale: 1.3 },
 };
 
 /** The one function that scales text. */
 export function getFontStyle(theme: Theme, typography: Typography, textScale: number) {
   const { variant, isMonospace, isTabular } = typography;
-  const { fontSize, lineHeight, weight, letterSpacing } = theme.typeScale[variant];
-  const scale = Math.min(textScale, MAX_TOTAL_SCALES[variant]);
+  const { fontSize, lineHeight, letterSpacing } = theme.typeScale[variant];
+  const { weight, maxScale } = VARIANT_RULES[variant];
+  const scale = Math.min(textScale, maxScale);
   const families = theme.fontFamilies[isMonospace ? 'monospace' : 'proportional'];
   // Contextual alternates would join "->" and "::" into ligatures.
   const fontVariant: FontVariant[] = isTabular ? ['tabular-nums'] : ['no-contextual'];
@@ -44,5 +45,5 @@ export function getFontStyle(theme: Theme, typography: Typography, textScale: nu
 
 /** The `maxFontSizeMultiplier` that keeps the system's font scale within the total limit. */
 export function getMaxSystemScale(variant: TextVariant, textScale: number): number {
-  return Math.max(1, MAX_TOTAL_SCALES[variant] / textScale);
+  return Math.max(1, VARIANT_RULES[variant].maxScale / textScale);
 }

@@ -1,8 +1,10 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { QuestionResultRow } from '../../../components/question/QuestionResultRow';
-import { countWhere } from '../../../domain/collections/arrays';
+import { countWhere, getElement } from '../../../domain/collections/arrays';
 import { hasLostPoints, type ScoredExam } from '../../../domain/exam/scoring';
 import type { ExamItem } from '../../../domain/history/session';
 import { formatDuration } from '../../../domain/time/format';
@@ -11,7 +13,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
 import { ListCardSegment } from '../../../ui/ListCard';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { Stack } from '../../../ui/Stack';
+import { SIZES } from '../../../ui/theme/themes';
 
 const FILTER_NAMES = ['All', 'Incorrect', 'Flagged'] as const;
 
@@ -23,68 +25,81 @@ const FILTERS: Record<FilterName, (item: ExamItem) => boolean> = {
   Flagged: (item) => item.isFlagged,
 };
 
-/** The exam's items, under `summary`. */
-export function ResultsList({ exam, summary }: { exam: ScoredExam; summary: ReactNode }) {
+/** The exam's items, under `summary` and a filter that stays in reach. */
+export function ResultsList({ exam, summary }: { exam: ScoredExam; summary: ReactElement }) {
   const navigation = useAppNavigation();
   const listRef = useRef<LegendListRef>(null);
-  const summaryHeightRef = useRef(0);
-  const [filterName, setFilterName] = useState<FilterName>('All');
-  const rows = exam.items
-    .map((item, itemIndex) => ({ item, itemIndex }))
-    .filter(({ item }) => FILTERS[filterName](item));
-  const itemIndexes = rows.map(({ itemIndex }) => itemIndex);
-  const segments = FILTER_NAMES.map((name) => ({
-    value: name,
-    label: `${name} ${countWhere(exam.items, FILTERS[name])}`,
-  }));
+  const [chosenFilterName, setChosenFilterName] = useState<FilterName | null>(null);
+  const filterName = chosenFilterName ?? 'All';
+  const itemIndexes = exam.items.flatMap((item, index) => (FILTERS[filterName](item) ? index : []));
 
-  function changeFilter(name: FilterName) {
+  useEffect(() => {
     // The old offset can lie past the end of a shorter list, which would show no rows.
-    void listRef.current?.scrollToOffset({ offset: summaryHeightRef.current, animated: false });
-    setFilterName(name);
+    if (chosenFilterName) void listRef.current?.scrollToIndex({ index: 0, animated: false });
+  }, [chosenFilterName]);
+
+  function renderFilter() {
+    const segments = FILTER_NAMES.map((name) => ({
+      value: name,
+      label: `${name} ${countWhere(exam.items, FILTERS[name])}`,
+    }));
+    return (
+      <View style={styles.filter}>
+        <SegmentedControl
+          label="Show"
+          segments={segments}
+          value={filterName}
+          onChange={setChosenFilterName}
+        />
+      </View>
+    );
   }
 
-  return (
-    <List
-      listRef={listRef}
-      rows={rows}
-      getKey={({ itemIndex }) => String(itemIndex)}
-      estimatedRowHeight={64}
-      header={
-        <>
-          <Stack
-            onLayout={({ nativeEvent }) => (summaryHeightRef.current = nativeEvent.layout.height)}
-          >
-            {summary}
-          </Stack>
-          <SegmentedControl
-            label="Show"
-            segments={segments}
-            value={filterName}
-            onChange={changeFilter}
-          />
-        </>
-      }
-      renderRow={({ item, itemIndex }, rowIndex) => (
-        <ListCardSegment isFirst={rowIndex === 0} isLast={rowIndex === rows.length - 1}>
-          <QuestionResultRow
-            item={item}
-            itemIndex={itemIndex}
-            detail={item.wasShown ? formatDuration(item.durationMs) : ''}
-            onPress={() =>
-              navigation.navigate('ItemReview', { sessionId: exam.id, itemIndexes, itemIndex })
-            }
-          />
-        </ListCardSegment>
-      )}
-      emptyState={
-        <EmptyState
-          icon={CircleCheck}
-          title={`Nothing ${filterName.toLowerCase()}`}
-          message="No question in this exam matches the filter."
-          action={{ label: 'Show all', variant: 'secondary', onPress: () => changeFilter('All') }}
+  function renderItem(itemIndex: number) {
+    const item = getElement(exam.items, itemIndex);
+    return (
+      <ListCardSegment
+        isFirst={itemIndex === itemIndexes[0]}
+        isLast={itemIndex === itemIndexes.at(-1)}
+      >
+        <QuestionResultRow
+          item={item}
+          itemIndex={itemIndex}
+          detail={item.wasShown ? formatDuration(item.durationMs) : ''}
+          onPress={() =>
+            navigation.navigate('ItemReview', { sessionId: exam.id, itemIndexes, itemIndex })
+          }
         />
-      }
+      </ListCardSegment>
+    );
+  }
+
+  const emptyState = (
+    <EmptyState
+      icon={CircleCheck}
+      title={`Nothing ${filterName.toLowerCase()}`}
+      message="No question in this exam matches the filter."
+      action={{
+        label: 'Show all',
+        variant: 'secondary',
+        onPress: () => setChosenFilterName('All'),
+      }}
+    />
+  );
+  return (
+    <List<number | 'filter'>
+      listRef={listRef}
+      rows={['filter', ...itemIndexes]}
+      getKey={String}
+      estimatedRowHeight={80}
+      isFirstRowSticky
+      header={summary}
+      renderRow={(row) => (row === 'filter' ? renderFilter() : renderItem(row))}
+      footer={itemIndexes.length === 0 ? emptyState : undefined}
     />
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  filter: { paddingBottom: SIZES.cardGap, backgroundColor: theme.colors.background },
+}));
