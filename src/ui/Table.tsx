@@ -1,13 +1,16 @@
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Card } from './Card';
-import { getColumnWidths } from './tableLayout';
+import {
+  CARD_PADDING,
+  COLUMN_GAP,
+  getColumnWidths,
+  getTableInset,
+  NARROW_FONT_SIZE,
+  REGULAR_FONT_SIZE,
+} from './tableLayout';
 import { Text } from './Text';
 import { useLayout, useMeasuredWidth } from './useLayout';
-
-const CARD_PADDING = 12;
-const CARD_BORDER_WIDTH = 1;
-const COLUMN_GAP = 8;
 
 type Props = {
   columns: readonly string[];
@@ -21,9 +24,9 @@ export function Table({ columns, rows, hasRowHeaders = false }: Props) {
   const { totalTextScale, isNarrow } = useLayout();
   const { width, onLayout } = useMeasuredWidth();
   const cellVariant = isNarrow && columns.length > 2 ? 'badge' : 'caption';
-  const availableWidth =
-    width - 2 * (CARD_PADDING + CARD_BORDER_WIDTH) - COLUMN_GAP * (columns.length - 1);
-  const fontSize = (cellVariant === 'badge' ? 12 : 13) * totalTextScale;
+  const availableWidth = width - getTableInset(columns.length);
+  const fontSize =
+    (cellVariant === 'badge' ? NARROW_FONT_SIZE : REGULAR_FONT_SIZE) * totalTextScale;
   const columnWidths = getColumnWidths([columns, ...rows], availableWidth, fontSize);
 
   return (

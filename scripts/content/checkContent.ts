@@ -1,0 +1,15 @@
+import { checkBlueprint, checkQuestions } from './checkQuestions';
+
+const CHECKS = {
+  blueprint: checkBlueprint,
+  questions: checkQuestions,
+};
+
+for (const [name, runCheck] of Object.entries(CHECKS)) {
+  const violations = runCheck();
+  for (const { file, id, rule, message } of violations) {
+    console.error(`${file}: ${id}: ${rule}: ${message}`);
+  }
+  console.log(`${name}: ${violations.length} violations`);
+  if (violations.length > 0) process.exitCode = 1;
+}
