@@ -17,3 +17,5 @@ export const drillAttemptSchema = z.object({
 export type DrillAttempt = z.infer<typeof drillAttemptSchema>;
 export type DrillKind = DrillAttempt['kind'];
 export type DrillResult = Omit<DrillAttempt, 'id' | 'attemptedAt'>;
+/** The drills that generate one problem after another and keep a streak. */
+export type EndlessDrillKind = Exclude<DrillKind, 'pbq'>;

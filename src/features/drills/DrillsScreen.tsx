@@ -1,10 +1,31 @@
+import { Columns } from '../../ui/Columns';
 import { TabHeader } from '../../ui/headers';
+import { ListCard } from '../../ui/ListCard';
 import { Screen } from '../../ui/Screen';
+import { Row } from '../../ui/Stack';
+import { DrillCard, DrillRow } from './hubEntries';
 
 export function DrillsScreen() {
   return (
     <Screen isWide header={<TabHeader title="Drills" />}>
-      {null}
+      <Columns
+        first={
+          <>
+            <Row align="stretch">
+              <DrillCard kind="port" />
+              <DrillCard kind="subnet" />
+            </Row>
+          </>
+        }
+        second={
+          <ListCard>
+            <DrillRow kind="route" />
+            <DrillRow kind="sizing" />
+            <DrillRow kind="ipv6" />
+            <DrillRow kind="acronym" />
+          </ListCard>
+        }
+      />
     </Screen>
   );
 }
