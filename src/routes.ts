@@ -1,4 +1,8 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import {
+  useNavigation,
+  type NavigatorScreenParams,
+  type RouteProp,
+} from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -12,6 +16,15 @@ export type HomeStackParams = {
   Settings: undefined;
 };
 
+/** Registered in both the Study stack and the root stack, so each opens in its caller's stack. */
+type ReferenceParams = {
+  TopicNote: { topic: string };
+};
+
+export type ReferenceScreenProps<Name extends keyof ReferenceParams> = {
+  route: RouteProp<ReferenceParams, Name>;
+};
+
 export type TabParams = {
   HomeTab: NavigatorScreenParams<HomeStackParams> | undefined;
   StudyTab: undefined;
@@ -21,7 +34,7 @@ export type TabParams = {
 };
 
 /** Every screen here but `Tabs` covers the tab bar. */
-export type RootStackParams = {
+export type RootStackParams = ReferenceParams & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   GuidedSession: SessionParams;

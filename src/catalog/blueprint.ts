@@ -16,3 +16,9 @@ export function getObjectiveTitle(objectiveId: string): string {
 export function getObjectiveLabel(objectiveId: string): string {
   return `${objectiveId} ${getObjectiveTitle(objectiveId)}`;
 }
+
+export function getObjectiveLabelOfTopic(topic: string): string {
+  const objective = objectives.find(({ topics }) => topics.some(({ name }) => name === topic));
+  if (!objective) throw new RangeError(`topic "${topic}" is not in the blueprint`);
+  return getObjectiveLabel(objective.id);
+}

@@ -5,6 +5,7 @@ import { useUnistyles } from 'react-native-unistyles';
 import { ExamHistoryScreen } from '../features/exams/ExamHistoryScreen';
 import { ExamResultsScreen } from '../features/exams/results/ExamResultsScreen';
 import { ExamRunnerScreen } from '../features/exams/runner/ExamRunnerScreen';
+import { TopicNoteScreen } from '../features/reference/TopicNoteScreen';
 import { ItemReviewScreen } from '../features/review/ItemReviewScreen';
 import { FlashcardsScreen } from '../features/study/flashcards/FlashcardsScreen';
 import { GuidedSessionScreen } from '../features/study/guided/GuidedSessionScreen';
@@ -42,6 +43,8 @@ export const RootNavigator = memo(function RootNavigator() {
           options={{ gestureEnabled: false }}
         />
         <RootStack.Screen name="ItemReview" component={ItemReviewScreen} />
+
+        <RootStack.Screen name="TopicNote" component={TopicNoteScreen} />
 
         <RootStack.Screen name="ExamRunner" component={ExamRunnerScreen} />
         <RootStack.Screen name="ExamResults" component={ExamResultsScreen} />

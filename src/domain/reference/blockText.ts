@@ -1,0 +1,44 @@
+import type { Block, Note } from '../content/note';
+import { stripMarkup } from '../text/format';
+
+const WORDS_PER_MINUTE = 150;
+
+/** One string for each paragraph, list item or table row, with its markup. */
+function listBlockPassages(block: Block): string[] {
+  switch (block.kind) {
+    case 'paragraph':
+    case 'heading':
+    case 'terminal':
+      return [block.text];
+    case 'list':
+    case 'steps':
+      return block.items;
+    case 'table':
+      return [block.columns, ...block.rows].map((cells) => cells.filter(Boolean).join(', '));
+    case 'connector':
+      return [`${block.name}: ${block.text}`];
+    case 'topology':
+    case 'ports':
+      return [];
+  }
+}
+
+export function listPassages(blocks: readonly Block[]): string[] {
+  return blocks.flatMap(listBlockPassages).map(stripMarkup);
+}
+
+export function listNotePassages({ blocks, confusion }: Note): string[] {
+  return [...listPassages(blocks), stripMarkup(confusion)];
+}
+
+/** Counts prose and tables. Terminal output and diagrams are excluded. */
+export function countNoteWords(note: Note): number {
+  const blocks = note.blocks.filter(({ kind }) => kind !== 'terminal');
+  return listNotePassages({ ...note, blocks })
+    .join(' ')
+    .split(/\s+/).length;
+}
+
+export function getReadingMinutes(note: Note): number {
+  return Math.ceil(countNoteWords(note) / WORDS_PER_MINUTE);
+}

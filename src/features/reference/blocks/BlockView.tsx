@@ -1,0 +1,31 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { ExhibitView } from '../../../components/ExhibitView';
+import type { Note } from '../../../domain/content/note';
+import { RichText } from '../../../ui/RichText';
+import { Table } from '../../../ui/Table';
+import { ItemList } from './ItemList';
+
+export const BlockView = memo(function BlockView({ block }: { block: Note['blocks'][number] }) {
+  switch (block.kind) {
+    case 'paragraph':
+      return <RichText text={block.text} />;
+    case 'heading':
+      return (
+        <View style={styles.heading}>
+          <RichText role="heading" text={block.text} variant="heading" weight="bold" />
+        </View>
+      );
+    case 'list':
+    case 'steps':
+      return <ItemList items={block.items} isOrdered={block.kind === 'steps'} />;
+    case 'table':
+      return <Table columns={block.columns} rows={block.rows} hasRowHeaders />;
+    case 'terminal':
+    case 'topology':
+      return <ExhibitView exhibit={block} />;
+  }
+});
+
+const styles = StyleSheet.create({ heading: { paddingTop: 8 } });
