@@ -6,6 +6,7 @@ type Role = Parameters<Page['getByRole']>[0];
 type Point = { x: number; y: number };
 
 const ANIMATION_DURATION_MS = 350;
+const WRITE_DURATION_MS = 500;
 const DRAG_STEP_COUNT = 10;
 
 /** Operates the preview by touch, as a candidate would. */
@@ -19,9 +20,18 @@ export class AppDriver {
 
   async launch({ scenario = 'default', seed = 1 } = {}) {
     await this.page.goto(`/?scenario=${scenario}&seed=${seed}`);
-    if (!this.hasLargestText) return;
+    if (this.hasLargestText) await this.selectSetting('Largest');
+  }
+
+  async reloadPage() {
+    await this.page.waitForTimeout(WRITE_DURATION_MS);
+    await this.page.reload();
+  }
+
+  /** Starts and ends on Home. */
+  async selectSetting(name: string) {
     await this.tapButton('Settings');
-    await this.tapRole('radio', 'Largest');
+    await this.tapRole('radio', name);
     await this.tapButton('Back');
   }
 
