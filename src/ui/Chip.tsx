@@ -3,7 +3,7 @@ import { Text } from './Text';
 import { SIZES } from './theme/themes';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type Props = Pick<TouchableProps, 'onPress' | 'aria-label'> & {
+type Props = Pick<TouchableProps, 'onPress' | 'role' | 'aria-label'> & {
   label: string;
   /** When given, the chip is a radio button. */
   isSelected?: boolean;

@@ -21,6 +21,8 @@ export type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'
   variant?: TextVariant;
   isMonospace?: boolean;
   isCentered?: boolean;
+  /** Halves the side padding, for a table cell. */
+  isCompact?: boolean;
   leading?: ReactNode;
   onFocus?: () => void;
   onBlur?: () => void;
@@ -35,6 +37,7 @@ export function TextField({
   variant = 'label',
   isMonospace = true,
   isCentered = false,
+  isCompact = false,
   leading,
   onFocus,
   onBlur,
@@ -50,7 +53,9 @@ export function TextField({
 
   return (
     <Stack gap={4}>
-      <View style={styles.frame(statusColor ?? (hasRing ? 'primary' : 'border'), hasRing)}>
+      <View
+        style={styles.frame(statusColor ?? (hasRing ? 'primary' : 'border'), hasRing, isCompact)}
+      >
         {leading}
         <TextInput
           aria-label={verdict ? `${label}, ${verdict.label.toLowerCase()}` : label}
@@ -84,11 +89,11 @@ export function TextField({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  frame: (borderColor: ColorName, hasRing: boolean) => ({
+  frame: (borderColor: ColorName, hasRing: boolean, isCompact: boolean) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingHorizontal: 10,
+    paddingHorizontal: isCompact ? 5 : 10,
     borderRadius: theme.radii.field,
     borderWidth: 1,
     borderColor: theme.colors[borderColor],

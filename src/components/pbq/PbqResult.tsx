@@ -1,0 +1,86 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import type { PbqAnswer } from '../../domain/pbq/answer';
+import { scorePbq, type PartResult } from '../../domain/pbq/scorePbq';
+import type { PbqTask } from '../../domain/pbq/task';
+import { Callout } from '../../ui/Callout';
+import { Card } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { RichText } from '../../ui/RichText';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import type { Tone } from '../../ui/theme/colors';
+import { getVerdictAppearance } from '../../ui/Verdict';
+import { TopologyDiagram } from '../topology/TopologyDiagram';
+import { TaskScenario } from './TaskScenario';
+
+type AnswerBoxProps = { caption: string; lines: readonly string[]; tone: Tone; note?: string };
+
+function AnswerBox({ caption, lines, tone, note }: AnswerBoxProps) {
+  return (
+    <View style={styles.answerBox(tone)}>
+      <Text variant="caption" weight="semibold" color={tone}>
+        {caption}
+      </Text>
+      {lines.map((line) => (
+        <RichText key={line} text={line} variant="label" weight="medium" />
+      ))}
+      {note !== undefined && <RichText text={note} variant="caption" color={tone} />}
+    </View>
+  );
+}
+
+function PartCard({ part, expectedCaption }: { part: PartResult; expectedCaption: string }) {
+  const { icon, tone, label } = getVerdictAppearance(part.isCorrect);
+  return (
+    <Card accessible gap={8}>
+      <Row align="flex-start">
+        <IconTile icon={icon} tone={tone} />
+        <Stack gap={0} isFlexible>
+          <Text variant="caption" weight="semibold" color={tone}>
+            {label}
+          </Text>
+          <RichText text={part.label} variant="label" weight="semibold" />
+        </Stack>
+      </Row>
+      <AnswerBox
+        caption="Your answer"
+        lines={part.answerLines.length > 0 ? part.answerLines : ['Not answered']}
+        tone={tone}
+        note={part.failureReason}
+      />
+      {!part.isCorrect && (
+        <AnswerBox caption={expectedCaption} lines={part.expectedLines} tone="success" />
+      )}
+      <RichText text={part.explanation} variant="label" color="textSecondary" />
+    </Card>
+  );
+}
+
+/** The content of a `Screen`: the scenario, then each part's result and explanation. */
+export function PbqResult({ task, answer }: { task: PbqTask; answer: PbqAnswer | null }) {
+  const { parts } = useMemo(() => scorePbq(task, answer), [task, answer]);
+  const expectedCaption = task.kind === 'config' ? 'A right answer' : 'Right answer';
+  return (
+    <>
+      <TaskScenario task={task} />
+      {task.kind === 'config' && <TopologyDiagram topology={task.topology} />}
+      {parts.map((part) => (
+        <PartCard key={part.id} part={part} expectedCaption={expectedCaption} />
+      ))}
+      <Callout icon={Lightbulb} tone="primary" title="Remember" message={task.explanation} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  answerBox: (tone: Tone) => ({
+    gap: 2,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: theme.radii.field,
+    backgroundColor: theme.colors[`${tone}Subtle`],
+  }),
+}));

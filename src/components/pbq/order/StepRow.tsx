@@ -1,0 +1,150 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { StyleSheet } from 'react-native-unistyles';
+import { scheduleOnRN } from 'react-native-worklets';
+import { stripMarkup } from '../../../domain/text/format';
+import { Icon } from '../../../ui/Icon';
+import { RichText } from '../../../ui/RichText';
+import { Text } from '../../../ui/Text';
+import { DURATIONS_MS, SIZES } from '../../../ui/theme/themes';
+import { Touchable } from '../../../ui/Touchable';
+import { useHaptics } from '../../../ui/UiProvider';
+import { DRAG_HOLD_DURATION_MS, DRAG_OFFSETS } from '../dragActivation';
+import { getDropIndex, getRowShift } from './dragGeometry';
+
+export type StepDrag = { fromIndex: number; offset: number } | null;
+
+type Props = {
+  text: string;
+  index: number;
+  rowHeights: readonly number[];
+  drag: SharedValue<StepDrag>;
+  isSelected: boolean;
+  onPress: () => void;
+  onDrop: (toIndex: number) => void;
+  onMeasure: (height: number) => void;
+};
+
+/** The grip drags at once. The rest of the row drags after a long press, so that it can scroll. */
+export function StepRow({
+  text,
+  index,
+  rowHeights,
+  drag,
+  isSelected,
+  onPress,
+  onDrop,
+  onMeasure,
+}: Props) {
+  const playHaptic = useHaptics();
+  const [isDragged, setIsDragged] = useState(false);
+
+  function startDrag() {
+    playHaptic('selection');
+    setIsDragged(true);
+  }
+
+  const addDragHandlers = (pan: PanGesture) =>
+    pan
+      .onStart(() => {
+        'worklet';
+        scheduleOnRN(startDrag);
+      })
+      .onUpdate(({ translationY }) => {
+        'worklet';
+        drag.set({ fromIndex: index, offset: translationY });
+      })
+      .onEnd(({ translationY }, isCompleted) => {
+        'worklet';
+        scheduleOnRN(onDrop, isCompleted ? getDropIndex(rowHeights, index, translationY) : index);
+      });
+
+  const shift = useDerivedValue(() => {
+    const currentDrag = drag.get();
+    if (!currentDrag) return 0;
+    const { fromIndex, offset } = currentDrag;
+    return getRowShift(rowHeights, index, fromIndex, getDropIndex(rowHeights, fromIndex, offset));
+  });
+  const animatedShift = useDerivedValue(() =>
+    withTiming(shift.get(), { duration: DURATIONS_MS.feedback }),
+  );
+  const dragStyle = useAnimatedStyle(() => {
+    const currentDrag = drag.get();
+    return {
+      transform: [
+        { translateY: currentDrag?.fromIndex === index ? currentDrag.offset : animatedShift.get() },
+      ],
+    };
+  });
+
+  return (
+    <GestureDetector
+      gesture={addDragHandlers(Gesture.Pan().activateAfterLongPress(DRAG_HOLD_DURATION_MS))}
+      touchAction="pan-y"
+    >
+      <Animated.View
+        onLayout={({ nativeEvent }) => onMeasure(nativeEvent.layout.height)}
+        style={[{ zIndex: isDragged ? 1 : 0 }, dragStyle]}
+      >
+        <Touchable
+          aria-label={`${index + 1} of ${rowHeights.length}: ${stripMarkup(text)}${isSelected ? ', selected' : ''}`}
+          accessibilityHint="Select two steps to swap them"
+          isSelection
+          onPress={onPress}
+          style={styles.row(isSelected, isDragged)}
+        >
+          <View style={styles.number(isSelected)}>
+            <Text variant="badge" color={isSelected ? 'onPrimary' : 'textSecondary'} isTabular>
+              {index + 1}
+            </Text>
+          </View>
+          <View style={styles.text}>
+            <RichText text={text} variant="label" />
+          </View>
+          <GestureDetector gesture={addDragHandlers(Gesture.Pan().activeOffsetY(DRAG_OFFSETS))}>
+            <View collapsable={false} style={styles.grip}>
+              <Icon icon={GripVertical} color="textSecondary" />
+            </View>
+          </GestureDetector>
+        </Touchable>
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: (isSelected: boolean, isDragged: boolean) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZES.button,
+    paddingLeft: 14,
+    borderRadius: theme.radii.button,
+    borderWidth: 1,
+    borderColor: isSelected || isDragged ? theme.colors.primary : theme.colors.border,
+    backgroundColor: isSelected ? theme.colors.primarySubtle : theme.colors.surface,
+    boxShadow: isDragged ? theme.shadows.floating : undefined,
+  }),
+  number: (isSelected: boolean) => ({
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radii.pill,
+    backgroundColor: isSelected ? theme.colors.primary : theme.colors.surfaceMuted,
+  }),
+  text: { flex: 1, paddingLeft: 12, paddingVertical: 8 },
+  grip: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SIZES.touchTarget,
+  },
+}));

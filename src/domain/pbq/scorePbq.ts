@@ -1,0 +1,96 @@
+import { countWhere } from '../collections/arrays';
+import type { PbqAnswer } from './answer';
+import type { CheckResult } from './checks/check';
+import { createConfigReader } from './checks/configReader';
+import { runCheck } from './checks/runCheck';
+import { getFieldValues } from './fields';
+import { findAssignedChoice } from './matching';
+import type { ConfigTask, MatchTask, OrderTask, PbqTask } from './task';
+
+/** Its texts may hold `RichText` markup. */
+export type PartResult = {
+  id: string;
+  label: string;
+  isCorrect: boolean;
+  /** Empty when the part is unanswered. */
+  answerLines: string[];
+  /** From the reference solution. A configuration may have other correct answers. */
+  expectedLines: string[];
+  failureReason?: string;
+  explanation: string;
+};
+
+export type PbqScore = { parts: PartResult[]; correctPartCount: number; partCount: number };
+
+function scoreMatchParts(task: MatchTask, answer: PbqAnswer | null): PartResult[] {
+  return task.slots.map(({ id, text, choiceId, explanation }) => {
+    const choice = findAssignedChoice(task, answer, id);
+    return {
+      id,
+      label: text,
+      isCorrect: choice?.id === choiceId,
+      answerLines: choice ? [choice.text] : [],
+      expectedLines: task.choices
+        .filter((other) => other.id === choiceId)
+        .map((other) => other.text),
+      explanation,
+    };
+  });
+}
+
+function scoreOrderParts({ steps }: OrderTask, answer: PbqAnswer | null): PartResult[] {
+  const stepIds = answer?.kind === 'order' ? answer.stepIds : [];
+  return steps.map(({ id, text, explanation }, index) => {
+    const answeredStep = steps.find((step) => step.id === stepIds[index]);
+    return {
+      id,
+      label: `Position ${index + 1}`,
+      isCorrect: answeredStep?.id === id,
+      answerLines: answeredStep ? [answeredStep.text] : [],
+      expectedLines: [text],
+      explanation,
+    };
+  });
+}
+
+function mergeAnswerLines(results: readonly CheckResult[]): string[] {
+  return [...new Set(results.flatMap(({ answerLines }) => answerLines))];
+}
+
+function scoreConfigParts(task: ConfigTask, answer: PbqAnswer | null): PartResult[] {
+  const answerReader = createConfigReader(task, getFieldValues(task, answer));
+  const solutionReader = createConfigReader(task, task.solution);
+  return task.parts.map(({ checks, ...part }) => {
+    const results = checks.map((check) => runCheck(check, answerReader));
+    return {
+      ...part,
+      isCorrect: answer !== null && results.every(({ isPassed }) => isPassed),
+      answerLines: mergeAnswerLines(results),
+      expectedLines: mergeAnswerLines(checks.map((check) => runCheck(check, solutionReader))),
+      failureReason: results.find(
+        ({ answerLines, failureReason }) => answerLines.length > 0 && failureReason,
+      )?.failureReason,
+    };
+  });
+}
+
+function scoreParts(task: PbqTask, answer: PbqAnswer | null): PartResult[] {
+  switch (task.kind) {
+    case 'match':
+      return scoreMatchParts(task, answer);
+    case 'order':
+      return scoreOrderParts(task, answer);
+    case 'config':
+      return scoreConfigParts(task, answer);
+  }
+}
+
+/** A null `answer` earns nothing. Ids in `answer` that `task` lacks are ignored. */
+export function scorePbq(task: PbqTask, answer: PbqAnswer | null): PbqScore {
+  const parts = scoreParts(task, answer);
+  return {
+    parts,
+    correctPartCount: countWhere(parts, ({ isCorrect }) => isCorrect),
+    partCount: parts.length,
+  };
+}
