@@ -78,10 +78,8 @@ function createTransit(subnet: string): Transit {
 }
 
 export function drawAddressPlan(random: Random): AddressPlan {
-  const sitePrefix = drawElement(
-    [`10.${drawInteger(1, 99, random)}`, `172.${drawInteger(16, 31, random)}`],
-    random,
-  );
+  // A one-digit second octet lets two zone labels fit side by side on a 320 pt screen.
+  const sitePrefix = `10.${drawInteger(1, 9, random)}`;
   const vlans = shuffleElements([10, 20, 30, 40, 50, 60], random);
   return {
     staff: drawSegment('Staff', sitePrefix, getElement(vlans, 0), random),

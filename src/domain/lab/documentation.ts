@@ -6,10 +6,8 @@ import {
   listHosts,
   listRouters,
   listSwitches,
-  parsePortKey,
 } from '../network/devices';
 import type { Host, Network } from '../network/network';
-import type { Topology, TopologyLink } from '../topology/topology';
 import { removePrefixLength } from './addressPlan';
 import { formatServiceAction, SERVICE_PROFILES, type Service } from './services';
 import { getStaticAddress, type Site } from './site';
@@ -97,26 +95,4 @@ export function documentSite(site: Site): DocumentationSection[] {
     { title: 'Router interfaces', rows: documentRouterInterfaces(site) },
     { title: 'Trunks', rows: documentTrunks(site) },
   ].filter(({ rows }) => rows.length > 0);
-}
-
-/** A cable to a host shows its switch port at the host's end, where labels are farthest apart. */
-function createTopologyLink(link: Network['links'][number]): TopologyLink {
-  const from = parsePortKey(link.from);
-  const to = parsePortKey(link.to);
-  const labels =
-    to.portName === HOST_PORT_NAME
-      ? { toLabel: from.portName }
-      : { fromLabel: from.portName, toLabel: to.portName };
-  return { from: from.deviceId, to: to.deviceId, ...labels };
-}
-
-export function createTopology({ nodes, network, zones }: Site): Topology {
-  return {
-    nodes: nodes.map(({ id, kind, column, row }) => ({ id, kind, column, row })),
-    links: network.links.map(createTopologyLink),
-    zones: zones.map(({ segment, hostIds }) => ({
-      label: `VLAN ${segment.vlan} · ${segment.subnet}`,
-      nodeIds: hostIds,
-    })),
-  };
 }

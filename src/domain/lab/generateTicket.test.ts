@@ -1,9 +1,11 @@
 import blueprint from '../../../content/blueprint.json';
-import { createRange } from '../collections/arrays';
+import { createRange, getElement } from '../collections/arrays';
 import { simulateNetwork } from '../network/simulateNetwork';
 import { createSeededRandom } from '../random/random';
 import { runCommand } from '../terminal/runCommand';
 import { suggestNextTokens } from '../terminal/suggestions';
+import { findLayoutFaults } from '../topology/findLayoutFaults';
+import { layoutTopology } from '../topology/layoutTopology';
 import { drawAddressPlan } from './addressPlan';
 import { createDebrief } from './debrief';
 import { applyEdits } from './edits';
@@ -20,11 +22,13 @@ const LEVELS = [1, 2, 3] as const;
 
 describe('over 1,000 seeds', () => {
   const tickets = SEEDS.map((seed) =>
-    generateTicket(LEVELS[seed % 3] ?? 1, createSeededRandom(seed)),
+    generateTicket(getElement(LEVELS, seed % 3), createSeededRandom(seed)),
   );
 
-  function listFailingSeeds(predicate: (ticket: Ticket) => boolean): number[] {
-    return tickets.flatMap((ticket, seed) => (predicate(ticket) ? [] : seed));
+  const debriefs = tickets.map(createDebrief);
+
+  function listFailingSeeds(predicate: (ticket: Ticket, seed: number) => boolean): number[] {
+    return tickets.flatMap((ticket, seed) => (predicate(ticket, seed) ? [] : seed));
   }
 
   test('the healthy network meets its requirements', () => {
@@ -70,8 +74,8 @@ describe('over 1,000 seeds', () => {
   });
 
   test('each fault has a revealing output line that its fix removes', () => {
-    const failingSeeds = listFailingSeeds((ticket) =>
-      createDebrief(ticket).every(({ evidence: [output] }, faultIndex) => {
+    const failingSeeds = listFailingSeeds((ticket, seed) =>
+      getElement(debriefs, seed).every(({ evidence: [output] }, faultIndex) => {
         const line = output?.lines[output.highlightLineIndex];
         if (!output || !line) return false;
         const fixed = applyEdits(ticket.network, ticket.faults[faultIndex]?.fixEdits ?? []);
@@ -101,8 +105,8 @@ describe('over 1,000 seeds', () => {
   });
 
   test('the debrief has a packet path through the misconfigured device', () => {
-    const failingSeeds = listFailingSeeds((ticket) =>
-      createDebrief(ticket).every(
+    const failingSeeds = listFailingSeeds((ticket, seed) =>
+      getElement(debriefs, seed).every(
         ({ packetPath }, index) =>
           packetPath?.deviceIds[packetPath.stopIndex] === ticket.faults[index]?.deviceId,
       ),
@@ -133,6 +137,14 @@ describe('over 1,000 seeds', () => {
     );
     expect(failingSeeds).toEqual([]);
   });
+
+  test.each([286, 356])(
+    'the drawings of the first 100 have no overlap at a width of %i pt',
+    (width) => {
+      const layouts = tickets.slice(0, 100).map(({ topology }) => layoutTopology(topology, width));
+      expect(layouts.flatMap(findLayoutFaults)).toEqual([]);
+    },
+  );
 
   test('every fault kind and topology occurs', () => {
     const kinds = tickets.flatMap(({ faults }) => faults.map(({ kind }) => kind));

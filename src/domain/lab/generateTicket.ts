@@ -1,7 +1,8 @@
 import { getElement } from '../collections/arrays';
 import { drawElement, shuffleElements, type Random } from '../random/random';
 import { drawAddressPlan } from './addressPlan';
-import { createTopology, documentSite } from './documentation';
+import { documentSite } from './documentation';
+import { createTopology } from './drawing';
 import { FAULT_DEFINITIONS } from './faultTable';
 import { injectFaults, type DrawnFault, type Injection, type ReportedFault } from './injectFaults';
 import { drawSymptom, formatHints, formatTicketTitle } from './report';

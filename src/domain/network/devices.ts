@@ -1,9 +1,9 @@
 import type { Device, DhcpScope, Host, Network, Router, Switch, SwitchPort } from './network';
 
 export const HOST_PORT_NAME = 'eth0';
-export const DEFAULT_VLAN = 1;
+const DEFAULT_VLAN = 1;
 
-export type PortReference = { deviceId: string; portName: string };
+type PortReference = { deviceId: string; portName: string };
 
 export function getDevice(network: Network, deviceId: string): Device {
   const device = network.devices.find(({ id }) => id === deviceId);

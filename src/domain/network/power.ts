@@ -5,7 +5,7 @@ import type { Device, Network, Switch, SwitchPort } from './network';
 /** The 802.3at maximum at the switch port. */
 export const STATIC_RESERVATION_WATTS = 30;
 
-export type PowerAllocation = {
+type PowerAllocation = {
   port: SwitchPort;
   status: 'on' | 'reserved' | 'denied' | 'off';
   allocatedWatts: number;

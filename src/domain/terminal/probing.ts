@@ -11,7 +11,7 @@ const ROUND_TRIP_MS_PER_LINK = 0.35;
 const LOCAL_ROUND_TRIP_MS = 0.1;
 
 /** `name` is null when an address was typed. */
-export type ResolvedTarget = { address: Ipv4Address; addressText: string; name: string | null };
+type ResolvedTarget = { address: Ipv4Address; addressText: string; name: string | null };
 type UnresolvedTarget = { address: null; name: string; isNameError: boolean };
 
 export function resolveTarget({

@@ -11,7 +11,7 @@ import {
   splitTokens,
 } from './syntax';
 
-export type NextTokens = {
+type NextTokens = {
   suggestions: Suggestion[];
   /** True when `input` is already a whole command. */
   isComplete: boolean;
