@@ -1,5 +1,6 @@
 export const SETTINGS_KEY = 'settings';
 export const DELETION_PENDING_KEY = 'deletionPending';
+export const MANIFEST_SYNC_KEY = 'manifestSync';
 
 export type KeyPrefix = 'session' | 'drillChunk' | 'bookmark' | 'keyReveal' | 'quarantine';
 

@@ -1,36 +1,31 @@
 import type { DrillAttempt } from '../domain/history/drillAttempt';
 import type { History } from '../domain/history/history';
 import type { Settings } from '../domain/settings/settings';
-import type { KeyValueStorage, Services } from '../services/services';
+import type { Services } from '../services/services';
 import { decodeEntries, type DrillChunk } from './decodeEntries';
+import { deleteHistoryKeys, finishPendingDeletion } from './deletion';
 import { encodeValue } from './envelope';
-import { createKey, DELETION_PENDING_KEY, SETTINGS_KEY } from './keys';
+import { guardWrites } from './guardWrites';
+import { createKey, SETTINGS_KEY } from './keys';
 import { readEntries } from './readEntries';
 import { createWriteQueue } from './writeQueue';
 
-const DRILL_CHUNK_SIZE = 100;
+export const DRILL_CHUNK_SIZE = 100;
 
 /** New or changed records. Drill attempts are always new. */
 export type RecordChanges = Partial<History> & { settings?: Settings };
 
 export type Repository = Awaited<ReturnType<typeof openRepository>>['repository'];
 
-async function deleteHistoryKeys(storage: KeyValueStorage): Promise<void> {
-  await storage.setItem(DELETION_PENDING_KEY, encodeValue(true));
-  const keys = await storage.getAllKeys();
-  const historyKeys = keys.filter((key) => key !== SETTINGS_KEY && key !== DELETION_PENDING_KEY);
-  if (historyKeys.length > 0) await storage.multiRemove(historyKeys);
-  await storage.multiRemove([DELETION_PENDING_KEY]);
-}
-
 /** Loads every record, and returns them with the only object that writes to storage. */
 export async function openRepository(
-  { storage, createUuid }: Pick<Services, 'storage' | 'createUuid'>,
+  services: Pick<Services, 'storage' | 'createUuid'>,
   onFlushed: (isSaved: boolean) => void,
 ) {
-  const { entries, hasReadError, isDeletionPending } = await readEntries(storage);
+  const { entries, hasReadError, deletionStatus } = await readEntries(services.storage);
   const { history, settings, drillChunks, corruptEntries, newerKeys } = decodeEntries(entries);
 
+  const storage = guardWrites(services.storage);
   const queue = createWriteQueue(onFlushed);
   const corruptTextsByKey = new Map(corruptEntries.map(({ key, text }) => [key, text]));
   let openChunk = drillChunks.find((chunk) => chunk.attempts.length < DRILL_CHUNK_SIZE);
@@ -53,18 +48,23 @@ export async function openRepository(
     });
   }
 
-  function enqueueDrillAttempt(attempt: DrillAttempt): void {
-    const { id, attempts }: DrillChunk =
-      openChunk && openChunk.attempts.length < DRILL_CHUNK_SIZE
-        ? openChunk
-        : { id: createUuid(), attempts: [] };
-    openChunk = { id, attempts: [...attempts, attempt] };
-    enqueueValue(createKey('drillChunk', id), openChunk);
+  function enqueueDrillAttempts(newAttempts: readonly DrillAttempt[]): void {
+    let startIndex = 0;
+    while (startIndex < newAttempts.length) {
+      const { id, attempts }: DrillChunk =
+        openChunk && openChunk.attempts.length < DRILL_CHUNK_SIZE
+          ? openChunk
+          : { id: services.createUuid(), attempts: [] };
+      const endIndex = startIndex + DRILL_CHUNK_SIZE - attempts.length;
+      openChunk = { id, attempts: attempts.concat(newAttempts.slice(startIndex, endIndex)) };
+      enqueueValue(createKey('drillChunk', id), openChunk);
+      startIndex = endIndex;
+    }
   }
 
   function saveRecords(changes: RecordChanges): Promise<boolean> {
     changes.sessions?.forEach((session) => enqueueValue(createKey('session', session.id), session));
-    changes.drillAttempts?.forEach(enqueueDrillAttempt);
+    enqueueDrillAttempts(changes.drillAttempts ?? []);
     changes.bookmarks?.forEach((bookmark) =>
       enqueueValue(createKey('bookmark', bookmark.questionId), bookmark),
     );
@@ -90,7 +90,7 @@ export async function openRepository(
     return saveRecords({ settings: changedSettings });
   }
 
-  if (isDeletionPending) queue.replaceAll(() => deleteHistoryKeys(storage));
+  if (deletionStatus !== 'none') queue.replaceAll(() => finishPendingDeletion(storage));
   for (const { key } of corruptEntries) queue.enqueue(key, () => quarantineIfCorrupt(key));
   if (!hasReadError) queue.start();
 

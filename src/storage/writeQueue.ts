@@ -17,6 +17,7 @@ export function createWriteQueue(onFlushed: (isSaved: boolean) => void) {
   const operationsByKey = new Map<string, Operation>();
   let barrier: Operation | null = null;
   let isStarted = false;
+  let isFlushWaiting = false;
   let lastFlush = Promise.resolve(true);
 
   async function runOperations(): Promise<boolean> {
@@ -28,7 +29,8 @@ export function createWriteQueue(onFlushed: (isSaved: boolean) => void) {
     let isSaved = true;
     for (const key of [...operationsByKey.keys()]) {
       const operation = operationsByKey.get(key);
-      if (barrier || !operation) break;
+      // `replaceAll` was called during an earlier operation.
+      if (barrier || !operation) return runOperations();
       if (!(await tryOperation(operation))) isSaved = false;
       else if (operationsByKey.get(key) === operation) operationsByKey.delete(key);
     }
@@ -38,7 +40,10 @@ export function createWriteQueue(onFlushed: (isSaved: boolean) => void) {
   /** Resolves to true once everything queued before the call is written. */
   function flush(): Promise<boolean> {
     if (!isStarted) return Promise.resolve(false);
+    if (isFlushWaiting) return lastFlush;
+    isFlushWaiting = true;
     lastFlush = lastFlush.then(async () => {
+      isFlushWaiting = false;
       const isSaved = await runOperations();
       onFlushed(isSaved);
       return isSaved;
