@@ -2,6 +2,7 @@ import { createSeededRandom } from '../src/domain/random/random';
 import type { Services } from '../src/services/services';
 import { createFakeServices } from '../testing/fakes/createFakeServices';
 import { createSeededUuids } from '../testing/fakes/createSeededUuids';
+import { downloadJsonFile, pickBrowserFile } from './browserFiles';
 import { openScenarioStorage } from './scenarios';
 
 /** `?scenario=` selects a prepared database, and `?seed=` makes the random draws repeatable. */
@@ -9,6 +10,8 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
   const seed = query.get('seed');
   return createFakeServices({
     storage: await openScenarioStorage(query.get('scenario') ?? 'default'),
+    pickFile: pickBrowserFile,
+    shareJsonFile: downloadJsonFile,
     random: seed === null ? Math.random : createSeededRandom(Number(seed)),
     createUuid: createSeededUuids(Math.random),
   });

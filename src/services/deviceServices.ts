@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { pickFile, shareJsonFile } from './deviceFiles';
 import type { HapticKind, Services } from './services';
 
 const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
@@ -15,6 +16,8 @@ export const deviceServices: Services = {
   getNowMs: Date.now,
   random: Math.random,
   createUuid: randomUUID,
+  pickFile,
+  shareJsonFile,
   playHaptic: (kind) => void HAPTIC_PLAYERS[kind](),
   setKeepAwake: (isEnabled) => void (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
 };

@@ -10,6 +10,9 @@ export type KeyValueStorage = {
 
 export type HapticKind = 'selection' | 'success' | 'error';
 
+/** `readText` decodes UTF-8. Nothing is read until it is called. */
+export type PickedFile = { sizeBytes: number; readText: () => Promise<string> };
+
 /** Everything that the app needs from the device. */
 export type Services = {
   storage: KeyValueStorage;
@@ -18,4 +21,8 @@ export type Services = {
   createUuid: () => string;
   playHaptic: (kind: HapticKind) => void;
   setKeepAwake: (isEnabled: boolean) => void;
+  /** Resolves to null if the user cancels. */
+  pickFile: () => Promise<PickedFile | null>;
+  /** Resolves when the share sheet closes. Neither platform reports whether the file was saved. */
+  shareJsonFile: (fileName: string, text: string) => Promise<void>;
 };

@@ -3,6 +3,7 @@ import { EMPTY_HISTORY } from '../domain/history/history';
 import { DEFAULT_SETTINGS } from '../domain/settings/settings';
 import type { Services } from '../services/services';
 import { openRepository } from '../storage/repository';
+import { createBackupActions } from './backupActions';
 import { createExamActions } from './examActions';
 import { createRecordActions } from './recordActions';
 import { createStoreContext, setNotice, type NoticeKind, type StoreState } from './storeContext';
@@ -17,14 +18,18 @@ export async function loadAppStore(services: Services) {
     settings: DEFAULT_SETTINGS,
     examActor: null,
     notices: [],
+    isHistoryIncomplete: false,
   }));
   const { history, settings, loadReport, repository } = await openRepository(services, (isSaved) =>
     setNotice(store, 'saveFailed', !isSaved),
   );
-  store.setState({ history, settings });
-  setNotice(store, 'readFailed', loadReport.hasReadError);
-  setNotice(store, 'corruptData', loadReport.hasCorruptData);
-  setNotice(store, 'newerData', loadReport.hasNewerData);
+  const { hasReadError, hasCorruptData, hasNewerData } = loadReport;
+  const isHistoryIncomplete = hasReadError || hasCorruptData || hasNewerData;
+  store.setState({ history, settings, isHistoryIncomplete });
+  setNotice(store, 'newerData', hasNewerData);
+  setNotice(store, 'corruptData', hasCorruptData);
+  // The last notice is the visible one, and this one says that nothing is being saved.
+  setNotice(store, 'readFailed', hasReadError);
 
   const context = createStoreContext(store, repository, services);
   const examActions = createExamActions(context);
@@ -34,11 +39,12 @@ export async function loadAppStore(services: Services) {
     ...createStudyActions(context),
     ...createRecordActions(context),
     ...examActions,
+    ...createBackupActions(context, examActions),
 
     /** Resolves to false if storage failed. The deletion is then retried before any other write. */
     deleteHistory(): Promise<boolean> {
       examActions.stopExamActor();
-      store.setState({ history: EMPTY_HISTORY });
+      store.setState({ history: EMPTY_HISTORY, isHistoryIncomplete: false });
       const deletion = repository.deleteHistory();
       setNotice(store, 'readFailed', false);
       return deletion;

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand';
 import { sortBy, upsertElements } from '../domain/collections/arrays';
 import type { ExamActor } from '../domain/exam/examMachine';
+import type { DrillAttempt } from '../domain/history/drillAttempt';
 import type { History } from '../domain/history/history';
 import type { Session, SessionOrigin } from '../domain/history/session';
 import { drawSeed } from '../domain/random/random';
@@ -17,9 +18,20 @@ export type StoreState = {
   /** The actor of the exam that was most recently unfinished. */
   examActor: ExamActor | null;
   notices: readonly NoticeKind[];
+  /** True if a stored value was unreadable, corrupt or of a newer format at this launch. */
+  isHistoryIncomplete: boolean;
 };
 
 export type StoreContext = ReturnType<typeof createStoreContext>;
+
+/** Skips the sort in the usual case, a single attempt that is the newest. */
+function addDrillAttempts(attempts: readonly DrillAttempt[], additions: readonly DrillAttempt[]) {
+  const lastAttemptedAt = attempts.at(-1)?.attemptedAt ?? '';
+  const isOrdered =
+    additions.length === 1 && additions.every(({ attemptedAt }) => attemptedAt >= lastAttemptedAt);
+  const combined = attempts.concat(additions);
+  return isOrdered ? combined : sortBy(combined, ({ attemptedAt }) => attemptedAt);
+}
 
 /** A collection without changes keeps its reference, and with it its memoized selectors. */
 function applyChanges(history: History, changes: RecordChanges): History {
@@ -33,7 +45,7 @@ function applyChanges(history: History, changes: RecordChanges): History {
         )
       : history.sessions,
     drillAttempts: drillAttempts
-      ? history.drillAttempts.concat(drillAttempts)
+      ? addDrillAttempts(history.drillAttempts, drillAttempts)
       : history.drillAttempts,
     bookmarks: bookmarks
       ? upsertElements(history.bookmarks, bookmarks, getQuestionId)

@@ -12,6 +12,8 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     getNowMs: () => Date.now(),
     random: createSeededRandom(1),
     createUuid,
+    pickFile: async () => null,
+    shareJsonFile: async () => {},
     playHaptic: () => {},
     setKeepAwake: () => {},
     ...overrides,

@@ -24,7 +24,7 @@ const NOTICES: Record<NoticeKind, { title: string; message: string; actionLabel:
   readFailed: {
     title: "Couldn't read all your history",
     message:
-      'To protect it, nothing is being saved. Restart the app, or go on without the unread part.',
+      'To protect it, nothing is being saved. Restart the app, or go on and risk losing the unread part.',
     actionLabel: 'Go on',
   },
   corruptData: {

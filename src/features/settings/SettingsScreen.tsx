@@ -12,6 +12,8 @@ import { SegmentedControl, type Segment } from '../../ui/SegmentedControl';
 import { Switch } from '../../ui/Switch';
 import { Text } from '../../ui/Text';
 import { DeleteHistoryRow } from './DeleteHistoryRow';
+import { RestoreBackupRow } from './RestoreBackupRow';
+import { SaveBackupRow } from './SaveBackupRow';
 
 const TEXT_SCALE_SEGMENTS: Segment<Settings['textScale']>[] = [
   { value: 0.9, label: 'Small' },
@@ -68,6 +70,8 @@ export function SettingsScreen() {
         />
       </Card>
       <ListCard>
+        <SaveBackupRow />
+        <RestoreBackupRow />
         <DeleteHistoryRow />
       </ListCard>
       <Text variant="caption" color="textSecondary">

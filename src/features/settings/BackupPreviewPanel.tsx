@@ -1,0 +1,79 @@
+import { format } from 'date-fns/format';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { summarizeHistory, type Backup, type HistorySummary } from '../../domain/backup/backup';
+import { hasExamConflict, hasNewerSettings } from '../../domain/backup/planRestore';
+import { formatInteger } from '../../domain/text/format';
+import { useStoreState } from '../../state/hooks';
+import { Callout } from '../../ui/Callout';
+import { Card } from '../../ui/Card';
+import { DialogPanel } from '../../ui/Dialog';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+
+const TITLE = 'Restore this backup?';
+
+const SUMMARY_ROWS: { label: string; field: keyof HistorySummary }[] = [
+  { label: 'Answers', field: 'answerCount' },
+  { label: 'Exam results', field: 'examCount' },
+  { label: 'Flashcard reviews', field: 'cardReviewCount' },
+  { label: 'Drill attempts', field: 'drillAttemptCount' },
+  { label: 'Bookmarks', field: 'bookmarkCount' },
+];
+
+function SummaryRow({ label, value }: { label: string; value: string }) {
+  return (
+    <Row accessible role="group" aria-label={`${label}: ${value}`}>
+      <Text variant="label" color="textSecondary" isFlexible>
+        {label}
+      </Text>
+      <Text variant="label" weight="semibold" isTabular>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+type Props = { backup: Backup; onConfirm: () => void; onCancel: () => void };
+
+export function BackupPreviewPanel({ backup, onConfirm, onCancel }: Props) {
+  const summary = useMemo(() => summarizeHistory(backup.history), [backup]);
+  const replacesSettings = useStoreState((state) => hasNewerSettings(state, backup));
+  const discardsExam = useStoreState((state) => hasExamConflict(state, backup));
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(TITLE);
+  }, []);
+
+  return (
+    <DialogPanel
+      icon={FolderOpen}
+      tone="teal"
+      title={TITLE}
+      message={`Saved on ${format(backup.createdAt, "d MMM yyyy 'at' HH:mm")}.`}
+      buttons={[
+        { label: 'Restore', onPress: onConfirm },
+        { label: 'Cancel', variant: 'plain', onPress: onCancel },
+      ]}
+    >
+      <Card gap={8} paddingVertical={12}>
+        {SUMMARY_ROWS.map(({ label, field }) => (
+          <SummaryRow key={field} label={label} value={formatInteger(summary[field])} />
+        ))}
+      </Card>
+      <Text variant="label" color="textSecondary">
+        It is added to your history, and newer work is kept.{' '}
+        {replacesSettings ? 'Its settings replace yours.' : 'Your settings stay as they are.'}
+      </Text>
+      {discardsExam && (
+        <Callout
+          icon={TriangleAlert}
+          tone="warning"
+          title="Two open exams"
+          message="This device and the backup each have one. The one started earlier will be discarded."
+        />
+      )}
+    </DialogPanel>
+  );
+}

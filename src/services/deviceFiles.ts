@@ -1,0 +1,20 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { PickedFile } from './services';
+
+/** Has no MIME filter: Android providers report a JSON file under several different types. */
+export async function pickFile(): Promise<PickedFile | null> {
+  const { result: file } = await File.pickFileAsync();
+  return file && { sizeBytes: file.size, readText: () => file.text() };
+}
+
+/** The file stays until the next call: on Android its receiver may read it after the sheet closes. */
+export async function shareJsonFile(fileName: string, text: string): Promise<void> {
+  const directory = new Directory(Paths.cache, 'outgoing');
+  if (directory.exists) directory.delete();
+  directory.create();
+  const file = new File(directory, fileName);
+  file.create();
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+}
