@@ -1,3 +1,4 @@
+import { createRange } from '../../src/domain/collections/arrays';
 import type { Question } from '../../src/domain/content/question';
 
 function buildOptions(ids: string) {
@@ -31,4 +32,15 @@ export function buildMultiQuestion(overrides: Partial<Question> = {}): Question 
     selectCount: 2,
     ...overrides,
   });
+}
+
+/** Ids are `<idPrefix>-0`, `<idPrefix>-1` and so on. */
+export function buildQuestions(
+  count: number,
+  idPrefix: string,
+  overrides: Partial<Question> = {},
+): Question[] {
+  return createRange(count).map((index) =>
+    buildQuestion({ ...overrides, id: `${idPrefix}-${index}` }),
+  );
 }

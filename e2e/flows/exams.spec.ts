@@ -1,0 +1,51 @@
+import { expect } from '@playwright/test';
+import { selectAnswer } from '../support/answers';
+import { test } from '../support/fixtures';
+
+test('a 90-question simulation keeps its answers across a reload', async ({ app }) => {
+  await app.launch();
+  await app.openTab('Exams');
+  await app.tapButton('Start simulation');
+  for (let number = 1; number <= 90; number += 1) {
+    await app.getByText(`Question ${number}/90`).waitFor();
+    if (number === 46) {
+      await app.reloadPage();
+      await app.tapButton('Resume');
+    }
+    await selectAnswer(app, { isCorrect: number % 5 !== 0 });
+    await app.tapButton(number < 90 ? 'Next' : 'Submit exam');
+  }
+  await app.tapButton('Submit');
+  await expect(app.getByText('72/90')).toBeVisible();
+  await expect(app.getByText('Likely')).toBeVisible();
+});
+
+test('exam review scrolled to item 90, then filtered to 3, shows those 3', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await app.openTab('Exams');
+  await app.tapButton('Start simulation');
+  for (let index = 0; index < 3; index += 1) {
+    await app.tapRole('button', 'Flag');
+    await app.tapButton('Next');
+  }
+  await app.tapButton('Question navigator');
+  await app.tapButton('Submit exam');
+  await app.tapButton('Submit');
+  await app.getByText('Pass estimate').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(app.getByRole('button', /^Question 90,/)).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+
+  await expect(app.getByRole('radio', 'Flagged 3')).toBeInViewport();
+  await app.tapRole('radio', 'Flagged 3');
+
+  for (const number of [1, 2, 3]) {
+    await expect(app.getByRole('button', new RegExp(`^Question ${number},`))).toBeInViewport({
+      ratio: 0.9,
+    });
+  }
+});

@@ -1,0 +1,37 @@
+import { expect } from '@playwright/test';
+import { submitGuidedAnswer } from '../support/answers';
+import { test } from '../support/fixtures';
+
+test('a guided session ends at its summary', async ({ app }) => {
+  await app.launch();
+  await app.tapButton('Start a guided session');
+  for (let index = 0; index < 10; index += 1) {
+    await submitGuidedAnswer(app, { isCorrect: index >= 3 });
+    await app.tapButton('Next');
+  }
+  await expect(app.getByText('7/10')).toBeVisible();
+});
+
+test('flashcards are skipped by swipe, revealed by tap and graded', async ({ app }) => {
+  await app.launch();
+  await app.openTab('Study');
+  await app.tapRole('radio', 'Flashcards');
+  await app.tapButton('Start 10 cards');
+  await app.getByText('1/10').waitFor();
+  await app.dragByTouch({ x: 320, y: 150 }, { x: 60, y: 150 });
+  await app.getByText('2/10').waitFor();
+  for (let index = 1; index < 10; index += 1) {
+    await app.getByText('Answer in your head, then tap the card').tap();
+    await app.tapButton('Good, 1 day');
+  }
+  await expect(app.getByText('9/9')).toBeVisible();
+  await expect(app.getByText('You skipped 1 card.')).toBeVisible();
+});
+
+test('at 320 pt with the largest text, Submit is reachable', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launch();
+  await app.selectSetting('Largest');
+  await app.tapButton('Start a guided session');
+  await expect(app.getByRole('button', 'Submit')).toBeInViewport({ ratio: 1 });
+});

@@ -1,0 +1,63 @@
+import fc from 'fast-check';
+import { buildQuestions } from '../../../testing/builders/questions';
+import { buildGuidedSession } from '../../../testing/builders/sessions';
+import { countWhere } from '../collections/arrays';
+import { isHardQuestion } from '../content/question';
+import { createSeededRandom } from '../random/random';
+import { deriveQuestionProgress } from '../stats/questionProgress';
+import { drawExamQuestions } from './drawExamQuestions';
+
+const DOMAINS = [
+  { id: '1', weightPercent: 50 },
+  { id: '2', weightPercent: 50 },
+];
+const FIRST_DOMAIN = buildQuestions(40, 'first', { objectiveId: '1.1' });
+const SECOND_DOMAIN = buildQuestions(40, 'second', { objectiveId: '2.1' });
+const HARD_QUESTIONS = buildQuestions(2, 'hard', { objectiveId: '2.1', difficulty: 3 });
+const BANK = [...FIRST_DOMAIN, ...SECOND_DOMAIN, ...HARD_QUESTIONS];
+
+function drawTwenty({ questions = BANK, sessions = [], seed = 1 }) {
+  return drawExamQuestions({
+    domains: DOMAINS,
+    questions,
+    questionCount: 20,
+    progress: deriveQuestionProgress(sessions),
+    random: createSeededRandom(seed),
+  });
+}
+
+function assertForEveryDraw(assertDraw) {
+  fc.assert(fc.property(fc.nat(), (seed) => assertDraw(drawTwenty({ seed }).questions)));
+}
+
+const isInFirstDomain = ({ objectiveId }) => objectiveId === '1.1';
+
+test('no question repeats', () => {
+  assertForEveryDraw((drawn) => expect(new Set(drawn).size).toBe(20));
+});
+
+test('each domain gets its allocation', () => {
+  assertForEveryDraw((drawn) => expect(countWhere(drawn, isInFirstDomain)).toBe(10));
+});
+
+test('at least 10% of the draw is hard or multiple-response', () => {
+  assertForEveryDraw((drawn) => expect(countWhere(drawn, isHardQuestion)).toBe(2));
+});
+
+test('domains are interleaved', () => {
+  assertForEveryDraw((drawn) => expect(countWhere(drawn.slice(0, 10), isInFirstDomain)).toBe(5));
+});
+
+test('unseen and missed questions are drawn before the rest', () => {
+  const answers = FIRST_DOMAIN.slice(5).map((question, index) => ({
+    question,
+    isCorrect: index >= 5,
+  }));
+  const { questions } = drawTwenty({ sessions: [buildGuidedSession(answers)] });
+  expect(new Set(questions.filter(isInFirstDomain))).toEqual(new Set(FIRST_DOMAIN.slice(0, 10)));
+});
+
+test("other domains fill a domain's shortfall, which is reported", () => {
+  const draw = drawTwenty({ questions: [...FIRST_DOMAIN.slice(0, 7), ...SECOND_DOMAIN] });
+  expect([draw.questions.length, draw.shortfallCount]).toEqual([20, 3]);
+});

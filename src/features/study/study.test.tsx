@@ -1,0 +1,158 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getOptionElement, selectAnswer, submitGuidedAnswer } from '../../../testing/answers';
+import { buildQuestion } from '../../../testing/builders/questions';
+import { buildGuidedSession, buildOpenGuidedSession } from '../../../testing/builders/sessions';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  pressElement,
+  pressRole,
+  renderApp,
+} from '../../../testing/renderApp';
+import { questions } from '../../catalog/questions';
+import { stripMarkup } from '../../domain/text/format';
+
+const getButton = (name) => screen.getByRole('button', { name });
+
+/** The second press lands 50 ms later, on the button that is then in the same position. */
+async function pressTwice(firstName, secondName) {
+  fireEvent.press(getButton(firstName));
+  await advanceTime(50);
+  await pressButton(secondName);
+}
+
+async function continueSession(sessionQuestions, overrides = {}) {
+  const app = await renderApp({
+    records: { sessions: [buildOpenGuidedSession(sessionQuestions)] },
+    ...overrides,
+  });
+  await pressButton(/^Continue session/);
+  return app;
+}
+
+async function startFlashcards() {
+  const app = await renderApp();
+  await openTab('Study');
+  await pressRole('radio', 'Flashcards');
+  await pressButton('Start 10 cards');
+  return app;
+}
+
+describe('a double press', () => {
+  test('on Start creates one session', async () => {
+    const { readStoredHistory } = await renderApp();
+    const startButton = getButton('Start a guided session');
+    fireEvent.press(startButton);
+    await advanceTime(50);
+    await pressElement(startButton);
+    expect((await readStoredHistory()).sessions).toHaveLength(1);
+  });
+
+  test('on Submit does not skip the feedback', async () => {
+    await continueSession(questions.slice(0, 3));
+    await selectAnswer({ isCorrect: true });
+    await pressRole('radio', 'High');
+    await pressTwice('Submit', 'Next');
+    expect(screen.getByText('Correct')).toBeOnTheScreen();
+  });
+
+  test('on Next moves one step, and leaves question 2 unanswered', async () => {
+    const { readStoredHistory } = await continueSession(questions.slice(0, 3));
+    await submitGuidedAnswer();
+    await pressTwice('Next', 'Submit');
+    const [{ currentIndex, items }] = (await readStoredHistory()).sessions;
+    expect([currentIndex, items[1].response]).toEqual([1, null]);
+  });
+
+  test('on Good grades one card, and does not reveal the next', async () => {
+    const { readStoredHistory } = await startFlashcards();
+    await pressButton('Show answer');
+    await pressTwice(/^Good/, 'Show answer');
+    expect((await readStoredHistory()).sessions[0].items.slice(0, 2)).toMatchObject([
+      { response: { grade: 'good' } },
+      { response: null, revealedAt: null },
+    ]);
+  });
+});
+
+test('a session continues at its question after a relaunch', async () => {
+  const { relaunchApp } = await continueSession(questions.slice(0, 3));
+  await submitGuidedAnswer();
+  await pressButton('Next');
+  await relaunchApp();
+  await pressButton('Continue session · 2 of 3');
+  expect(screen.getByText(stripMarkup(questions[1].scenario))).toBeOnTheScreen();
+});
+
+test("every option's rationale is shown once the question is answered", async () => {
+  await continueSession(questions.slice(0, 1));
+  const { options } = await submitGuidedAnswer({ isCorrect: false });
+  await pressButton(/^Why not the other/);
+  for (const { rationale } of options)
+    expect(screen.getByText(stripMarkup(rationale))).toBeOnTheScreen();
+});
+
+test('at selectCount a further option does not select, and the label says why', async () => {
+  const question = questions.find(({ selectCount }) => selectCount === 2);
+  await continueSession([question]);
+  for (const optionId of 'abc') await pressElement(getOptionElement(question, optionId));
+  expect(getOptionElement(question, 'c')).not.toBeChecked();
+  expect(screen.getByText('Choose 2 · clear one to change')).toBeOnTheScreen();
+});
+
+test('the summary retries the missed questions', async () => {
+  await continueSession(questions.slice(0, 2));
+  await submitGuidedAnswer({ isCorrect: true });
+  await pressButton('Next');
+  await submitGuidedAnswer({ isCorrect: false });
+  await pressButton('Next');
+  await pressButton('Retry 1 missed');
+  expect(screen.getByText(stripMarkup(questions[1].scenario))).toBeOnTheScreen();
+});
+
+test('a wrong answer plays the error haptic', async () => {
+  const playHaptic = jest.fn();
+  await continueSession(questions.slice(0, 1), { playHaptic });
+  await submitGuidedAnswer({ isCorrect: false });
+  expect(playHaptic).toHaveBeenLastCalledWith('error');
+});
+
+test('the picker starts only the hard questions of the selected topic', async () => {
+  const { readStoredHistory } = await renderApp();
+  const expectedIds = questions
+    .filter(({ topic, difficulty }) => topic === 'VLSM planning' && difficulty === 3)
+    .map(({ id }) => id);
+  await openTab('Study');
+  await pressButton('Expand Networking Concepts');
+  await pressButton(/^Expand 1\.7/);
+  await pressRole('checkbox', /^VLSM planning/);
+  await pressRole('switch', 'Include hard only');
+  await pressRole('radio', '40');
+  await pressButton(`Start ${expectedIds.length} questions, All that this selection has`);
+  const [{ items }] = (await readStoredHistory()).sessions;
+  expect(items.map(({ questionId }) => questionId).sort()).toEqual(expectedIds);
+});
+
+test('a skipped card stays ungraded', async () => {
+  const { readStoredHistory } = await startFlashcards();
+  await pressButton('Skip');
+  const [{ currentIndex, items }] = (await readStoredHistory()).sessions;
+  expect([currentIndex, items[0].response]).toEqual([1, null]);
+});
+
+describe('a question that left the bank', () => {
+  const question = buildQuestion({ id: 'removed' });
+
+  test('shows as unavailable in an open session', async () => {
+    await continueSession([question]);
+    expect(screen.getByText('Question unavailable')).toBeOnTheScreen();
+  });
+
+  test('leaves the review queues', async () => {
+    await renderApp({
+      records: { sessions: [buildGuidedSession([{ question, isCorrect: false }])] },
+    });
+    expect(getButton('Missed: 0')).toBeOnTheScreen();
+  });
+});
