@@ -20,7 +20,8 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots,
-    testMatch: ['**/*.test.tsx'],
+    // Includes `.perf-test.tsx`: with an equal configuration, reassure shares the transform cache.
+    testMatch: ['**/*test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns,

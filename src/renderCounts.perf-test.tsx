@@ -3,10 +3,16 @@ import { measureRenders } from 'reassure';
 import { selectAnswer } from '../testing/answers';
 import { buildHistory, HISTORY_SIZES } from '../testing/builders/history';
 import { TEST_NOW_MS } from '../testing/builders/sessions';
-import { advanceTime, openTab, prepareServices, pressButton, pressRole } from '../testing/renderApp';
+import {
+  advanceTime,
+  openTab,
+  prepareServices,
+  pressButton,
+  pressRole,
+} from '../testing/renderApp';
 import { App } from './App';
 
-const HISTORY = buildHistory(HISTORY_SIZES.usual, TEST_NOW_MS);
+const HISTORY = buildHistory(HISTORY_SIZES.sample, TEST_NOW_MS);
 
 /**
  * Counts the React commits that `interact` adds to `openScreen`. Durations vary too much between
@@ -75,9 +81,16 @@ test('study tree: checking a row takes at most 2 commits', async () => {
 
 test('exam review: changing the filter takes at most 4 commits', async () => {
   const openResults = () => openList('Exams', /^Simulation, /);
-  expect(await countCommits(openResults, () => pressRole('radio', /^Incorrect/))).toBeLessThanOrEqual(4);
+  expect(
+    await countCommits(openResults, () => pressRole('radio', /^Incorrect/)),
+  ).toBeLessThanOrEqual(4);
 });
 
 test('exam history: opening the list takes at most 8 commits', async () => {
-  expect(await countCommits(() => openTab('Exams'), () => openList('Exams', 'All'))).toBeLessThanOrEqual(8);
+  expect(
+    await countCommits(
+      () => openTab('Exams'),
+      () => openList('Exams', 'All'),
+    ),
+  ).toBeLessThanOrEqual(8);
 });

@@ -55,11 +55,10 @@ export async function setAppState(status: AppStateStatus) {
   await act(async () => [...appStateListeners].forEach((listener) => listener(status)));
 }
 
-/** Renders the whole app on fake services, with `records` already in storage. */
-export async function renderApp({
-  records,
-  ...overrides
-}: Partial<Services> & { records?: RecordChanges } = {}) {
+type AppOptions = Partial<Services> & { records?: RecordChanges };
+
+/** Sets up a phone-sized device whose storage already holds `records`. */
+export async function prepareServices({ records, ...overrides }: AppOptions) {
   const services = createFakeServices(overrides);
   if (records) await writeRecords(services, records);
   Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
@@ -67,6 +66,12 @@ export async function renderApp({
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
+  return services;
+}
+
+/** Renders the whole app on fake services. */
+export async function renderApp(options: AppOptions = {}) {
+  const services = await prepareServices(options);
 
   async function launchApp() {
     render(<App services={services} />);
