@@ -7,6 +7,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { PbqKind } from './domain/pbq/task';
 
 type SessionParams = { sessionId: string };
 
@@ -41,6 +42,10 @@ export type RootStackParams = ReferenceParams & {
   Flashcards: SessionParams;
   /** Pages through the session's items at `itemIndexes`, starting from `itemIndex`. */
   ItemReview: SessionParams & { itemIndexes: number[]; itemIndex: number };
+
+  PbqList: undefined;
+  /** `kindFilter` limits the tasks that Next task opens. */
+  PbqActivity: { taskId: string; kindFilter?: PbqKind };
 
   ExamRunner: undefined;
   ExamResults: SessionParams;

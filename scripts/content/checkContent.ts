@@ -1,8 +1,10 @@
+import { checkPbqTasks } from './checkPbqTasks';
 import { checkBlueprint, checkQuestions } from './checkQuestions';
 
 const CHECKS = {
   blueprint: checkBlueprint,
   questions: checkQuestions,
+  pbqTasks: checkPbqTasks,
 };
 
 for (const [name, runCheck] of Object.entries(CHECKS)) {

@@ -5,6 +5,8 @@ import { useUnistyles } from 'react-native-unistyles';
 import { ExamHistoryScreen } from '../features/exams/ExamHistoryScreen';
 import { ExamResultsScreen } from '../features/exams/results/ExamResultsScreen';
 import { ExamRunnerScreen } from '../features/exams/runner/ExamRunnerScreen';
+import { PbqActivityScreen } from '../features/pbq/PbqActivityScreen';
+import { PbqListScreen } from '../features/pbq/PbqListScreen';
 import { TopicNoteScreen } from '../features/reference/TopicNoteScreen';
 import { ItemReviewScreen } from '../features/review/ItemReviewScreen';
 import { FlashcardsScreen } from '../features/study/flashcards/FlashcardsScreen';
@@ -45,6 +47,14 @@ export const RootNavigator = memo(function RootNavigator() {
         <RootStack.Screen name="ItemReview" component={ItemReviewScreen} />
 
         <RootStack.Screen name="TopicNote" component={TopicNoteScreen} />
+
+        <RootStack.Screen name="PbqList" component={PbqListScreen} />
+        {/* A full-screen back swipe would compete with dragging a choice. */}
+        <RootStack.Screen
+          name="PbqActivity"
+          component={PbqActivityScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
 
         <RootStack.Screen name="ExamRunner" component={ExamRunnerScreen} />
         <RootStack.Screen name="ExamResults" component={ExamResultsScreen} />

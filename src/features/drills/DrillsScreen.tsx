@@ -4,6 +4,7 @@ import { ListCard } from '../../ui/ListCard';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
 import { DrillCard, DrillRow } from './hubEntries';
+import { PbqRow } from './PbqRow';
 
 export function DrillsScreen() {
   return (
@@ -19,6 +20,7 @@ export function DrillsScreen() {
         }
         second={
           <ListCard>
+            <PbqRow />
             <DrillRow kind="route" />
             <DrillRow kind="sizing" />
             <DrillRow kind="ipv6" />

@@ -1,0 +1,122 @@
+import { expect, type Locator } from '@playwright/test';
+import { getElement } from '../../src/domain/collections/arrays';
+import { listFields, splitOptions } from '../../src/domain/pbq/fields';
+import type { PbqTask } from '../../src/domain/pbq/task';
+import { requirePbqTask } from '../../testing/pbqTasks';
+import type { AppDriver } from '../support/AppDriver';
+import { test } from '../support/fixtures';
+import { openPbqList, openPbqTask } from '../support/pbq';
+
+const KEY_LABELS: Record<string, string> = { '.': 'Dot', '/': 'Slash' };
+const LONG_PRESS_MS = 500;
+
+const matchTask = requirePbqTask('match', 'match-sort-faults-by-layer');
+const orderTask = requirePbqTask('order', 'order-follow-request-down');
+const pairs = matchTask.slots.map(({ text, choiceId }) => ({
+  slotText: text,
+  choiceText: matchTask.choices.find(({ id }) => id === choiceId)?.text,
+}));
+
+/** Returns a point near the right edge, where a step has its grip and a slot its choice. */
+async function getDragPoint(locator: Locator) {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`locator ${locator} has no bounding box`);
+  return { x: box.x + box.width - 22, y: box.y + box.height / 2 };
+}
+
+function getRow(app: AppDriver, text: string): Locator {
+  return app.page.getByRole('button', { name: text });
+}
+
+async function startTask(app: AppDriver, task: PbqTask) {
+  await openPbqList(app);
+  await openPbqTask(app, task);
+}
+
+async function expectFullCredit(app: AppDriver) {
+  await app.tapButton('Submit');
+  await expect(app.getByText('All correct')).toBeVisible();
+}
+
+test('matching is solved by taps, and its score survives a reload', async ({ app }) => {
+  await startTask(app, matchTask);
+  for (const { slotText, choiceText } of pairs) {
+    await getRow(app, slotText).tap();
+    await app.getByRole('radio', choiceText).tap();
+  }
+  await expectFullCredit(app);
+  await app.tapButton('Back');
+  await openPbqList(app);
+  await expect(app.getByRole('button', /^Sort faults.*best 100%$/)).toBeVisible();
+});
+
+test('matching is solved by drags from the tray and between slots', async ({ app }) => {
+  await startTask(app, matchTask);
+  const getSlot = (index: number) => getRow(app, getElement(pairs, index).slotText);
+  for (const [pairIndex, slotIndex] of [1, 0, 2, 3].entries()) {
+    const choice = app.getByRole('radio', getElement(pairs, pairIndex).choiceText);
+    await app.dragByTouch(await getDragPoint(choice), await getDragPoint(getSlot(slotIndex)));
+    await expect(choice).toBeHidden();
+  }
+  await app.dragByTouch(
+    await getDragPoint(getSlot(0)),
+    await getDragPoint(getSlot(1)),
+    LONG_PRESS_MS,
+  );
+  await expect(getSlot(0)).toContainText('Physical');
+  await expectFullCredit(app);
+});
+
+test('ordering is solved by taps', async ({ app }) => {
+  await startTask(app, orderTask);
+  for (const [index, { text }] of orderTask.steps.entries()) {
+    await getRow(app, text).tap();
+    await getRow(app, `${index + 1} of 5:`).tap();
+  }
+  await expectFullCredit(app);
+});
+
+test('ordering is solved by drags', async ({ app }) => {
+  await startTask(app, orderTask);
+  for (const [index, { text }] of orderTask.steps.entries()) {
+    const target = getRow(app, `${index + 1} of 5:`);
+    if ((await target.innerText()).includes(text)) continue;
+    await app.dragByTouch(await getDragPoint(getRow(app, text)), await getDragPoint(target));
+    await expect(target).toContainText(text);
+  }
+  await expectFullCredit(app);
+});
+
+for (const taskId of [
+  'config-divide-24-four-ways',
+  'config-set-access-and-trunk-ports',
+  'config-fence-in-guests',
+]) {
+  test(`${taskId} is solved with the keypad and options, across table pages`, async ({ app }) => {
+    const task = requirePbqTask('config', taskId);
+    await startTask(app, task);
+    await app.tapButton('Next empty field');
+    for (const { id, row } of listFields(task)) {
+      const text = task.solution[id] ?? '';
+      if (row.type === 'choice') {
+        await app.tapRole('radio', text);
+        continue;
+      }
+      if (row.type === 'multiChoice') {
+        for (const option of splitOptions(text)) await app.tapRole('checkbox', option);
+      } else {
+        for (const key of text) await app.tapRole('button', KEY_LABELS[key] ?? key);
+      }
+      await app.tapButton('Next field');
+    }
+    await expectFullCredit(app);
+  });
+}
+
+test('the active field scrolls into view above the keypad', async ({ app }) => {
+  await startTask(app, requirePbqTask('config', 'config-address-from-router-output'));
+  await app.tapButton('Next empty field');
+  await expect(app.getByRole('textbox', 'CAM1 IP')).toBeInViewport({ ratio: 1 });
+  await app.tapButton('Next field');
+  await expect(app.getByRole('textbox', 'CAM1 Mask')).toBeInViewport({ ratio: 1 });
+});

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { findPbqTask } from '../../catalog/pbqTasks';
+import type { PbqAnswer } from '../../domain/pbq/answer';
+import { findNextTaskId } from '../../domain/pbq/bestScores';
+import { scorePbq } from '../../domain/pbq/scorePbq';
+import type { PbqTask } from '../../domain/pbq/task';
+import type { RootScreenProps } from '../../routes';
+import { useActions, useStoreState } from '../../state/hooks';
+import { selectBestPbqScores } from '../../state/pbqSelectors';
+import { filterTasks } from './filterTasks';
+import { PbqAttempt } from './PbqAttempt';
+import { ScoredAttempt, type Submission } from './ScoredAttempt';
+
+function TaskPractice({ task, onNextTask }: { task: PbqTask; onNextTask: () => void }) {
+  const { recordDrillAttempt } = useActions();
+  const [submission, setSubmission] = useState<Submission | null>(null);
+
+  function submitAnswer(answer: PbqAnswer | null, durationMs: number) {
+    const score = scorePbq(task, answer);
+    setSubmission({ answer, score, durationMs });
+    recordDrillAttempt({
+      kind: 'pbq',
+      itemKey: task.id,
+      correctFieldCount: score.correctPartCount,
+      fieldCount: score.partCount,
+      isAssisted: false,
+      durationMs,
+    });
+  }
+
+  return submission ? (
+    <ScoredAttempt
+      task={task}
+      submission={submission}
+      onRetry={() => setSubmission(null)}
+      onNextTask={onNextTask}
+    />
+  ) : (
+    <PbqAttempt task={task} onSubmit={submitAnswer} />
+  );
+}
+
+export function PbqActivityScreen({ route, navigation }: RootScreenProps<'PbqActivity'>) {
+  const { taskId, kindFilter } = route.params;
+  const drillAttempts = useStoreState(({ history }) => history.drillAttempts);
+  const task = findPbqTask(taskId);
+  if (!task) throw new Error(`taskId "${taskId}" is not in the catalog`);
+
+  function openNextTask() {
+    const taskIds = filterTasks(kindFilter).map(({ id }) => id);
+    const nextTaskId = findNextTaskId(taskIds, taskId, selectBestPbqScores(drillAttempts));
+    if (nextTaskId) navigation.setParams({ taskId: nextTaskId });
+    else navigation.goBack();
+  }
+
+  return <TaskPractice key={taskId} task={task} onNextTask={openNextTask} />;
+}

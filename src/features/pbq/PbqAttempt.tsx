@@ -1,0 +1,107 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { getObjectiveLabel } from '../../catalog/blueprint';
+import { PBQ_KINDS } from '../../components/pbq/pbqKinds';
+import { PbqView } from '../../components/pbq/PbqView';
+import { getPbqProgress, type PbqAnswer } from '../../domain/pbq/answer';
+import type { PbqTask } from '../../domain/pbq/task';
+import { drawSeed } from '../../domain/random/random';
+import { formatCount } from '../../domain/text/format';
+import { useAppNavigation } from '../../routes';
+import { useServices } from '../../state/hooks';
+import { useStopwatch } from '../../state/useStopwatch';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { BackHeader } from '../../ui/headers';
+import { Row } from '../../ui/Stack';
+
+type Props = { task: PbqTask; onSubmit: (answer: PbqAnswer | null, durationMs: number) => void };
+type OpenDialog = { kind: 'submit' } | { kind: 'leave'; action: NavigationAction };
+
+function describeMissingInput({ kind }: PbqTask, missingCount: number): string {
+  return kind === 'match'
+    ? `${formatCount(missingCount, 'box is', 'boxes are')} still empty.`
+    : `${formatCount(missingCount, 'field is', 'fields are')} empty or not valid.`;
+}
+
+export function PbqAttempt({ task, onSubmit }: Props) {
+  const navigation = useAppNavigation();
+  const { random } = useServices();
+  const getDurationMs = useStopwatch();
+  const [seed] = useState(() => drawSeed(random));
+  const [answer, setAnswer] = useState<PbqAnswer | null>(null);
+  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const { filledCount, inputCount } = getPbqProgress(task, answer);
+  const isComplete = filledCount === inputCount;
+  const submitAnswer = () => onSubmit(answer, getDurationMs());
+  const closeDialog = () => setDialog(null);
+
+  usePreventRemove(answer !== null, ({ data }) =>
+    setDialog({ kind: 'leave', action: data.action }),
+  );
+
+  function leaveTask(action: NavigationAction) {
+    closeDialog();
+    navigation.dispatch(action);
+  }
+
+  return (
+    <>
+      <PbqView
+        task={task}
+        seed={seed}
+        value={answer}
+        onChange={setAnswer}
+        header={<BackHeader title={task.title} onBack={navigation.goBack} />}
+        intro={
+          <Row gap={8} isWrapping>
+            <Badge {...PBQ_KINDS[task.kind]} tone="primary" />
+            <Badge label={getObjectiveLabel(task.objectiveId)} />
+          </Row>
+        }
+        actions={
+          <Button
+            label={
+              task.kind === 'match' && !isComplete
+                ? `Submit · ${filledCount} of ${inputCount} placed`
+                : 'Submit'
+            }
+            variant={isComplete ? 'primary' : 'secondary'}
+            isDisabled={answer === null}
+            onPress={isComplete ? submitAnswer : () => setDialog({ kind: 'submit' })}
+          />
+        }
+        hasNextFieldButton
+      />
+      {dialog?.kind === 'submit' && (
+        <Dialog
+          icon={CircleAlert}
+          tone="warning"
+          title="Submit now?"
+          message={`${describeMissingInput(task, inputCount - filledCount)} You still get credit for each part that is right.`}
+          buttons={[
+            { label: 'Keep working', onPress: closeDialog },
+            { label: 'Submit anyway', variant: 'secondary', onPress: submitAnswer },
+          ]}
+          onClose={closeDialog}
+        />
+      )}
+      {dialog?.kind === 'leave' && (
+        <Dialog
+          icon={LogOut}
+          tone="warning"
+          title="Leave this task?"
+          message="Your work on it won't be saved."
+          buttons={[
+            { label: 'Keep working', onPress: closeDialog },
+            { label: 'Leave', variant: 'danger', onPress: () => leaveTask(dialog.action) },
+          ]}
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}

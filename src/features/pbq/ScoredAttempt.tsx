@@ -1,0 +1,80 @@
+import { PbqResult } from '../../components/pbq/PbqResult';
+import { formatPercent } from '../../components/stats/scoreAppearance';
+import type { PbqAnswer } from '../../domain/pbq/answer';
+import type { PbqScore } from '../../domain/pbq/scorePbq';
+import type { PbqTask } from '../../domain/pbq/task';
+import { formatDuration } from '../../domain/time/format';
+import { useAppNavigation } from '../../routes';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { BackHeader } from '../../ui/headers';
+import { HeroCard } from '../../ui/HeroCard';
+import { ProgressRing } from '../../ui/ProgressRing';
+import { Screen } from '../../ui/Screen';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useResultAnnouncement } from '../../ui/Verdict';
+
+export type Submission = { answer: PbqAnswer | null; score: PbqScore; durationMs: number };
+
+function getHeadline({ correctPartCount, partCount }: PbqScore): string {
+  if (correctPartCount === partCount) return 'All correct';
+  return correctPartCount > 0 ? 'Partial credit' : 'No credit yet';
+}
+
+function ScoreHero({ score, durationMs }: Submission) {
+  const { correctPartCount, partCount } = score;
+  const percent = (100 * correctPartCount) / partCount;
+  const isPerfect = correctPartCount === partCount;
+  useResultAnnouncement(isPerfect, `${correctPartCount} of ${partCount} parts correct`);
+  return (
+    <HeroCard padding={16}>
+      <Row gap={16}>
+        <ProgressRing
+          percent={percent}
+          diameter={68}
+          strokeWidth={7}
+          color={isPerfect ? 'heroAccent' : 'heroWarning'}
+          trackColor="heroTrack"
+        >
+          <Text
+            variant="button"
+            weight="bold"
+            color="heroText"
+            isTabular
+          >{`${correctPartCount}/${partCount}`}</Text>
+        </ProgressRing>
+        <Stack gap={0} isFlexible>
+          <Text
+            variant="caption"
+            color="heroTextSecondary"
+          >{`${formatPercent(percent)} in ${formatDuration(durationMs)}`}</Text>
+          <Text role="heading" variant="heading" color="heroText">
+            {getHeadline(score)}
+          </Text>
+        </Stack>
+      </Row>
+    </HeroCard>
+  );
+}
+
+type Props = { task: PbqTask; submission: Submission; onRetry: () => void; onNextTask: () => void };
+
+export function ScoredAttempt({ task, submission, onRetry, onNextTask }: Props) {
+  const navigation = useAppNavigation();
+  return (
+    <Screen
+      header={<BackHeader title={task.title} onBack={navigation.goBack} />}
+      footer={
+        <ButtonRow
+          buttons={[
+            { label: 'Try again', variant: 'secondary', onPress: onRetry },
+            { label: 'Next task', onPress: onNextTask },
+          ]}
+        />
+      }
+    >
+      <ScoreHero {...submission} />
+      <PbqResult task={task} answer={submission.answer} />
+    </Screen>
+  );
+}

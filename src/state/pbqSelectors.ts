@@ -1,0 +1,4 @@
+import { getBestScores } from '../domain/pbq/bestScores';
+import { memoizeByReference } from './memoize';
+
+export const selectBestPbqScores = memoizeByReference(getBestScores);
