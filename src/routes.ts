@@ -47,6 +47,9 @@ export type RootStackParams = ReferenceParams & {
   /** `kindFilter` limits the tasks that Next task opens. */
   PbqActivity: { taskId: string; kindFilter?: PbqKind };
 
+  LabLevels: undefined;
+  Lab: SessionParams;
+
   ExamRunner: undefined;
   ExamResults: SessionParams;
   ExamHistory: undefined;

@@ -5,6 +5,8 @@ import { useUnistyles } from 'react-native-unistyles';
 import { ExamHistoryScreen } from '../features/exams/ExamHistoryScreen';
 import { ExamResultsScreen } from '../features/exams/results/ExamResultsScreen';
 import { ExamRunnerScreen } from '../features/exams/runner/ExamRunnerScreen';
+import { LabLevelsScreen } from '../features/lab/LabLevelsScreen';
+import { LabScreen } from '../features/lab/LabScreen';
 import { PbqActivityScreen } from '../features/pbq/PbqActivityScreen';
 import { PbqListScreen } from '../features/pbq/PbqListScreen';
 import { TopicNoteScreen } from '../features/reference/TopicNoteScreen';
@@ -55,6 +57,9 @@ export const RootNavigator = memo(function RootNavigator() {
           component={PbqActivityScreen}
           options={{ fullScreenGestureEnabled: false }}
         />
+
+        <RootStack.Screen name="LabLevels" component={LabLevelsScreen} />
+        <RootStack.Screen name="Lab" component={LabScreen} />
 
         <RootStack.Screen name="ExamRunner" component={ExamRunnerScreen} />
         <RootStack.Screen name="ExamResults" component={ExamResultsScreen} />

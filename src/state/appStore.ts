@@ -5,6 +5,7 @@ import type { Services } from '../services/services';
 import { openRepository } from '../storage/repository';
 import { createBackupActions } from './backupActions';
 import { createExamActions } from './examActions';
+import { createLabActions } from './labActions';
 import { createRecordActions } from './recordActions';
 import { createStoreContext, setNotice, type NoticeKind, type StoreState } from './storeContext';
 import { createStudyActions } from './studyActions';
@@ -37,6 +38,7 @@ export async function loadAppStore(services: Services) {
 
   const actions = {
     ...createStudyActions(context),
+    ...createLabActions(context),
     ...createRecordActions(context),
     ...examActions,
     ...createBackupActions(context, examActions),

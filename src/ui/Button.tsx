@@ -15,6 +15,7 @@ const VARIANTS = {
   danger: { background: 'dangerSubtle', foreground: 'danger' },
   plain: { background: 'transparent', foreground: 'primary' },
   hero: { background: 'heroText', foreground: 'heroStart' },
+  heroSecondary: { background: 'heroTrack', foreground: 'heroText' },
   disabled: { background: 'surfaceMuted', foreground: 'textSecondary' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 

@@ -5,6 +5,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 type Props = Pick<TouchableProps, 'onPress' | 'role' | 'aria-label'> & {
   label: string;
+  /** A smaller second line. */
+  caption?: string;
   /** When given, the chip is a radio button. */
   isSelected?: boolean;
   isMonospace?: boolean;
@@ -12,7 +14,14 @@ type Props = Pick<TouchableProps, 'onPress' | 'role' | 'aria-label'> & {
 };
 
 /** A small outlined control: a filter, a level or a suggestion. */
-export function Chip({ label, isSelected, isMonospace, isFlexible, ...touchableProps }: Props) {
+export function Chip({
+  label,
+  caption,
+  isSelected,
+  isMonospace,
+  isFlexible,
+  ...touchableProps
+}: Props) {
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -24,6 +33,11 @@ export function Chip({ label, isSelected, isMonospace, isFlexible, ...touchableP
       <Text variant="control" color={isSelected ? 'primary' : 'text'} isMonospace={isMonospace}>
         {label}
       </Text>
+      {caption !== undefined && (
+        <Text variant="micro" weight="medium" color="textSecondary">
+          {caption}
+        </Text>
+      )}
     </Touchable>
   );
 }

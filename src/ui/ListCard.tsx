@@ -19,12 +19,17 @@ export function ListCard({ children }: { children: ReactNode }) {
   );
 }
 
-type SegmentProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
+type SegmentProps = {
+  isFirst: boolean;
+  isLast: boolean;
+  isOutlined?: boolean;
+  children: ReactNode;
+};
 
 /** One row of a virtualized list, drawn so that consecutive rows look like one `ListCard`. */
-export function ListCardSegment({ isFirst, isLast, children }: SegmentProps) {
+export function ListCardSegment({ isFirst, isLast, isOutlined = false, children }: SegmentProps) {
   return (
-    <View style={styles.segment(isFirst, isLast)}>
+    <View style={styles.segment(isFirst, isLast, isOutlined)}>
       {!isFirst && <Divider />}
       {children}
     </View>
@@ -32,10 +37,10 @@ export function ListCardSegment({ isFirst, isLast, children }: SegmentProps) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  segment: (isFirst: boolean, isLast: boolean) => ({
+  segment: (isFirst: boolean, isLast: boolean, isOutlined: boolean) => ({
     marginBottom: isLast ? SIZES.cardGap : 0,
     paddingHorizontal: 16,
-    borderColor: theme.colors.border,
+    borderColor: isOutlined ? theme.colors.primary : theme.colors.border,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderTopWidth: isFirst ? 1 : 0,

@@ -10,7 +10,12 @@ const MIN_FONT_SIZE = 9.5;
 const GLYPH_WIDTH_RATIO = 0.605;
 const PROMPT_PATTERN = /^(PS )?([\w@.:~\\()/-]*[$#>]|[A-Z]:\\>)( |$)/;
 
-export type TerminalLine = { text: string; color: ColorName };
+export type TerminalLine = {
+  text: string;
+  color: ColorName;
+  /** The part of `text` to emphasize, as `slice` arguments. */
+  highlightRange?: [start: number, end: number];
+};
 
 /** Colors each line that starts with a shell or device prompt. */
 export function parseTranscript(text: string): TerminalLine[] {
@@ -18,6 +23,16 @@ export function parseTranscript(text: string): TerminalLine[] {
     text: line,
     color: PROMPT_PATTERN.test(line) ? 'heroAccent' : 'terminalText',
   }));
+}
+
+function HighlightedText({ text, range: [start, end] }: { text: string; range: [number, number] }) {
+  return (
+    <>
+      {text.slice(0, start)}
+      <NativeText style={styles.highlight}>{text.slice(start, end)}</NativeText>
+      {text.slice(end)}
+    </>
+  );
 }
 
 /**
@@ -37,9 +52,13 @@ export function Terminal({ lines }: { lines: readonly TerminalLine[] }) {
     <View onLayout={onLayout} style={styles.frame}>
       <ScrollView horizontal bounces={false}>
         <View style={styles.output}>
-          {lines.map(({ text, color }, index) => (
+          {lines.map(({ text, color, highlightRange }, index) => (
             <NativeText key={index} allowFontScaling={false} style={styles.line(fontSize, color)}>
-              {text || ' '}
+              {highlightRange ? (
+                <HighlightedText text={text} range={highlightRange} />
+              ) : (
+                text || ' '
+              )}
             </NativeText>
           ))}
         </View>
@@ -54,6 +73,7 @@ const styles = StyleSheet.create((theme) => ({
     overflow: 'hidden',
     backgroundColor: theme.colors.terminal,
   },
+  highlight: { fontFamily: theme.fontFamilies.monospace.bold, color: theme.colors.heroWarning },
   output: { padding: PADDING },
   line: (fontSize: number, color: ColorName) => ({
     fontFamily: theme.fontFamilies.monospace.regular,

@@ -42,6 +42,16 @@ export function replaceElement<T>(elements: readonly T[], index: number, replace
   return elements.map((element, elementIndex) => (elementIndex === index ? replacement : element));
 }
 
+export function removeElement<T>(elements: readonly T[], index: number): T[] {
+  return elements.filter((_, elementIndex) => elementIndex !== index);
+}
+
+export function moveElement<T>(elements: readonly T[], fromIndex: number, toIndex: number): T[] {
+  const moved = [...elements];
+  moved.splice(toIndex, 0, ...moved.splice(fromIndex, 1));
+  return moved;
+}
+
 export function toggleElement<T>(elements: readonly T[], element: T): T[] {
   return elements.includes(element)
     ? elements.filter((other) => other !== element)

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 import type { Question } from '../content/question';
+import { ticketGradeSchema } from '../lab/gradeTicket';
+import { ticketSchema } from '../lab/ticket';
+import { deviceSchema } from '../network/network';
 import { timestampSchema } from '../time/timestamp';
 
 export const CONFIDENCE_LEVELS = ['low', 'medium', 'high'] as const;
@@ -38,9 +41,25 @@ export const flashcardItemSchema = z.object({
   response: z.object({ grade: z.enum(CARD_GRADES), gradedAt: timestampSchema }).nullable(),
 });
 
+export const labItemSchema = z.object({
+  ...itemFields,
+  kind: z.literal('lab'),
+  ticket: ticketSchema,
+  /** Holds only the devices that differ from the ticket's. Null while none does. */
+  response: z
+    .object({ editedDevices: z.array(deviceSchema).min(1), answeredAt: timestampSchema })
+    .nullable(),
+  /** The number of hints shown for each of the ticket's faults. */
+  hintCounts: z.array(z.int().nonnegative()),
+  isFlagged: z.boolean(),
+  /** Null until scored. */
+  grade: ticketGradeSchema.nullable(),
+});
+
 export type Confidence = (typeof CONFIDENCE_LEVELS)[number];
 export type CardGrade = (typeof CARD_GRADES)[number];
 export type QuestionItem = z.infer<typeof questionItemSchema>;
+export type LabItem = z.infer<typeof labItemSchema>;
 export type FlashcardItem = z.infer<typeof flashcardItemSchema>;
 
 export function createQuestionItem({ id, objectiveId }: Question): QuestionItem {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { timestampSchema, toTimestamp } from '../time/timestamp';
-import { flashcardItemSchema, questionItemSchema } from './items';
+import { flashcardItemSchema, labItemSchema, questionItemSchema } from './items';
 
 /** The union of its three lists. An empty scope means the whole bank. */
 const scopeSchema = z.object({
@@ -48,14 +48,26 @@ const examSessionSchema = z.object({
   scorePercent: z.number().min(0).max(100).nullable(),
 });
 
+const labSessionSchema = z.object({
+  ...sessionFields,
+  mode: z.literal('lab'),
+  items: z.array(labItemSchema).length(1),
+});
+
 export const sessionSchema = z
-  .discriminatedUnion('mode', [guidedSessionSchema, flashcardSessionSchema, examSessionSchema])
+  .discriminatedUnion('mode', [
+    guidedSessionSchema,
+    flashcardSessionSchema,
+    examSessionSchema,
+    labSessionSchema,
+  ])
   .refine(({ currentIndex, items }) => currentIndex < items.length, 'currentIndex is out of range');
 
 export type Scope = z.infer<typeof scopeSchema>;
 export type GuidedSession = z.infer<typeof guidedSessionSchema>;
 export type FlashcardSession = z.infer<typeof flashcardSessionSchema>;
 export type ExamSession = z.infer<typeof examSessionSchema>;
+export type LabSession = z.infer<typeof labSessionSchema>;
 export type StudySession = GuidedSession | FlashcardSession;
 export type Session = z.infer<typeof sessionSchema>;
 export type ExamMode = ExamSession['mode'];
@@ -76,6 +88,10 @@ export function isGuidedSession(session: Session): session is GuidedSession {
 
 export function isFlashcardSession(session: Session): session is FlashcardSession {
   return session.mode === 'flashcards';
+}
+
+export function isLabSession(session: Session): session is LabSession {
+  return session.mode === 'lab';
 }
 
 export function isStudySession(session: Session): session is StudySession {

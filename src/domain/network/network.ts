@@ -111,9 +111,11 @@ const routerSchema = z.strictObject({
   ...serverShape,
 });
 
+export const deviceSchema = z.discriminatedUnion('kind', [hostSchema, switchSchema, routerSchema]);
+
 export const networkSchema = z.strictObject({
   /** In boot order: the earlier device keeps a contested address and gets the earlier lease. */
-  devices: z.array(z.discriminatedUnion('kind', [hostSchema, switchSchema, routerSchema])),
+  devices: z.array(deviceSchema),
   /** Each end is a port key: a host's id (`PC1`), or a device id and port name (`SW1:Gi0/2`). */
   links: z.array(z.strictObject({ from: z.string(), to: z.string() })),
 });

@@ -13,7 +13,7 @@ import {
   type Syntax,
 } from './syntax';
 
-const MAX_INPUT_LENGTH = 200;
+export const MAX_INPUT_LENGTH = 200;
 const CONFIGURATION_COMMAND_PATTERN = /^(conf\w*|en|enable|int|interface|no|netsh)$/;
 
 const PLATFORM_DESCRIPTIONS: readonly [Platform, string][] = [

@@ -4,6 +4,7 @@ import { ListCard } from '../../ui/ListCard';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
 import { DrillCard, DrillRow } from './hubEntries';
+import { LabCard } from './LabCard';
 import { PbqRow } from './PbqRow';
 
 export function DrillsScreen() {
@@ -16,6 +17,7 @@ export function DrillsScreen() {
               <DrillCard kind="port" />
               <DrillCard kind="subnet" />
             </Row>
+            <LabCard />
           </>
         }
         second={

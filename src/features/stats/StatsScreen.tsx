@@ -4,6 +4,7 @@ import { getAccuracyPercent } from '../../domain/stats/tally';
 import { formatInteger } from '../../domain/text/format';
 import { useStudyFlow } from '../../flows/useStudyFlow';
 import { useFocusedHistory } from '../../state/hooks';
+import { selectLabStats } from '../../state/labSelectors';
 import {
   selectAccuracy,
   selectProgress,
@@ -19,6 +20,7 @@ import { Screen } from '../../ui/Screen';
 import { AccuracySection } from './AccuracySection';
 import { CalibrationSection } from './CalibrationSection';
 import { ExamScoresSection } from './ExamScoresSection';
+import { LabSection } from './LabSection';
 import { StudyNextSection } from './StudyNextSection';
 
 export function StatsScreen() {
@@ -26,7 +28,13 @@ export function StatsScreen() {
   const { startPractice } = useStudyFlow();
   const accuracy = selectAccuracy(sessions);
   const exams = selectScoredExams(sessions);
-  const hasHistory = accuracy.overall.attemptCount + exams.length + drillAttempts.length > 0;
+  const labStats = selectLabStats(sessions);
+  const hasHistory =
+    accuracy.overall.attemptCount +
+      exams.length +
+      drillAttempts.length +
+      labStats.overall.attemptCount >
+    0;
 
   return (
     <Screen isWide header={<TabHeader title="Stats" />}>
@@ -54,6 +62,7 @@ export function StatsScreen() {
             <>
               <AccuracySection accuracy={accuracy} />
               <CalibrationSection calibration={selectProgress(sessions).calibration} />
+              <LabSection stats={labStats} />
             </>
           }
         />

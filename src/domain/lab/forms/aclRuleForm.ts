@@ -66,10 +66,13 @@ export function formatAclRuleForm(rule = NEW_RULE): AclRuleFormValues {
   };
 }
 
+export function hasPorts(protocol: AclRule['protocol']): boolean {
+  return protocol === 'tcp' || protocol === 'udp';
+}
+
 export function parseAclRuleForm(values: AclRuleFormValues): FormResult<AclRule> {
   return parseFields(fieldsSchema, values, (rule) => {
-    const hasPorts = rule.protocol === 'tcp' || rule.protocol === 'udp';
-    return hasPorts || rule.port === undefined
+    return hasPorts(rule.protocol) || rule.port === undefined
       ? acceptValue(rule)
       : rejectField('port', 'Only TCP and UDP rules have a port');
   });

@@ -1,0 +1,114 @@
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import type { Ticket } from '../../domain/lab/ticket';
+import type { Device } from '../../domain/network/network';
+import { getPlatform } from '../../domain/terminal/command';
+import { TabHeader } from '../../ui/headers';
+import { Screen } from '../../ui/Screen';
+import { Row } from '../../ui/Stack';
+import { useLayout } from '../../ui/useLayout';
+import { TopologyDiagram } from '../topology/TopologyDiagram';
+import { ConfigurePanel } from './configure/ConfigurePanel';
+import { UnappliedChangesDialog } from './configure/UnappliedChangesDialog';
+import { useDeviceForm } from './configure/useDeviceForm';
+import { DeviceHeader } from './DeviceHeader';
+import type { DeviceLocation, DeviceTab } from './deviceLocation';
+import { SiteDocumentation } from './SiteDocumentation';
+import { TerminalPanel } from './terminal/TerminalPanel';
+import type { DeviceTerminal } from './terminal/useTerminals';
+import { TicketCard } from './TicketCard';
+
+export type DeviceViewHandle = {
+  /** Returns to the topology, after a confirmation if the form has unapplied changes. */
+  requestClose: () => void;
+};
+
+type Props = {
+  ticket: Ticket;
+  tab: DeviceTab;
+  terminal: DeviceTerminal;
+  headerAccessory: ReactNode;
+  onApply: (device: Device) => void;
+  /** Must be a stable reference, because the handle depends on it. */
+  onNavigate: (location: DeviceLocation) => void;
+  onOpenTicket: () => void;
+  ref?: Ref<DeviceViewHandle>;
+};
+
+export function DeviceView({
+  ticket,
+  tab,
+  terminal,
+  headerAccessory,
+  onApply,
+  onNavigate,
+  onOpenTicket,
+  ref,
+}: Props) {
+  const { isTablet } = useLayout();
+  const { device } = terminal;
+  const form = useDeviceForm(device, onApply);
+  const [pendingLocation, setPendingLocation] = useState<DeviceLocation | null>(null);
+  const requestNavigation = form.changeCount > 0 ? setPendingLocation : onNavigate;
+  useImperativeHandle(
+    ref,
+    () => ({ requestClose: () => requestNavigation({ deviceId: device.id, tab: null }) }),
+    [requestNavigation, device.id],
+  );
+
+  async function applyAndNavigate(location: DeviceLocation) {
+    setPendingLocation(null);
+    await form.applyChanges(() => onNavigate(location));
+  }
+
+  function discardAndNavigate(location: DeviceLocation) {
+    setPendingLocation(null);
+    form.undoChanges();
+    onNavigate(location);
+  }
+
+  const hasTerminal = getPlatform(device) !== null;
+  const header = (
+    <DeviceHeader
+      deviceId={device.id}
+      tab={tab}
+      hasTerminal={hasTerminal}
+      accessory={headerAccessory}
+      onNavigate={requestNavigation}
+      onOpenTicket={onOpenTicket}
+    />
+  );
+  const topology = (
+    <TopologyDiagram
+      topology={ticket.topology}
+      selectedNodeId={device.id}
+      selectableNodeIds={ticket.devices.filter(({ isManaged }) => isManaged).map(({ id }) => id)}
+      onSelectNode={(deviceId) => deviceId !== device.id && requestNavigation({ deviceId, tab })}
+    />
+  );
+
+  return (
+    <Row gap={0} align="stretch" isFlexible>
+      {isTablet && (
+        <Screen header={<TabHeader title={ticket.siteName} />}>
+          <TicketCard ticket={ticket} />
+          {topology}
+          <SiteDocumentation ticket={ticket} />
+        </Screen>
+      )}
+      {tab === 'terminal' && hasTerminal ? (
+        <TerminalPanel header={header} topology={topology} terminal={terminal} />
+      ) : (
+        <ConfigurePanel header={header} network={ticket.network} device={device} form={form} />
+      )}
+      {pendingLocation && (
+        <UnappliedChangesDialog
+          deviceId={device.id}
+          changeCount={form.changeCount}
+          onApply={() => applyAndNavigate(pendingLocation)}
+          onDiscard={() => discardAndNavigate(pendingLocation)}
+          onClose={() => setPendingLocation(null)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,55 @@
+import { countWhere, getElement, sumBy } from '../../../domain/collections/arrays';
+import type { LabItem } from '../../../domain/history/items';
+import { FAULT_DEFINITIONS } from '../../../domain/lab/faultTable';
+import type { TicketGrade } from '../../../domain/lab/gradeTicket';
+import { isSolved } from '../../../domain/lab/labItem';
+import { formatCount } from '../../../domain/text/format';
+import { formatDuration } from '../../../domain/time/format';
+import { HeroCard } from '../../../ui/HeroCard';
+import { ProgressRing } from '../../../ui/ProgressRing';
+import { Row, Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+
+type Props = { item: LabItem; grade: TicketGrade };
+
+function formatCaption({ item, grade }: Props): string {
+  const hintCount = sumBy(item.hintCounts, Number);
+  const hints = hintCount === 0 ? 'no hints' : formatCount(hintCount, 'hint');
+  const duration = formatDuration(item.durationMs);
+  if (isSolved(item)) return `Fixed in ${duration} · ${hints}`;
+  return `${grade.correctCount > 0 ? 'Partly fixed' : 'Not fixed'} · ${duration} · ${hints}`;
+}
+
+function formatTitle({ faults }: TicketGrade): string {
+  if (faults.length === 1) return FAULT_DEFINITIONS[getElement(faults, 0).kind].title;
+  return `${countWhere(faults, ({ isFixed }) => isFixed)} of ${faults.length} faults fixed`;
+}
+
+export function DebriefHero({ item, grade }: Props) {
+  const { correctCount, parts } = grade;
+  return (
+    <HeroCard padding={16}>
+      <Row gap={16} accessible>
+        <ProgressRing
+          percent={(100 * correctCount) / parts.length}
+          diameter={70}
+          strokeWidth={7}
+          color={isSolved(item) ? 'heroAccent' : 'heroWarning'}
+          trackColor="heroTrack"
+        >
+          <Text variant="button" weight="bold" color="heroText" isTabular>
+            {correctCount}/{parts.length}
+          </Text>
+        </ProgressRing>
+        <Stack gap={2} isFlexible>
+          <Text variant="caption" color="heroTextSecondary">
+            {formatCaption({ item, grade })}
+          </Text>
+          <Text variant="heading" color="heroText">
+            {formatTitle(grade)}
+          </Text>
+        </Stack>
+      </Row>
+    </HeroCard>
+  );
+}

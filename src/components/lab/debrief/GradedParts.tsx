@@ -1,0 +1,59 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import type { TicketGrade } from '../../../domain/lab/gradeTicket';
+import { Icon } from '../../../ui/Icon';
+import { ListCard } from '../../../ui/ListCard';
+import { Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { useLayout } from '../../../ui/useLayout';
+
+const MAX_DETAIL_COUNT = 3;
+
+function formatDetails(details: string[]): string {
+  const omittedCount = details.length - MAX_DETAIL_COUNT;
+  const shown = details.slice(0, MAX_DETAIL_COUNT).join('\n');
+  return omittedCount > 0 ? `${shown}\nand ${omittedCount} more` : shown;
+}
+
+function PartRow({ label, isCorrect, details }: TicketGrade['parts'][number]) {
+  const { isNarrow } = useLayout();
+  const tone = isCorrect ? 'success' : 'danger';
+  const verdict = (
+    <Text variant="caption" weight="semibold" color={tone}>
+      {isCorrect ? 'Passed' : 'Failed'}
+    </Text>
+  );
+  return (
+    <View accessible style={styles.row}>
+      <Icon icon={isCorrect ? CircleCheck : CircleX} color={tone} />
+      <Stack gap={2} isFlexible>
+        {isNarrow && verdict}
+        <Text variant="label" weight="medium">
+          {label}
+        </Text>
+        {details.length > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {formatDetails(details)}
+          </Text>
+        )}
+      </Stack>
+      {!isNarrow && verdict}
+    </View>
+  );
+}
+
+export function GradedParts({ parts }: Pick<TicketGrade, 'parts'>) {
+  return (
+    <ListCard>
+      {parts.map((part, index) => (
+        <PartRow key={index} {...part} />
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
+});

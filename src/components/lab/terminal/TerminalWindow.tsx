@@ -1,0 +1,122 @@
+import { memo, useEffect, useRef } from 'react';
+import { ScrollView, TextInput, View } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { MAX_INPUT_LENGTH } from '../../../domain/terminal/runCommand';
+import { Terminal, type TerminalLine } from '../../../ui/Terminal';
+import { Text } from '../../../ui/Text';
+import { SIZES } from '../../../ui/theme/themes';
+import { getFontStyle, getMaxSystemScale } from '../../../ui/theme/typography';
+import { Touchable } from '../../../ui/Touchable';
+import { useTextScale } from '../../../ui/UiProvider';
+import type { CommandLine } from './useCommandLine';
+
+const TYPOGRAPHY = { variant: 'caption', isMonospace: true } as const;
+
+/** The scrollback does not render again on each keystroke. */
+const Scrollback = memo(Terminal);
+
+type PromptProps = { prompt: string; commandLine: CommandLine };
+
+function EditablePrompt({ prompt, commandLine }: PromptProps) {
+  const { colors } = useUnistyles().theme;
+  const textScale = useTextScale();
+  return (
+    <View style={styles.inputRow}>
+      <Text {...TYPOGRAPHY} color="heroAccent">
+        {prompt}
+      </Text>
+      <TextInput
+        aria-label="Command"
+        value={commandLine.input}
+        onChangeText={commandLine.setInput}
+        onSubmitEditing={commandLine.submitCommand}
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        blurOnSubmit={false}
+        disableFullscreenUI
+        enterKeyHint="go"
+        maxLength={MAX_INPUT_LENGTH}
+        maxFontSizeMultiplier={getMaxSystemScale(TYPOGRAPHY.variant, textScale)}
+        selectionColor={colors.heroAccent}
+        style={styles.input(textScale)}
+      />
+    </View>
+  );
+}
+
+/** Fills the rest of the window, so that a tap below the output opens the keyboard. */
+function StaticPrompt({ prompt, commandLine: { input, setIsTyping } }: PromptProps) {
+  return (
+    <Touchable
+      aria-label={`Type a command: ${prompt} ${input}`}
+      isSelection
+      onPress={() => setIsTyping(true)}
+      style={styles.staticPrompt}
+    >
+      <Text {...TYPOGRAPHY} color="heroAccent">
+        {prompt}{' '}
+        <Text {...TYPOGRAPHY} color="terminalText">
+          {input}
+        </Text>
+        █
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TerminalWindow({ lines, ...promptProps }: PromptProps & { lines: TerminalLine[] }) {
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollToPrompt = () => scrollRef.current?.scrollToEnd({ animated: false });
+  const { input, isTyping } = promptProps.commandLine;
+  useEffect(() => {
+    scrollRef.current?.scrollToEnd({ animated: false });
+  }, [input, lines]);
+  const Prompt = isTyping ? EditablePrompt : StaticPrompt;
+  return (
+    <View style={styles.window}>
+      <ScrollView
+        ref={scrollRef}
+        indicatorStyle="white"
+        keyboardShouldPersistTaps="always"
+        onLayout={scrollToPrompt}
+        onContentSizeChange={scrollToPrompt}
+        contentContainerStyle={styles.content}
+      >
+        {lines.length > 0 && <Scrollback lines={lines} />}
+        <Prompt {...promptProps} />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  window: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: theme.radii.card,
+    backgroundColor: theme.colors.terminal,
+  },
+  content: { flexGrow: 1 },
+  staticPrompt: {
+    flexGrow: 1,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: 12,
+    paddingVertical: 13,
+  },
+  inputRow: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 12 },
+  input: (textScale: number) => ({
+    ...getFontStyle(theme, TYPOGRAPHY, textScale),
+    // On iOS, a line height shifts the text of a single-line input downward.
+    lineHeight: undefined,
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    color: theme.colors.terminalText,
+  }),
+}));

@@ -1,0 +1,62 @@
+import { usePreventRemove } from '@react-navigation/native';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { useState } from 'react';
+import type { DeviceViewHandle } from '../../components/lab/DeviceView';
+import { LabView } from '../../components/lab/LabView';
+import type { LabItem } from '../../domain/history/items';
+import { getEditedDevices } from '../../domain/lab/labItem';
+import { useAppNavigation } from '../../routes';
+import { useActions } from '../../state/hooks';
+import { BackHeader } from '../../ui/headers';
+import { IconButton } from '../../ui/IconButton';
+import { HintSheet } from './HintSheet';
+import { TicketActions } from './TicketActions';
+import { useDurationTracking } from './useDurationTracking';
+
+export function ActiveTicket({ sessionId, item }: { sessionId: string; item: LabItem }) {
+  const navigation = useAppNavigation();
+  const { setLabDevices, revealLabHint, submitLab } = useActions();
+  const saveDuration = useDurationTracking(sessionId);
+  const [areHintsOpen, setAreHintsOpen] = useState(false);
+  const [deviceView, setDeviceView] = useState<DeviceViewHandle | null>(null);
+  usePreventRemove(deviceView !== null, () => deviceView?.requestClose());
+
+  function submitTicket() {
+    saveDuration();
+    submitLab(sessionId);
+  }
+
+  return (
+    <>
+      <LabView
+        ticket={item.ticket}
+        value={getEditedDevices(item)}
+        onChange={(editedDevices) => setLabDevices(sessionId, editedDevices)}
+        deviceViewRef={setDeviceView}
+        header={
+          <BackHeader
+            title={`Lab · Level ${item.ticket.level}`}
+            onBack={navigation.goBack}
+            trailing={
+              <IconButton icon={Lightbulb} label="Hints" onPress={() => setAreHintsOpen(true)} />
+            }
+          />
+        }
+        actions={
+          <TicketActions
+            isEdited={item.response !== null}
+            onReset={() => setLabDevices(sessionId, [])}
+            onSubmit={submitTicket}
+          />
+        }
+      />
+      {areHintsOpen && (
+        <HintSheet
+          item={item}
+          onReveal={(faultIndex) => revealLabHint(sessionId, faultIndex)}
+          onClose={() => setAreHintsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { getElement } from '../../domain/collections/arrays';
+import type { LabItem } from '../../domain/history/items';
+import { Button } from '../../ui/Button';
+import { Callout } from '../../ui/Callout';
+import { Overlay } from '../../ui/Overlay';
+import { RichText } from '../../ui/RichText';
+import { SheetPanel } from '../../ui/SheetPanel';
+import { Stack } from '../../ui/Stack';
+
+type Props = { item: LabItem; onReveal: (faultIndex: number) => void; onClose: () => void };
+
+export function HintSheet({ item: { ticket, hintCounts }, onReveal, onClose }: Props) {
+  return (
+    <Overlay label="Hints" onClose={onClose}>
+      <SheetPanel title="Hints" onClose={onClose}>
+        {ticket.faults.map(({ hints }, faultIndex) => {
+          const hintCount = getElement(hintCounts, faultIndex);
+          return (
+            <Stack key={faultIndex} gap={8} tabIndex={0}>
+              <RichText
+                text={getElement(ticket.symptoms, faultIndex)}
+                variant="label"
+                color="textSecondary"
+              />
+              <Stack gap={8} aria-live="polite">
+                {hints.slice(0, hintCount).map((hint, index) => (
+                  <Callout
+                    key={hint}
+                    icon={Lightbulb}
+                    tone="warning"
+                    title={`Hint ${index + 1}`}
+                    message={hint}
+                  />
+                ))}
+              </Stack>
+              {hintCount < hints.length && (
+                <Button
+                  label={`Show hint ${hintCount + 1} of ${hints.length}`}
+                  variant="secondary"
+                  isSmall
+                  onPress={() => onReveal(faultIndex)}
+                />
+              )}
+            </Stack>
+          );
+        })}
+      </SheetPanel>
+    </Overlay>
+  );
+}

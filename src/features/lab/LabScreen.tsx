@@ -1,0 +1,22 @@
+import { isLabSession } from '../../domain/history/session';
+import { getLabItem } from '../../domain/lab/labItem';
+import type { RootScreenProps } from '../../routes';
+import { useActions, useSession } from '../../state/hooks';
+import { ActiveTicket } from './ActiveTicket';
+import { ClosedTicket } from './ClosedTicket';
+
+export function LabScreen({ navigation, route }: RootScreenProps<'Lab'>) {
+  const { startLab } = useActions();
+  const session = useSession(route.params.sessionId, isLabSession);
+  if (!session) return null;
+  const item = getLabItem(session);
+  if (!item.grade) return <ActiveTicket key={session.id} sessionId={session.id} item={item} />;
+  return (
+    <ClosedTicket
+      item={item}
+      onNextTicket={() =>
+        navigation.setParams({ sessionId: startLab({ level: item.ticket.level }) })
+      }
+    />
+  );
+}

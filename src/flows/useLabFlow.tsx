@@ -1,0 +1,45 @@
+import TicketIcon from 'lucide-react-native/icons/ticket';
+import { useState } from 'react';
+import { useAppNavigation } from '../routes';
+import { useActions, useStoreState } from '../state/hooks';
+import type { LabRequest } from '../state/labActions';
+import { selectUnfinishedLab } from '../state/labSelectors';
+import { Dialog } from '../ui/Dialog';
+
+/** Opens tickets. The caller renders `labDialog`, which confirms replacing an unfinished one. */
+export function useLabFlow() {
+  const navigation = useAppNavigation();
+  const { startLab } = useActions();
+  const unfinishedId = useStoreState(({ history }) => selectUnfinishedLab(history.sessions)?.id);
+  const [pendingRequest, setPendingRequest] = useState<LabRequest | null>(null);
+  const closeDialog = () => setPendingRequest(null);
+
+  function openLab(sessionId: string) {
+    closeDialog();
+    navigation.navigate('Lab', { sessionId });
+  }
+
+  function requestLab(request: LabRequest) {
+    if (unfinishedId) setPendingRequest(request);
+    else openLab(startLab(request));
+  }
+
+  const labDialog = pendingRequest && unfinishedId !== undefined && (
+    <Dialog
+      icon={TicketIcon}
+      title="A ticket is still open"
+      message="A new ticket replaces it. The old one won't count in your stats."
+      onClose={closeDialog}
+      buttons={[
+        { label: 'Continue it', onPress: () => openLab(unfinishedId) },
+        {
+          label: 'Replace it',
+          variant: 'danger',
+          onPress: () => openLab(startLab(pendingRequest)),
+        },
+        { label: 'Cancel', variant: 'plain', onPress: closeDialog },
+      ]}
+    />
+  );
+  return { requestLab, openLab, labDialog };
+}
