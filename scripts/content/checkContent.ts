@@ -1,8 +1,10 @@
 import { checkPbqTasks } from './checkPbqTasks';
+import { checkPorts } from './checkPorts';
 import { checkBlueprint, checkQuestions } from './checkQuestions';
 
 const CHECKS = {
   blueprint: checkBlueprint,
+  ports: checkPorts,
   questions: checkQuestions,
   pbqTasks: checkPbqTasks,
 };

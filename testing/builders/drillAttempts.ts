@@ -5,8 +5,12 @@ import { toTimestamp } from '../../src/domain/time/timestamp';
 import { createSeededUuids } from '../fakes/createSeededUuids';
 
 const DRILL_PROFILES = [
-  { kind: 'port', itemKeys: ['SSH', 'DNS', 'SNMP', 'RDP'], fieldCount: 1, durationMs: 3000 },
+  { kind: 'port', itemKeys: ['ssh', 'dns', 'snmp', 'rdp'], fieldCount: 1, durationMs: 3000 },
   { kind: 'subnet', itemKeys: ['192.168.10.77/26'], fieldCount: 4, durationMs: 50_000 },
+  { kind: 'route', itemKeys: ['10.20.30.40'], fieldCount: 1, durationMs: 18_000 },
+  { kind: 'sizing', itemKeys: ['mask:26', 'hosts:50'], fieldCount: 1, durationMs: 9000 },
+  { kind: 'ipv6', itemKeys: ['type:ff02::1', 'type:::1'], fieldCount: 1, durationMs: 11_000 },
+  { kind: 'acronym', itemKeys: ['STP', 'SASE', 'MTBF'], fieldCount: 1, durationMs: 6000 },
 ] as const;
 
 /** `getTimeMs` maps progress through the history, from 0 to 1, to a time. */

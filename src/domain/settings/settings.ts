@@ -7,6 +7,10 @@ export const settingsSchema = z.object({
   isHapticsEnabled: z.boolean().catch(true),
   textScale: z.literal([0.9, 1, 1.15, 1.3]).catch(1),
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+  portDirection: z.enum(['portToProtocol', 'protocolToPort', 'mixed']).catch('portToProtocol'),
+  hasExtraPorts: z.boolean().catch(false),
+  acronymDirection: z.enum(['termToMeaning', 'meaningToTerm', 'mixed']).catch('termToMeaning'),
+  minSubnetPrefixLength: z.literal([24, 16, 8]).catch(24),
   updatedAt: timestampSchema,
 });
 

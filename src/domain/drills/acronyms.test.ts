@@ -1,0 +1,64 @@
+import { assertForAllSeeds, expectUniqueKey } from '../../../testing/drillProblems';
+import { examAcronymEntries } from '../../catalog/examAcronyms';
+import { glossaryEntries } from '../../catalog/glossary';
+import { generateAcronymProblem, listUnrelatedEntries } from './acronyms';
+import { DISTRACTOR_COUNT } from './choiceProblem';
+
+const ENTRIES = Object.fromEntries(glossaryEntries.map((entry) => [entry.term, entry]));
+
+function hasMeaning(term: string, text: string): boolean {
+  return ENTRIES[term].senses.some(({ meaning }) => meaning === text.replaceAll('___', term));
+}
+
+test('exactly one option is a meaning of the term, in any of its senses', () => {
+  assertForAllSeeds((random) => {
+    const problem = generateAcronymProblem(examAcronymEntries, 'termToMeaning', [], random);
+    expectUniqueKey(problem, (meaning) => hasMeaning(problem.subject.text, meaning));
+  });
+});
+
+test('exactly one option is a term that has the meaning', () => {
+  assertForAllSeeds((random) => {
+    const problem = generateAcronymProblem(examAcronymEntries, 'meaningToTerm', [], random);
+    expectUniqueKey(problem, (term) => hasMeaning(term, problem.subject.text));
+  });
+});
+
+test.each([
+  ['SSID', 'ESSID'],
+  ['SSL', 'TLS'],
+  ['DoS', 'DDoS'],
+  ['CDP', 'LLDP'],
+  ['OSPF', 'IS-IS'],
+  ['STP', 'RSTP'],
+  ['STP', 'UTP'],
+  ['FHRP', 'VRRP'],
+  ['ICS', 'SCADA'],
+  ['ICS', 'OT'],
+  ['SASE', 'SSE'],
+  ['NAT', 'PAT'],
+  ['NTP', 'PTP'],
+  ['RADIUS', 'TACACS+'],
+  ['FTPS', 'SFTP'],
+  ['CIDR', 'VLSM'],
+  ['AP', 'WAP'],
+  ['SAML', 'SSO'],
+  ['OT', 'SCADA'],
+  ['IPsec', 'VPN'],
+])('%s and %s are never options of one problem', (first, second) => {
+  expect(listUnrelatedEntries(ENTRIES[first], [ENTRIES[second]])).toEqual([]);
+});
+
+test('a meaning does not contain its own term', () => {
+  const entry = { term: 'MDIX', senses: [{ expansion: 'Crossover', meaning: 'See auto-MDIX.' }] };
+  expect(generateAcronymProblem([entry], 'meaningToTerm', [], () => 0).subject.text).toBe(
+    'See auto-___.',
+  );
+});
+
+test('every exam acronym has enough distractors', () => {
+  const counts = examAcronymEntries.map(
+    (entry) => listUnrelatedEntries(entry, examAcronymEntries).length,
+  );
+  expect(Math.min(...counts)).toBeGreaterThanOrEqual(DISTRACTOR_COUNT);
+});

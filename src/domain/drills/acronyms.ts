@@ -1,0 +1,83 @@
+import type { GlossaryEntry } from '../content/glossary';
+import type { DrillResult } from '../history/drillAttempt';
+import { drawElement, type Random } from '../random/random';
+import type { Settings } from '../settings/settings';
+import {
+  createOptions,
+  drawDistractors,
+  type ChoiceProblem,
+  type OptionContent,
+} from './choiceProblem';
+import { drawItem } from './drawItem';
+
+const STEM_LENGTH = 4;
+/** An acronym, or a word that is long enough to have a stem. */
+const KEYWORD_PATTERN = /[A-Za-z]{4,}|[A-Z]{2,}/g;
+/** Stems too frequent in the glossary to show that two entries have the same subject. */
+const STOP_STEMS = new Set(['that', 'with', 'from', 'whic', 'such', 'each', 'prot', 'netw']);
+
+type Definition = { term: string; expansion: string; meaning: string };
+
+function listStems({ term, senses }: GlossaryEntry): string[] {
+  const text = [term, ...senses.flatMap(({ expansion, meaning }) => [expansion, meaning])].join(
+    ' ',
+  );
+  return (text.match(KEYWORD_PATTERN) ?? [])
+    .map((word) => word.slice(0, STEM_LENGTH).toLowerCase())
+    .filter((stem) => !STOP_STEMS.has(stem));
+}
+
+/**
+ * The entries that share no keyword with any sense of `entry`. A related entry is not a fair
+ * distractor, because one meaning can describe both: SSID and ESSID, or SSL and TLS.
+ */
+export function listUnrelatedEntries(
+  entry: GlossaryEntry,
+  entries: readonly GlossaryEntry[],
+): GlossaryEntry[] {
+  const stems = new Set(listStems(entry));
+  return entries.filter((other) => !listStems(other).some((stem) => stems.has(stem)));
+}
+
+/** Masks `term` inside its own meaning, where it would reveal the key. */
+function drawDefinition({ term, senses }: GlossaryEntry, random: Random): Definition {
+  const { expansion, meaning } = drawElement(senses, random);
+  return {
+    term,
+    expansion,
+    meaning: meaning.replace(/\w+/g, (word) => (word === term ? '___' : word)),
+  };
+}
+
+function createMeaningOption({ term, expansion, meaning }: Definition): OptionContent {
+  return { text: meaning, rationale: `${term}: ${expansion}` };
+}
+
+function createTermOption({ term, expansion }: Definition): OptionContent {
+  return { text: term, rationale: expansion };
+}
+
+/** Pairs a term with its meaning, because the initials of an expansion would reveal the key. */
+export function generateAcronymProblem(
+  entries: readonly GlossaryEntry[],
+  direction: Settings['acronymDirection'],
+  attempts: readonly DrillResult[],
+  random: Random,
+): ChoiceProblem {
+  const entry = drawItem(entries, ({ term }) => term, attempts, random);
+  const key = drawDefinition(entry, random);
+  const distractors = drawDistractors(listUnrelatedEntries(entry, entries), random).map((other) =>
+    drawDefinition(other, random),
+  );
+  const isTermShown = direction === 'mixed' ? random() < 0.5 : direction === 'termToMeaning';
+  const createOption = isTermShown ? createMeaningOption : createTermOption;
+  return {
+    itemKey: key.term,
+    prompt: isTermShown ? 'What does it mean?' : 'Which acronym is this?',
+    subject: isTermShown
+      ? { kind: 'name', text: key.term }
+      : { kind: 'sentence', text: key.meaning },
+    options: createOptions(createOption(key), distractors.map(createOption), random),
+    solution: { kind: 'fact', text: `${key.term} is ${key.expansion}` },
+  };
+}
