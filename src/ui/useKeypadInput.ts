@@ -19,32 +19,42 @@ export function useKeypadInput<Name extends string>({
   setText,
 }: Options<Name>) {
   const [activeName, setActiveName] = useState(initialName);
-  // Null while the caret is at the end, where the input keeps it without being told.
-  const [selection, setSelection] = useState<Selection | null>(null);
+  // A field has no entry while its caret is at the end, where the input keeps it without being told.
+  const selectionsRef = useRef(new Map<Name, Selection>());
+  // Set only by an edit inside the text. Echoing a late native event would move the caret back.
+  const [requestedSelection, setRequestedSelection] = useState<Selection>();
   const activeInputRef = useRef<TextInput>(null);
   useEffect(() => activeInputRef.current?.focus(), [activeName]);
 
-  function updateSelection(next: Selection, text: string) {
-    setSelection(next.start >= text.length ? null : next);
+  function storeSelection(name: Name, selection: Selection, text: string) {
+    if (selection.start < text.length) selectionsRef.current.set(name, selection);
+    else selectionsRef.current.delete(name);
+  }
+
+  function applyEdit(name: Name, text: string, caretIndex: number) {
+    setText(name, text);
+    storeSelection(name, { start: caretIndex, end: caretIndex }, text);
+    setRequestedSelection(selectionsRef.current.get(name));
   }
 
   function activateField(name: Name | null) {
     if (name === activeName) return;
     if (name === null) activeInputRef.current?.blur();
     setActiveName(name);
-    setSelection(null);
+    setRequestedSelection(undefined);
   }
 
   /** Replaces the selected text, or else the `deleteCount` characters before the caret. */
   function replaceAtCaret(insertedText: string, deleteCount: number) {
     if (activeName === null) return;
     const text = getText(activeName);
-    const { start, end } = selection ?? { start: text.length, end: text.length };
+    const { start, end } = selectionsRef.current.get(activeName) ?? {
+      start: text.length,
+      end: text.length,
+    };
     const prefix =
       text.slice(0, start < end ? start : Math.max(0, start - deleteCount)) + insertedText;
-    const editedText = prefix + text.slice(end);
-    setText(activeName, editedText);
-    updateSelection({ start: prefix.length, end: prefix.length }, editedText);
+    applyEdit(activeName, prefix + text.slice(end), prefix.length);
   }
 
   function getFieldProps(name: Name) {
@@ -53,11 +63,12 @@ export function useKeypadInput<Name extends string>({
       ref: isActive ? activeInputRef : undefined,
       isActive,
       showSoftInputOnFocus: false,
-      selection: isActive && selection ? selection : undefined,
+      selection: isActive ? requestedSelection : undefined,
       onFocus: () => activateField(name),
       onChangeText: (text: string) => setText(name, text),
       onSelectionChange: ({ nativeEvent }: TextInputSelectionChangeEvent) => {
-        if (isActive) updateSelection(nativeEvent.selection, getText(name));
+        storeSelection(name, nativeEvent.selection, getText(name));
+        setRequestedSelection(undefined);
       },
     };
   }
@@ -65,7 +76,7 @@ export function useKeypadInput<Name extends string>({
   const keypadProps = {
     onInsert: (text: string) => replaceAtCaret(text, 0),
     onDelete: () => replaceAtCaret('', 1),
-    onClear: () => activeName !== null && setText(activeName, ''),
+    onClear: () => activeName !== null && applyEdit(activeName, '', 0),
   };
   return { activeName, activateField, getFieldProps, keypadProps };
 }
