@@ -8,6 +8,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { PbqKind } from './domain/pbq/task';
+import type { EndlessDrillKind } from './domain/history/drillAttempt';
 
 type SessionParams = { sessionId: string };
 
@@ -46,6 +47,7 @@ export type RootStackParams = ReferenceParams & {
   PbqList: undefined;
   /** `kindFilter` limits the tasks that Next task opens. */
   PbqActivity: { taskId: string; kindFilter?: PbqKind };
+  Drill: { kind: EndlessDrillKind };
 
   LabLevels: undefined;
   Lab: SessionParams;

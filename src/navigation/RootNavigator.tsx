@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useMemo } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
+import { DrillScreen } from '../features/drills/DrillScreen';
 import { ExamHistoryScreen } from '../features/exams/ExamHistoryScreen';
 import { ExamResultsScreen } from '../features/exams/results/ExamResultsScreen';
 import { ExamRunnerScreen } from '../features/exams/runner/ExamRunnerScreen';
@@ -57,6 +58,7 @@ export const RootNavigator = memo(function RootNavigator() {
           component={PbqActivityScreen}
           options={{ fullScreenGestureEnabled: false }}
         />
+        <RootStack.Screen name="Drill" component={DrillScreen} />
 
         <RootStack.Screen name="LabLevels" component={LabLevelsScreen} />
         <RootStack.Screen name="Lab" component={LabScreen} />

@@ -4,6 +4,7 @@ import { DEFAULT_SETTINGS } from '../domain/settings/settings';
 import type { Services } from '../services/services';
 import { openRepository } from '../storage/repository';
 import { createBackupActions } from './backupActions';
+import { createDrillActions } from './drillActions';
 import { createExamActions } from './examActions';
 import { createLabActions } from './labActions';
 import { createRecordActions } from './recordActions';
@@ -39,6 +40,7 @@ export async function loadAppStore(services: Services) {
   const actions = {
     ...createStudyActions(context),
     ...createLabActions(context),
+    ...createDrillActions(context),
     ...createRecordActions(context),
     ...examActions,
     ...createBackupActions(context, examActions),

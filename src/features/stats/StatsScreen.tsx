@@ -19,6 +19,7 @@ import { Metrics } from '../../ui/Metrics';
 import { Screen } from '../../ui/Screen';
 import { AccuracySection } from './AccuracySection';
 import { CalibrationSection } from './CalibrationSection';
+import { DrillsSection } from './DrillsSection';
 import { ExamScoresSection } from './ExamScoresSection';
 import { LabSection } from './LabSection';
 import { StudyNextSection } from './StudyNextSection';
@@ -63,6 +64,7 @@ export function StatsScreen() {
               <AccuracySection accuracy={accuracy} />
               <CalibrationSection calibration={selectProgress(sessions).calibration} />
               <LabSection stats={labStats} />
+              <DrillsSection attempts={drillAttempts} />
             </>
           }
         />

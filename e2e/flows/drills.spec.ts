@@ -1,0 +1,99 @@
+import { expect } from '@playwright/test';
+import { glossaryEntries } from '../../src/catalog/glossary';
+import { portFacts } from '../../src/catalog/ports';
+import {
+  answerUntilVerdict,
+  fillSubnetForm,
+  getSubject,
+  listOptionLabels,
+  openDrill,
+  tapKeys,
+} from '../support/drills';
+import { test } from '../support/fixtures';
+
+test('ports: a streak spans both directions, and a miss ends it', async ({ app }) => {
+  await app.launch();
+  await openDrill(app, 'Ports');
+  const port = Number(await getSubject(app).innerText());
+  const labels = await listOptionLabels(app);
+  const key = portFacts.find(
+    ({ protocol, ports }) => labels.includes(protocol) && ports.includes(port),
+  );
+  await app.tapButton(key?.protocol ?? '');
+  await expect(app.getByRole('img', 'Streak: 1')).toBeVisible();
+
+  await app.tapRole('radio', 'Protocol → port');
+  const shownProtocol = await getSubject(app).innerText();
+  await tapKeys(
+    app,
+    portFacts.find(({ protocol }) => protocol === shownProtocol)?.ports.join('/') ?? '',
+  );
+  await app.tapButton('Check');
+  await expect(app.getByRole('img', 'Streak: 2')).toBeVisible();
+
+  await tapKeys(app, '9');
+  await app.tapButton('Check');
+  await expect(app.getByText('Correct answer')).toBeVisible();
+  await expect(app.getByRole('img', 'Streak: 0')).toBeVisible();
+});
+
+test('subnetting: the keypad and its shortcuts fill all four fields', async ({ app }) => {
+  await app.launch();
+  await openDrill(app, 'Subnetting');
+  await fillSubnetForm(app);
+  await app.tapButton('Check');
+
+  await expect(app.getByText(/^4 of 4 right/)).toBeVisible();
+  await expect(app.getByRole('img', 'Streak: 1')).toBeVisible();
+});
+
+test('subnetting: the keypad edits at a caret that a hardware keyboard moved', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await openDrill(app, 'Subnetting');
+  await page.keyboard.type('10.9.0');
+  await page.keyboard.press('ArrowLeft');
+  await page.keyboard.press('ArrowLeft');
+  await app.tapRole('button', 'Delete');
+  await tapKeys(app, '1.2');
+
+  await expect(app.getByRole('textbox', 'Network')).toHaveValue('10.1.2.0');
+});
+
+for (const title of ['Route selection', 'Subnet sizing', 'IPv6']) {
+  test(`${title}: each answer shows its solution steps, and Stats counts it`, async ({ app }) => {
+    await app.launch();
+    await openDrill(app, title);
+    for (let roundIndex = 0; roundIndex < 3; roundIndex += 1) {
+      await answerUntilVerdict(app);
+      await expect(app.getByRole('heading', 'Working')).toBeVisible();
+      await app.tapButton('New problem');
+    }
+    await app.tapButton('Back');
+    await app.openTab('Stats');
+
+    await expect(app.getByRole('button', new RegExp(`^${title}.*3 answers`))).toBeVisible();
+  });
+}
+
+test('acronyms: a streak spans both directions', async ({ app }) => {
+  const definitions = glossaryEntries.flatMap(({ term, senses }) =>
+    senses.map(({ meaning }) => ({ term, meaning })),
+  );
+  await app.launch();
+  await openDrill(app, 'Acronyms');
+  const shownTerm = await getSubject(app).innerText();
+  const labels = await listOptionLabels(app);
+  await app.tapButton(
+    definitions.find(({ term, meaning }) => term === shownTerm && labels.includes(meaning))
+      ?.meaning ?? '',
+  );
+
+  await app.tapRole('radio', 'Meaning → term');
+  const shownMeaning = await getSubject(app).innerText();
+  await app.tapButton(definitions.find(({ meaning }) => meaning === shownMeaning)?.term ?? '');
+
+  await expect(app.getByRole('img', 'Streak: 2')).toBeVisible();
+});

@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { portFacts } from '../../../catalog/ports';
+import { countWhere } from '../../../domain/collections/arrays';
+import { generatePortProblem } from '../../../domain/drills/ports';
+import { useStoreState } from '../../../state/hooks';
+import { Card } from '../../../ui/Card';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { Switch } from '../../../ui/Switch';
+import { ChoiceRound } from '../ChoiceRound';
+import { useDrill } from '../useDrill';
+import { TypedPortRound } from './TypedPortRound';
+
+const DIRECTIONS = [
+  { value: 'portToProtocol', label: 'Port → protocol' },
+  { value: 'protocolToPort', label: 'Protocol → port' },
+  { value: 'mixed', label: 'Mixed' },
+] as const;
+
+const EXAM_PROTOCOL_COUNT = countWhere(portFacts, ({ isInObjectives }) => isInObjectives);
+const EXTRAS_CAPTION = `${portFacts.length - EXAM_PROTOCOL_COUNT} beyond the exam’s ${EXAM_PROTOCOL_COUNT}`;
+
+export function PortDrill() {
+  const { portDirection, hasExtraPorts } = useStoreState(({ settings }) => settings);
+  const { drill, problem } = useDrill('port', ({ settings, attempts, random }) =>
+    generatePortProblem(portFacts, settings, attempts, random),
+  );
+  const modeControl = (
+    <SegmentedControl
+      label="Direction"
+      segments={DIRECTIONS}
+      value={portDirection}
+      onChange={(value) => drill.changeSetting('portDirection', value)}
+    />
+  );
+  const extrasSwitch = (
+    <View style={styles.extras}>
+      <Card paddingVertical={8}>
+        <Switch
+          label="Extra protocols"
+          caption={EXTRAS_CAPTION}
+          value={hasExtraPorts}
+          onChange={(value) => drill.changeSetting('hasExtraPorts', value)}
+        />
+      </Card>
+    </View>
+  );
+  return 'fact' in problem ? (
+    <TypedPortRound
+      key={drill.roundIndex}
+      drill={drill}
+      problem={problem}
+      modeControl={modeControl}
+    >
+      {extrasSwitch}
+    </TypedPortRound>
+  ) : (
+    <ChoiceRound key={drill.roundIndex} drill={drill} problem={problem} modeControl={modeControl}>
+      {extrasSwitch}
+    </ChoiceRound>
+  );
+}
+
+const styles = StyleSheet.create({ extras: { marginTop: 'auto' } });

@@ -1,0 +1,111 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { formatPorts, formatTransport } from '../../../domain/content/port';
+import {
+  describePortFact,
+  gradePorts,
+  INVALID_PORTS_MESSAGE,
+  type TypedPortProblem,
+} from '../../../domain/drills/ports';
+import { isFullyCorrect } from '../../../domain/drills/drillStats';
+import { Keypad } from '../../../ui/Keypad';
+import { ResultCard } from '../../../ui/ResultCard';
+import { Text } from '../../../ui/Text';
+import { TextField } from '../../../ui/TextField';
+import { useKeypadInput } from '../../../ui/useKeypadInput';
+import { DrillFrame, PreviousAnswerLine } from '../DrillFrame';
+import { ProblemCard } from '../ProblemCard';
+import type { Drill } from '../useDrill';
+import { useRound } from '../useRound';
+import { useScrollTo } from '../useScrollTo';
+
+type Props = {
+  drill: Drill;
+  problem: TypedPortProblem;
+  modeControl: ReactNode;
+  children: ReactNode;
+};
+
+function getInputHint(portCount: number): string {
+  if (portCount === 1) return 'Type the port number';
+  return portCount === 2 ? 'Type either port, or both as a/b' : 'Type any of its ports';
+}
+
+export function TypedPortRound({
+  drill,
+  problem: { itemKey, fact },
+  modeControl,
+  children,
+}: Props) {
+  const { result, submitMarks } = useRound(drill, itemKey);
+  const { scrollRef, scrollToLayout } = useScrollTo();
+  const [{ text, errorMessage }, setInput] = useState<{ text: string; errorMessage?: string }>({
+    text: '',
+  });
+  const { getFieldProps, keypadProps } = useKeypadInput({
+    initialName: 'port',
+    getText: () => text,
+    setText: (_, editedText) => setInput({ text: editedText }),
+  });
+
+  function checkAnswer() {
+    const grade = gradePorts(fact, text);
+    if (grade === 'malformed') setInput({ text, errorMessage: INVALID_PORTS_MESSAGE });
+    else if (grade === 'correct') submitMarks([true], describePortFact(fact));
+    else submitMarks([grade === 'alternate']);
+  }
+
+  return (
+    <DrillFrame
+      drill={drill}
+      result={result}
+      modeControl={modeControl}
+      scrollRef={scrollRef}
+      keypad={
+        <Keypad {...keypadProps} symbols={['/']} submitLabel="Check" onSubmit={checkAnswer} />
+      }
+    >
+      <ProblemCard
+        subject={{ kind: 'name', text: fact.protocol, badge: formatTransport(fact) }}
+        prompt={fact.fullName === fact.protocol ? 'Which port does it use?' : fact.fullName}
+      >
+        <View style={styles.field}>
+          <TextField
+            {...getFieldProps('port')}
+            label="Port"
+            value={text}
+            variant="figure"
+            isCentered
+            editable={!result}
+            isCorrect={result ? isFullyCorrect(result) : undefined}
+            errorMessage={errorMessage}
+            submitBehavior="submit"
+            onSubmitEditing={checkAnswer}
+          />
+        </View>
+        {!result && !errorMessage && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {getInputHint(fact.ports.length)}
+          </Text>
+        )}
+      </ProblemCard>
+      {result && (
+        <View onLayout={scrollToLayout}>
+          <ResultCard
+            isCorrect
+            caption={isFullyCorrect(result) ? 'On the exam' : 'Correct answer'}
+            text={formatPorts(fact)}
+            detail={fact.note}
+          />
+        </View>
+      )}
+      {!result && drill.previousAnswer && <PreviousAnswerLine {...drill.previousAnswer} />}
+      {children}
+    </DrillFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { width: '100%', maxWidth: 240, marginTop: 12, marginBottom: 4 },
+});

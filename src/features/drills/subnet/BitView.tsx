@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import type { BoundaryOctet } from '../../../domain/ipv4/blocks';
+import { formatCount } from '../../../domain/text/format';
+import { Row, Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+
+/** The bits of the octet in which the network part ends, under their positional values. */
+export function BitView({
+  octet: { value, networkBitCount, hostBitCount },
+}: {
+  octet: BoundaryOctet;
+}) {
+  const bits = [...value.toString(2).padStart(8, '0')];
+  const networkLabel = formatCount(networkBitCount, 'network bit');
+  const hostLabel = formatCount(hostBitCount, 'host bit');
+  return (
+    <Stack
+      gap={8}
+      accessible
+      role="img"
+      aria-label={`${value} in binary is ${bits.join(' ')}: ${networkLabel}, then ${hostLabel}`}
+    >
+      <Row gap={4}>
+        {bits.map((bit, index) => (
+          <View key={index} style={styles.column(index > 0 && index === networkBitCount)}>
+            <Text variant="micro" weight="regular" color="textSecondary" align="center" isMonospace>
+              {2 ** (7 - index)}
+            </Text>
+            <View style={styles.bit(index < networkBitCount)}>
+              <Text
+                variant="control"
+                color={index < networkBitCount ? 'onPrimary' : 'text'}
+                isMonospace
+              >
+                {bit}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </Row>
+      <Row justify="space-between">
+        <Text variant="caption" weight="semibold" color="primary">
+          {networkLabel}
+        </Text>
+        <Text variant="caption" weight="semibold" color="textSecondary">
+          {hostLabel}
+        </Text>
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  column: (isFirstHostBit: boolean) => ({ flex: 1, gap: 2, marginLeft: isFirstHostBit ? 8 : 0 }),
+  bit: (isNetworkBit: boolean) => ({
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 36,
+    borderRadius: 10,
+    backgroundColor: isNetworkBit ? theme.colors.primary : theme.colors.surfaceMuted,
+  }),
+}));

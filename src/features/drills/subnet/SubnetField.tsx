@@ -1,0 +1,82 @@
+import { useController, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import {
+  gradeSubnetField,
+  type SubnetAnswer,
+  type SubnetFieldName,
+} from '../../../domain/drills/gradeSubnetField';
+import type { Cidr } from '../../../domain/ipv4/subnet';
+import { Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { TextField, type TextFieldProps } from '../../../ui/TextField';
+import { SIZES } from '../../../ui/theme/themes';
+import { useLayout } from '../../../ui/useLayout';
+
+const LABEL_WIDTH = 80;
+const FIELD_TEXTS: Record<SubnetFieldName, { label: string; placeholder?: string }> = {
+  network: { label: 'Network' },
+  broadcast: { label: 'Broadcast' },
+  usableRange: { label: 'Usable', placeholder: 'first – last' },
+  hostCount: { label: 'Hosts' },
+};
+
+type Props = Omit<TextFieldProps, 'label'> & {
+  name: SubnetFieldName;
+  control: Control<SubnetAnswer>;
+  cidr: Cidr;
+  isChecked: boolean;
+};
+
+/** A labelled field. Once checked, an incorrect one shows the expected value and the likely mistake. */
+export function SubnetField({ name, control, cidr, isChecked, onLayout, ...fieldProps }: Props) {
+  const { isNarrow, totalTextScale } = useLayout();
+
+  function validateFormat(text: string) {
+    const grade = gradeSubnetField(cidr, name, text);
+    return grade.status === 'malformed' ? grade.message : true;
+  }
+
+  const { field, fieldState } = useController({
+    name,
+    control,
+    rules: { validate: validateFormat },
+  });
+  const grade = isChecked ? gradeSubnetField(cidr, name, field.value) : undefined;
+  return (
+    <Stack isHorizontal={!isNarrow} gap={isNarrow ? 2 : 8} onLayout={onLayout}>
+      <View style={!isNarrow && styles.sideLabel(totalTextScale)}>
+        <Text variant="caption" weight="semibold" color="textSecondary">
+          {FIELD_TEXTS[name].label}
+        </Text>
+      </View>
+      <Stack gap={4} isFlexible={!isNarrow}>
+        <TextField
+          {...fieldProps}
+          {...FIELD_TEXTS[name]}
+          value={field.value}
+          editable={!isChecked}
+          errorMessage={fieldState.error?.message}
+          isCorrect={grade && grade.status === 'correct'}
+          submitBehavior="submit"
+        />
+        {grade?.status === 'incorrect' && (
+          <Text variant="caption" color="textSecondary">
+            <Text variant="caption" weight="bold" isMonospace>
+              {grade.expected}
+            </Text>
+            {`. ${grade.message}`}
+          </Text>
+        )}
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideLabel: (textScale: number) => ({
+    justifyContent: 'center',
+    width: LABEL_WIDTH * textScale,
+    height: SIZES.touchTarget,
+  }),
+});

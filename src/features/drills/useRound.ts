@@ -1,0 +1,41 @@
+import { useRef, useState } from 'react';
+import { countWhere } from '../../domain/collections/arrays';
+import { isFullyCorrect } from '../../domain/drills/drillStats';
+import type { DrillResult } from '../../domain/history/drillAttempt';
+import { useActions } from '../../state/hooks';
+import { useStopwatch } from '../../state/useStopwatch';
+import type { Drill } from './useDrill';
+
+/** Times one problem, and records at most one attempt for it. */
+export function useRound({ kind, startNextRound }: Drill, itemKey: string) {
+  const { recordDrillAttempt } = useActions();
+  const getElapsedMs = useStopwatch();
+  const hasSubmittedRef = useRef(false);
+  const [isAssisted, setIsAssisted] = useState(false);
+  const [result, setResult] = useState<DrillResult | null>(null);
+
+  /** `marks` has one entry for each field. With `fact`, a correct answer starts the next round. */
+  function submitMarks(marks: readonly boolean[], fact?: string) {
+    if (hasSubmittedRef.current) return;
+    hasSubmittedRef.current = true;
+    const durationMs = getElapsedMs();
+    const submitted = {
+      kind,
+      itemKey,
+      isAssisted,
+      durationMs,
+      correctFieldCount: countWhere(marks, Boolean),
+      fieldCount: marks.length,
+    };
+    recordDrillAttempt(submitted);
+    if (fact !== undefined && isFullyCorrect(submitted)) startNextRound({ fact, durationMs });
+    else setResult(submitted);
+  }
+
+  return {
+    result,
+    isSolutionShown: isAssisted || result !== null,
+    showSolution: () => setIsAssisted(true),
+    submitMarks,
+  };
+}

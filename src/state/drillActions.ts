@@ -1,0 +1,25 @@
+import type { DrillAttempt, EndlessDrillKind } from '../domain/history/drillAttempt';
+import type { Random } from '../domain/random/random';
+import type { Settings } from '../domain/settings/settings';
+import { selectDrillAttempts } from './drillSelectors';
+import type { StoreContext } from './storeContext';
+
+export type GeneratorInput = {
+  settings: Settings;
+  attempts: readonly DrillAttempt[];
+  random: Random;
+};
+
+export function createDrillActions({ store, services }: StoreContext) {
+  return {
+    /** Reads the store, so it includes an attempt or a setting saved earlier in the same event. */
+    getGeneratorInput(kind: EndlessDrillKind): GeneratorInput {
+      const { settings, history } = store.getState();
+      return {
+        settings,
+        attempts: selectDrillAttempts(history.drillAttempts, kind),
+        random: services.random,
+      };
+    },
+  };
+}
