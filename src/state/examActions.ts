@@ -1,8 +1,10 @@
 import { createActor } from 'xstate';
 import { domains } from '../catalog/blueprint';
+import { findPbqTask, pbqTasks } from '../catalog/pbqTasks';
 import { findQuestion, questions } from '../catalog/questions';
 import { drawExamQuestions } from '../domain/exam/drawExamQuestions';
-import { EXAM_FORMATS } from '../domain/exam/examFormats';
+import { drawExamTasks, getSeenTaskIds } from '../domain/exam/drawExamTasks';
+import { EXAM_FORMATS, PBQ_SIMULATION } from '../domain/exam/examFormats';
 import { createExamMachine, type ExamActor } from '../domain/exam/examMachine';
 import { createExamSession, reopenExam } from '../domain/exam/examSession';
 import { createQuestionItem } from '../domain/history/items';
@@ -17,7 +19,7 @@ import type { StoreContext } from './storeContext';
 
 export function createExamActions(context: StoreContext) {
   const { store, services, saveSession } = context;
-  const examMachine = createExamMachine(services.getNowMs, { findQuestion });
+  const examMachine = createExamMachine(services.getNowMs, { findQuestion, findPbqTask });
 
   /** Starts an actor that saves its session whenever the session changes. */
   function startActor(session: ExamSession): ExamActor {
@@ -64,16 +66,20 @@ export function createExamActions(context: StoreContext) {
 
     /** Does nothing while another exam is unfinished. */
     startExam(mode: ExamMode): void {
-      const { sessions } = store.getState().history;
-      if (selectUnfinishedExam(sessions)) return;
+      const { history, settings } = store.getState();
+      if (selectUnfinishedExam(history.sessions)) return;
+      const includesPbqs = mode === 'simulation' && settings.includesPbqs;
+      const taskItems = includesPbqs
+        ? drawExamTasks(pbqTasks, getSeenTaskIds(history), services.random)
+        : [];
       const draw = drawExamQuestions({
         domains,
         questions: getExamCandidates(),
-        questionCount: EXAM_FORMATS[mode].questionCount,
-        progress: selectProgress(sessions),
+        questionCount: (includesPbqs ? PBQ_SIMULATION : EXAM_FORMATS[mode]).questionCount,
+        progress: selectProgress(history.sessions),
         random: services.random,
       });
-      const items = draw.questions.map(createQuestionItem);
+      const items = [...taskItems, ...draw.questions.map(createQuestionItem)];
       const { shortfallCount } = draw;
       const origin = context.createSessionOrigin();
       replaceExamActor(createExamSession({ mode, items, shortfallCount }, origin));

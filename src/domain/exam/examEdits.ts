@@ -2,6 +2,9 @@ import { replaceElement, toggleElement } from '../collections/arrays';
 import type { Question } from '../content/question';
 import type { Confidence, QuestionItem } from '../history/items';
 import { markItemShown, type ExamItem, type ExamSession } from '../history/session';
+import { answerLabItem } from '../lab/labItem';
+import type { Device } from '../network/network';
+import type { PbqAnswer } from '../pbq/answer';
 import { toggleOption } from '../study/answers';
 import { toTimestamp } from '../time/timestamp';
 
@@ -10,7 +13,10 @@ export type ItemEdit =
   | { type: 'toggleFlag' }
   | { type: 'toggleOption'; question: Question; optionId: string }
   | { type: 'toggleStrike'; optionId: string }
-  | { type: 'setConfidence'; confidence: Confidence };
+  | { type: 'setConfidence'; confidence: Confidence }
+  | { type: 'setPbqAnswer'; answer: PbqAnswer }
+  | { type: 'setLabDevices'; editedDevices: Device[] }
+  | { type: 'reset' };
 
 function setSelection(item: QuestionItem, selectedIds: string[], nowMs: number): QuestionItem {
   return {
@@ -41,7 +47,15 @@ function editQuestionItem(item: QuestionItem, edit: ItemEdit, nowMs: number): Qu
 
 function editItem(item: ExamItem, edit: ItemEdit, nowMs: number): ExamItem {
   if (edit.type === 'toggleFlag') return { ...item, isFlagged: !item.isFlagged };
-  return editQuestionItem(item, edit, nowMs);
+  if (edit.type === 'reset') return { ...item, response: null };
+  if (item.kind === 'question') return editQuestionItem(item, edit, nowMs);
+  if (item.kind === 'pbq' && edit.type === 'setPbqAnswer') {
+    return { ...item, response: { answer: edit.answer, answeredAt: toTimestamp(nowMs) } };
+  }
+  if (item.kind === 'lab' && edit.type === 'setLabDevices') {
+    return answerLabItem(item, edit.editedDevices, nowMs);
+  }
+  return item;
 }
 
 export function editExam(

@@ -31,6 +31,10 @@ export function reopenExam(session: ExamSession, isAutoPauseEnabled: boolean): E
   return { ...session, status: 'paused', deadlineAt: null };
 }
 
+export function hasPbqs(items: readonly ExamItem[]): boolean {
+  return items.some(({ kind }) => kind !== 'question');
+}
+
 export function isItemAnswered(item: ExamItem): boolean {
   return item.response !== null;
 }

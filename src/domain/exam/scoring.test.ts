@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { getPointsToPass, getScorePercent, isLikelyPass, roundPercent } from './scoring';
+import { getPointsToPass, getScorePercent, isLikelyPass, roundPercent, sumPoints } from './scoring';
 
 test.each([
   [72, 90, true],
@@ -24,4 +24,13 @@ test('the displayed score reaches 80% exactly when the estimate is "likely"', ()
 
 test('70 of 90 is 2 points short of passing', () => {
   expect(getPointsToPass({ earned: 70, possible: 90 })).toBe(2);
+});
+
+test('a PBQ or a lab ticket earns up to 3 points, and a question 1', () => {
+  const items = [
+    { kind: 'pbq', score: { correctPartCount: 2, partCount: 5 } },
+    { kind: 'lab', grade: { correctCount: 1, parts: [{}, {}] } },
+    { kind: 'question', isCorrect: true },
+  ];
+  expect(sumPoints(items)).toEqual({ earned: 3.7, possible: 7 });
 });

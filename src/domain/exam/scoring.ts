@@ -1,14 +1,23 @@
 import { sumBy } from '../collections/arrays';
 import type { Question } from '../content/question';
 import { isExamSession, type ExamItem, type ExamSession, type Session } from '../history/session';
+import { scoreLabItem } from '../lab/labItem';
+import { scorePbq } from '../pbq/scorePbq';
+import type { PbqTask } from '../pbq/task';
 import { scoreQuestion } from '../study/answers';
 import type { Timestamp } from '../time/timestamp';
+import { PBQ_SIMULATION } from './examFormats';
 
 export const PASS_PERCENT = 80;
 
 export type ScoredExam = ExamSession & { scorePercent: number; submittedAt: Timestamp };
 export type Points = { earned: number; possible: number };
-export type ExamContent = { findQuestion: (questionId: string) => Question | undefined };
+export type ExamContent = {
+  findQuestion: (questionId: string) => Question | undefined;
+  findPbqTask: (taskId: string) => PbqTask | undefined;
+};
+
+const NO_POINTS: Points = { earned: 0, possible: 0 };
 
 export function isScoredExam(session: Session): session is ScoredExam {
   return (
@@ -21,19 +30,48 @@ export function isScoredExam(session: Session): session is ScoredExam {
 
 /** An item whose content no longer exists stays unscored, and is worth no points. */
 export function scoreItem(item: ExamItem, content: ExamContent): ExamItem {
-  const question = content.findQuestion(item.questionId);
-  if (!question) return item;
-  return { ...item, isCorrect: scoreQuestion(question, item.response?.selectedIds ?? []) };
+  switch (item.kind) {
+    case 'question': {
+      const question = content.findQuestion(item.questionId);
+      if (!question) return item;
+      return { ...item, isCorrect: scoreQuestion(question, item.response?.selectedIds ?? []) };
+    }
+    case 'pbq': {
+      const task = content.findPbqTask(item.taskId);
+      if (!task) return item;
+      const { correctPartCount, partCount } = scorePbq(task, item.response?.answer ?? null);
+      return { ...item, score: { correctPartCount, partCount } };
+    }
+    case 'lab':
+      return scoreLabItem(item);
+  }
 }
 
-function getItemPoints(item: ExamItem): Points {
-  return { earned: item.isCorrect ? 1 : 0, possible: item.isCorrect === null ? 0 : 1 };
+function getTaskPoints(correctPartCount: number, partCount: number): Points {
+  const possible = PBQ_SIMULATION.taskPoints;
+  return { earned: (possible * correctPartCount) / partCount, possible };
+}
+
+export function getItemPoints(item: ExamItem): Points {
+  switch (item.kind) {
+    case 'question':
+      return item.isCorrect === null ? NO_POINTS : { earned: Number(item.isCorrect), possible: 1 };
+    case 'pbq':
+      return item.score
+        ? getTaskPoints(item.score.correctPartCount, item.score.partCount)
+        : NO_POINTS;
+    case 'lab':
+      return item.grade
+        ? getTaskPoints(item.grade.correctCount, item.grade.parts.length)
+        : NO_POINTS;
+  }
 }
 
 export function sumPoints(items: readonly ExamItem[]): Points {
   const itemPoints = items.map(getItemPoints);
   return {
-    earned: sumBy(itemPoints, ({ earned }) => earned),
+    // Floating-point error in partial credit must not put an exact 80% below the pass mark.
+    earned: Number(sumBy(itemPoints, ({ earned }) => earned).toFixed(9)),
     possible: sumBy(itemPoints, ({ possible }) => possible),
   };
 }

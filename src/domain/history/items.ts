@@ -3,6 +3,8 @@ import type { Question } from '../content/question';
 import { ticketGradeSchema } from '../lab/gradeTicket';
 import { ticketSchema } from '../lab/ticket';
 import { deviceSchema } from '../network/network';
+import { pbqAnswerSchema } from '../pbq/answer';
+import type { PbqTask } from '../pbq/task';
 import { timestampSchema } from '../time/timestamp';
 
 export const CONFIDENCE_LEVELS = ['low', 'medium', 'high'] as const;
@@ -41,6 +43,18 @@ export const flashcardItemSchema = z.object({
   response: z.object({ grade: z.enum(CARD_GRADES), gradedAt: timestampSchema }).nullable(),
 });
 
+export const pbqItemSchema = z.object({
+  ...itemFields,
+  kind: z.literal('pbq'),
+  taskId: z.string(),
+  response: z.object({ answer: pbqAnswerSchema, answeredAt: timestampSchema }).nullable(),
+  isFlagged: z.boolean(),
+  /** Null until scored. */
+  score: z
+    .object({ correctPartCount: z.int().nonnegative(), partCount: z.int().positive() })
+    .nullable(),
+});
+
 export const labItemSchema = z.object({
   ...itemFields,
   kind: z.literal('lab'),
@@ -59,6 +73,7 @@ export const labItemSchema = z.object({
 export type Confidence = (typeof CONFIDENCE_LEVELS)[number];
 export type CardGrade = (typeof CARD_GRADES)[number];
 export type QuestionItem = z.infer<typeof questionItemSchema>;
+export type PbqItem = z.infer<typeof pbqItemSchema>;
 export type LabItem = z.infer<typeof labItemSchema>;
 export type FlashcardItem = z.infer<typeof flashcardItemSchema>;
 
@@ -86,6 +101,19 @@ export function createFlashcardItem({ id, objectiveId }: Question): FlashcardIte
     durationMs: 0,
     revealedAt: null,
     response: null,
+  };
+}
+
+export function createPbqItem({ id, objectiveId }: PbqTask): PbqItem {
+  return {
+    kind: 'pbq',
+    taskId: id,
+    objectiveId,
+    wasShown: false,
+    durationMs: 0,
+    response: null,
+    isFlagged: false,
+    score: null,
   };
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { timestampSchema, toTimestamp } from '../time/timestamp';
-import { flashcardItemSchema, labItemSchema, questionItemSchema } from './items';
+import { flashcardItemSchema, labItemSchema, pbqItemSchema, questionItemSchema } from './items';
 
 /** The union of its three lists. An empty scope means the whole bank. */
 const scopeSchema = z.object({
@@ -36,7 +36,7 @@ const flashcardSessionSchema = z.object({
 const examSessionSchema = z.object({
   ...sessionFields,
   mode: z.enum(['simulation', 'checkpoint']),
-  items: z.array(z.discriminatedUnion('kind', [questionItemSchema])),
+  items: z.array(z.discriminatedUnion('kind', [questionItemSchema, pbqItemSchema, labItemSchema])),
   timeLimitMs: z.number().positive(),
   /** Null unless the exam is active. */
   deadlineAt: timestampSchema.nullable(),

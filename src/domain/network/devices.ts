@@ -1,7 +1,7 @@
 import type { Device, DhcpScope, Host, Network, Router, Switch, SwitchPort } from './network';
 
 export const HOST_PORT_NAME = 'eth0';
-const DEFAULT_VLAN = 1;
+export const DEFAULT_VLAN = 1;
 
 type PortReference = { deviceId: string; portName: string };
 

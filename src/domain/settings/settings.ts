@@ -11,6 +11,7 @@ export const settingsSchema = z.object({
   hasExtraPorts: z.boolean().catch(false),
   acronymDirection: z.enum(['termToMeaning', 'meaningToTerm', 'mixed']).catch('termToMeaning'),
   minSubnetPrefixLength: z.literal([24, 16, 8]).catch(24),
+  includesPbqs: z.boolean().catch(false),
   updatedAt: timestampSchema,
 });
 

@@ -7,6 +7,11 @@ export function formatInteger(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
+/** Partial credit shows one decimal; a whole number shows none. */
+export function formatPoints(points: number): string {
+  return String(Number(points.toFixed(1)));
+}
+
 /** Joins as prose: `a`, `a and b`, `a, b and c`. */
 export function formatList(entries: readonly string[]): string {
   if (entries.length < 2) return entries.join('');

@@ -1,9 +1,12 @@
 import { formatPercent } from '../../components/stats/scoreAppearance';
-import { EXAM_FORMATS } from '../../domain/exam/examFormats';
+import { EXAM_FORMATS, PBQ_SIMULATION } from '../../domain/exam/examFormats';
+import { useActions, useStoreState } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { HeroCard } from '../../ui/HeroCard';
 import { Row, Stack } from '../../ui/Stack';
+import { Switch } from '../../ui/Switch';
 import { Text } from '../../ui/Text';
+import { PbqWeightingNote } from './PbqWeightingNote';
 
 function Figure({ value, label }: { value: string | number; label: string }) {
   return (
@@ -21,6 +24,8 @@ function Figure({ value, label }: { value: string | number; label: string }) {
 type Props = { lastScorePercent: number | undefined; onStart: () => void };
 
 export function SimulationCard({ lastScorePercent, onStart }: Props) {
+  const includesPbqs = useStoreState(({ settings }) => settings.includesPbqs);
+  const { updateSettings } = useActions();
   const { title, questionCount, minuteCount } = EXAM_FORMATS.simulation;
   return (
     <HeroCard>
@@ -33,12 +38,24 @@ export function SimulationCard({ lastScorePercent, onStart }: Props) {
         </Text>
       </Stack>
       <Row gap={24} isWrapping>
-        <Figure value={questionCount} label="questions" />
+        {includesPbqs ? (
+          <Figure value={PBQ_SIMULATION.taskCount + PBQ_SIMULATION.questionCount} label="items" />
+        ) : (
+          <Figure value={questionCount} label="questions" />
+        )}
         <Figure value={minuteCount} label="minutes" />
         {lastScorePercent !== undefined && (
           <Figure value={formatPercent(lastScorePercent)} label="last score" />
         )}
       </Row>
+      <Switch
+        background="hero"
+        label="Include PBQs"
+        caption={`${PBQ_SIMULATION.taskCount} hands-on tasks, then ${PBQ_SIMULATION.questionCount} questions`}
+        value={includesPbqs}
+        onChange={(value) => updateSettings({ includesPbqs: value })}
+      />
+      {includesPbqs && <PbqWeightingNote />}
       <Button variant="hero" label="Start simulation" onPress={onStart} />
     </HeroCard>
   );

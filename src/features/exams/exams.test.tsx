@@ -10,6 +10,7 @@ import {
   advanceTime,
   openTab,
   pressButton,
+  pressRole,
   renderApp,
   setAppState,
 } from '../../../testing/renderApp';
@@ -159,6 +160,38 @@ describe('after the process dies', () => {
     expect(
       setItem.mock.calls.filter(([, value]) => value.includes('"status":"expired"')),
     ).toHaveLength(1);
+  });
+});
+
+describe('Include PBQs', () => {
+  async function enablePbqs() {
+    const app = await renderApp();
+    await openTab('Exams');
+    await pressRole('switch', /^Include PBQs/);
+    return app;
+  }
+
+  test('is remembered across a relaunch', async () => {
+    const { relaunchApp } = await enablePbqs();
+    await relaunchApp();
+    await openTab('Exams');
+    expect(screen.getByRole('switch', { name: /^Include PBQs/ })).toBeChecked();
+  });
+
+  test('gives a simulation 5 PBQs, then 75 questions', async () => {
+    const { readStoredHistory } = await enablePbqs();
+    await pressButton('Start simulation');
+    const [{ items }] = (await readStoredHistory()).sessions;
+    expect(items.map(({ kind }) => kind === 'question')).toEqual([
+      ...Array(5).fill(false),
+      ...Array(75).fill(true),
+    ]);
+  });
+
+  test('leaves the checkpoint as it is', async () => {
+    await enablePbqs();
+    await pressButton('Start checkpoint');
+    expect(screen.getByText('Question 1/30')).toBeOnTheScreen();
   });
 });
 

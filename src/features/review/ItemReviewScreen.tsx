@@ -1,5 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { getItemNoun } from '../../components/ItemResultRow';
 import { isExamSession, isGuidedSession, type Session } from '../../domain/history/session';
 import { getItemSeed } from '../../domain/study/answers';
 import { BookmarkButton } from '../../flows/BookmarkButton';
@@ -8,7 +9,7 @@ import { useSession } from '../../state/hooks';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { BackHeader } from '../../ui/headers';
 import { Screen } from '../../ui/Screen';
-import { QuestionReview } from './QuestionReview';
+import { ItemReview } from './ItemReview';
 
 const isReviewable = (session: Session) => isExamSession(session) || isGuidedSession(session);
 
@@ -25,9 +26,9 @@ export function ItemReviewScreen({ navigation, route }: RootScreenProps<'ItemRev
       contentKey={itemIndex}
       header={
         <BackHeader
-          title={`Question ${itemIndex + 1}/${session.items.length}`}
+          title={`${getItemNoun(item)} ${itemIndex + 1}/${session.items.length}`}
           onBack={navigation.goBack}
-          trailing={<BookmarkButton questionId={item.questionId} />}
+          trailing={item.kind === 'question' && <BookmarkButton questionId={item.questionId} />}
         />
       }
       footer={
@@ -51,7 +52,7 @@ export function ItemReviewScreen({ navigation, route }: RootScreenProps<'ItemRev
         />
       }
     >
-      <QuestionReview item={item} itemSeed={getItemSeed(session.shuffleSeed, itemIndex)} />
+      <ItemReview item={item} itemSeed={getItemSeed(session.shuffleSeed, itemIndex)} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { PracticeRow } from '../../../components/stats/PracticeRow';
 import { findCostliestObjectives, getDomainPoints } from '../../../domain/exam/examBreakdown';
 import { getScorePercent } from '../../../domain/exam/scoring';
 import type { ExamItem } from '../../../domain/history/session';
-import { formatCount } from '../../../domain/text/format';
+import { formatCount, formatPoints } from '../../../domain/text/format';
 import { DomainScoreRow } from '../../../flows/DomainScoreRow';
 import { useStudyFlow } from '../../../flows/useStudyFlow';
 import { Card } from '../../../ui/Card';
@@ -28,7 +28,7 @@ export const ResultsBreakdown = memo(function ResultsBreakdown({
               key={domain.id}
               domain={domain}
               percent={getScorePercent(points)}
-              valueLabel={`${points.earned}/${points.possible}`}
+              valueLabel={`${formatPoints(points.earned)}/${points.possible}`}
             />
           );
         })}
@@ -41,7 +41,7 @@ export const ResultsBreakdown = memo(function ResultsBreakdown({
               <PracticeRow
                 key={objectiveId}
                 title={getObjectiveLabel(objectiveId)}
-                subtitle={`Lost ${lostPoints} of ${formatCount(possiblePoints, 'point')}`}
+                subtitle={`Lost ${formatPoints(lostPoints)} of ${formatCount(possiblePoints, 'point')}`}
                 onPress={() => startPractice({ objectiveIds: [objectiveId] })}
               />
             ))}

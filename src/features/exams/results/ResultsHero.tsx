@@ -1,6 +1,6 @@
 import { HeroScoreRing } from '../../../components/stats/scoreRings';
 import { getMeanQuestionDurationMs } from '../../../domain/exam/examBreakdown';
-import { getTimeUsedMs } from '../../../domain/exam/examSession';
+import { getTimeUsedMs, hasPbqs } from '../../../domain/exam/examSession';
 import {
   getPointsToPass,
   isLikelyPass,
@@ -9,12 +9,14 @@ import {
   sumPoints,
   type ScoredExam,
 } from '../../../domain/exam/scoring';
+import { formatCount, formatPoints } from '../../../domain/text/format';
 import { formatDuration } from '../../../domain/time/format';
 import { Divider } from '../../../ui/Divider';
 import { HeroCard } from '../../../ui/HeroCard';
 import { Metrics } from '../../../ui/Metrics';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { PbqWeightingNote } from '../PbqWeightingNote';
 
 function describeChange(exam: ScoredExam, previousExam: ScoredExam): string {
   const change = roundPercent(exam.scorePercent) - roundPercent(previousExam.scorePercent);
@@ -31,9 +33,14 @@ export function ResultsHero({
 }) {
   const points = sumPoints(exam.items);
   const isLikely = isLikelyPass(exam.scorePercent);
+  const isWeighted = hasPbqs(exam.items);
+  const missingPoints = getPointsToPass(points);
+  const shortfall = isWeighted
+    ? formatCount(missingPoints, 'more point')
+    : `${missingPoints} more correct`;
   const distanceToPass = isLikely
     ? `You reached the ${PASS_PERCENT}% target.`
-    : `${getPointsToPass(points)} more correct would reach ${PASS_PERCENT}%.`;
+    : `${shortfall} would reach ${PASS_PERCENT}%.`;
   return (
     <HeroCard>
       <Row gap={16}>
@@ -54,7 +61,10 @@ export function ResultsHero({
       <Metrics
         isOnHero
         metrics={[
-          { label: 'Correct', value: `${points.earned}/${points.possible}` },
+          {
+            label: isWeighted ? 'Points' : 'Correct',
+            value: `${formatPoints(points.earned)}/${points.possible}`,
+          },
           { label: 'Time used', value: formatDuration(getTimeUsedMs(exam)) },
           { label: 'Per question', value: formatDuration(getMeanQuestionDurationMs(exam.items)) },
         ]}
@@ -64,6 +74,7 @@ export function ResultsHero({
           {describeChange(exam, previousExam)}
         </Text>
       )}
+      {isWeighted && <PbqWeightingNote />}
     </HeroCard>
   );
 }

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { QuestionResultRow } from '../../../components/question/QuestionResultRow';
+import { ItemResultRow } from '../../../components/ItemResultRow';
 import { countWhere, getElement } from '../../../domain/collections/arrays';
 import { hasLostPoints, type ScoredExam } from '../../../domain/exam/scoring';
 import type { ExamItem } from '../../../domain/history/session';
@@ -62,7 +62,7 @@ export function ResultsList({ exam, summary }: { exam: ScoredExam; summary: Reac
         isFirst={itemIndex === itemIndexes[0]}
         isLast={itemIndex === itemIndexes.at(-1)}
       >
-        <QuestionResultRow
+        <ItemResultRow
           item={item}
           itemIndex={itemIndex}
           detail={item.wasShown ? formatDuration(item.durationMs) : ''}

@@ -1,7 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
-import { memo, useEffect } from 'react';
+import { memo, useEffect, type Ref } from 'react';
+import type { DeviceViewHandle } from '../../../components/lab/DeviceView';
 import { ConfidenceSelector } from '../../../components/question/ConfidenceSelector';
 import { getElement } from '../../../domain/collections/arrays';
 import type { ItemEdit } from '../../../domain/exam/examEdits';
@@ -18,63 +19,94 @@ import { useLayout } from '../../../ui/useLayout';
 import { ExamHeader } from './ExamHeader';
 import type { ExamPanel } from './ExamOverlay';
 import { ExamQuestion } from './ExamQuestion';
+import { ExamTask } from './ExamTask';
+import { ExamTimer } from './ExamTimer';
 import { NavigatorSidebar } from './NavigatorSidebar';
 import { useExamItems } from './useExamItems';
 
-type Props = { actor: ExamActor; onOpenPanel: (panel: ExamPanel) => void };
+type Props = {
+  actor: ExamActor;
+  deviceViewRef: Ref<DeviceViewHandle>;
+  onOpenPanel: (panel: ExamPanel) => void;
+};
 
-export const ActiveExam = memo(function ActiveExam({ actor, onOpenPanel }: Props) {
+export const ActiveExam = memo(function ActiveExam({ actor, deviceViewRef, onOpenPanel }: Props) {
   const { setKeepAwake } = useServices();
   const { isTablet } = useLayout();
   const { items, currentIndex, openItem } = useExamItems(actor);
-  const { shuffleSeed, shortfallCount } = actor.getSnapshot().context.session;
-  const item = getElement(items, currentIndex);
-  const editItem = (edit: ItemEdit) => actor.send({ type: 'EDIT', itemIndex: currentIndex, edit });
-
   useEffect(() => {
     setKeepAwake(true);
     return () => setKeepAwake(false);
   }, [setKeepAwake]);
 
+  const { shuffleSeed, shortfallCount } = actor.getSnapshot().context.session;
+  const item = getElement(items, currentIndex);
+  const itemSeed = getItemSeed(shuffleSeed, currentIndex);
+  const editItem = (edit: ItemEdit) => actor.send({ type: 'EDIT', itemIndex: currentIndex, edit });
+  // A PBQ needs the tablet's whole width for its topology.
+  const hasSidebar = isTablet && item.kind === 'question';
+
+  const header = (
+    <ExamHeader
+      actor={actor}
+      onToggleFlag={() => editItem({ type: 'toggleFlag' })}
+      onOpenNavigator={hasSidebar ? undefined : () => onOpenPanel('navigator')}
+    />
+  );
+  const stepButtons = (
+    <ButtonRow
+      buttons={[
+        {
+          label: 'Prev',
+          icon: ChevronLeft,
+          variant: 'secondary',
+          isDisabled: currentIndex === 0,
+          onPress: () => openItem(currentIndex - 1),
+        },
+        currentIndex === items.length - 1
+          ? { label: 'Submit exam', onPress: () => onOpenPanel('submit') }
+          : {
+              label: 'Next',
+              trailingIcon: ChevronRight,
+              onPress: () => openItem(currentIndex + 1),
+            },
+      ]}
+    />
+  );
+
+  if (item.kind !== 'question') {
+    return (
+      <ExamTask
+        key={currentIndex}
+        item={item}
+        itemSeed={itemSeed}
+        header={header}
+        actions={stepButtons}
+        timer={<ExamTimer actor={actor} />}
+        deviceViewRef={deviceViewRef}
+        onEdit={editItem}
+        onReset={() => onOpenPanel('reset')}
+      />
+    );
+  }
+
+  const isFirstQuestion = item === items.find(({ kind }) => kind === 'question');
   return (
     <Row gap={0} align="stretch" isFlexible>
       <Screen
         contentKey={currentIndex}
-        header={
-          <ExamHeader
-            actor={actor}
-            onToggleFlag={() => editItem({ type: 'toggleFlag' })}
-            onOpenNavigator={isTablet ? undefined : () => onOpenPanel('navigator')}
-          />
-        }
+        header={header}
         footer={
           <>
             <ConfidenceSelector
               value={getDisplayedConfidence(item)}
               onChange={(confidence) => editItem({ type: 'setConfidence', confidence })}
             />
-            <ButtonRow
-              buttons={[
-                {
-                  label: 'Prev',
-                  icon: ChevronLeft,
-                  variant: 'secondary',
-                  isDisabled: currentIndex === 0,
-                  onPress: () => openItem(currentIndex - 1),
-                },
-                currentIndex === items.length - 1
-                  ? { label: 'Submit exam', onPress: () => onOpenPanel('submit') }
-                  : {
-                      label: 'Next',
-                      trailingIcon: ChevronRight,
-                      onPress: () => openItem(currentIndex + 1),
-                    },
-              ]}
-            />
+            {stepButtons}
           </>
         }
       >
-        {shortfallCount > 0 && currentIndex === 0 && (
+        {shortfallCount > 0 && isFirstQuestion && (
           <Callout
             icon={Info}
             tone="warning"
@@ -82,13 +114,9 @@ export const ActiveExam = memo(function ActiveExam({ actor, onOpenPanel }: Props
             message={`One domain ran short, so ${formatCount(shortfallCount, 'question')} came from the others.`}
           />
         )}
-        <ExamQuestion
-          item={item}
-          itemSeed={getItemSeed(shuffleSeed, currentIndex)}
-          onEdit={editItem}
-        />
+        <ExamQuestion item={item} itemSeed={itemSeed} onEdit={editItem} />
       </Screen>
-      {isTablet && <NavigatorSidebar actor={actor} onSubmit={() => onOpenPanel('submit')} />}
+      {hasSidebar && <NavigatorSidebar actor={actor} onSubmit={() => onOpenPanel('submit')} />}
     </Row>
   );
 });

@@ -3,6 +3,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Pause from 'lucide-react-native/icons/pause';
 import { getElement } from '../../../domain/collections/arrays';
 import type { ExamActor } from '../../../domain/exam/examMachine';
+import { hasPbqs } from '../../../domain/exam/examSession';
 import { IconButton } from '../../../ui/IconButton';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Row, Stack } from '../../../ui/Stack';
@@ -22,7 +23,7 @@ export function ExamHeader({ actor, onToggleFlag, onOpenNavigator }: Props) {
         <Stack gap={0} isFlexible>
           <ExamTimer actor={actor} />
           <Text variant="caption" color="textSecondary">
-            Question {currentIndex + 1}/{items.length}
+            {hasPbqs(items) ? 'Item' : 'Question'} {currentIndex + 1}/{items.length}
           </Text>
         </Stack>
         <IconButton

@@ -1,4 +1,5 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -15,6 +16,7 @@ const PANEL_TITLES = {
   submit: 'Submit the exam?',
   leave: 'Leave the exam?',
   discard: 'Discard the exam?',
+  reset: 'Reset this PBQ?',
 };
 
 export type ExamPanel = keyof typeof PANEL_TITLES;
@@ -27,7 +29,7 @@ type Props = {
 };
 
 export function ExamOverlay({ actor, panel, onChangePanel, onPauseAndLeave }: Props) {
-  const { items } = useExamItems(actor);
+  const { items, currentIndex } = useExamItems(actor);
   const closePanel = () => onChangePanel(null);
   const title = PANEL_TITLES[panel];
   const cancelButton = { label: 'Cancel', variant: 'plain', onPress: closePanel } as const;
@@ -36,6 +38,11 @@ export function ExamOverlay({ actor, panel, onChangePanel, onPauseAndLeave }: Pr
     variant: 'danger',
     onPress: () => actor.send({ type: 'DISCARD' }),
   } as const;
+
+  function resetItem() {
+    actor.send({ type: 'EDIT', itemIndex: currentIndex, edit: { type: 'reset' } });
+    closePanel();
+  }
 
   const panels: Record<ExamPanel, ReactElement> = {
     navigator: (
@@ -68,6 +75,15 @@ export function ExamOverlay({ actor, panel, onChangePanel, onPauseAndLeave }: Pr
           discardButton,
           cancelButton,
         ]}
+      />
+    ),
+    reset: (
+      <DialogPanel
+        icon={RotateCcw}
+        tone="warning"
+        title={title}
+        message="Your work on it will be cleared. The clock keeps running."
+        buttons={[{ label: 'Reset PBQ', variant: 'danger', onPress: resetItem }, cancelButton]}
       />
     ),
     discard: (

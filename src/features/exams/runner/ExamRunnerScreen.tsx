@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useSelector } from '@xstate/react';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { DeviceViewHandle } from '../../../components/lab/DeviceView';
 import type { ExamActor } from '../../../domain/exam/examMachine';
 import { useAppNavigation } from '../../../routes';
 import { useStoreState } from '../../../state/hooks';
@@ -13,6 +14,7 @@ function ExamRunner({ actor }: { actor: ExamActor }) {
   const navigation = useAppNavigation();
   const status = useSelector(actor, ({ context }) => context.session.status);
   const sessionId = useSelector(actor, ({ context }) => context.session.id);
+  const deviceViewRef = useRef<DeviceViewHandle>(null);
   const [isLeaving, setIsLeaving] = useState(false);
   const [panel, setPanel] = useState<ExamPanel | null>(null);
 
@@ -23,7 +25,10 @@ function ExamRunner({ actor }: { actor: ExamActor }) {
     setPanel(null);
   }
 
-  usePreventRemove(status === 'active', () => setPanel('leave'));
+  usePreventRemove(status === 'active', () => {
+    if (deviceViewRef.current) deviceViewRef.current.requestClose();
+    else setPanel('leave');
+  });
   useEffect(() => {
     if (status === 'submitted' || status === 'expired') {
       navigation.replace('ExamResults', { sessionId });
@@ -41,7 +46,7 @@ function ExamRunner({ actor }: { actor: ExamActor }) {
   return (
     <>
       {status === 'active' ? (
-        <ActiveExam actor={actor} onOpenPanel={setPanel} />
+        <ActiveExam actor={actor} deviceViewRef={deviceViewRef} onOpenPanel={setPanel} />
       ) : (
         <PausedExam
           actor={actor}

@@ -2,6 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { getItemNoun } from '../../../components/ItemResultRow';
 import { isItemAnswered } from '../../../domain/exam/examSession';
 import type { ExamItem } from '../../../domain/history/session';
 import { Icon } from '../../../ui/Icon';
@@ -21,6 +22,7 @@ const CELL_COLORS = {
 type CellState = keyof typeof CELL_COLORS;
 
 type CellProps = {
+  noun: string;
   itemIndex: number;
   width: number;
   isCurrent: boolean;
@@ -30,6 +32,7 @@ type CellProps = {
 };
 
 const Cell = memo(function Cell({
+  noun,
   itemIndex,
   width,
   isCurrent,
@@ -40,7 +43,7 @@ const Cell = memo(function Cell({
   const answerState = isAnswered ? 'answered' : 'unanswered';
   const state = isCurrent ? 'current' : answerState;
   const labelParts = [
-    `Question ${itemIndex + 1}`,
+    `${noun} ${itemIndex + 1}`,
     answerState,
     isFlagged && 'flagged',
     isCurrent && 'current',
@@ -55,6 +58,11 @@ const Cell = memo(function Cell({
       <Text variant="control" color={CELL_COLORS[state].text} isTabular>
         {itemIndex + 1}
       </Text>
+      {noun !== 'Question' && (
+        <Text variant="micro" color={CELL_COLORS[state].text}>
+          {noun}
+        </Text>
+      )}
       {isFlagged && (
         <View style={styles.flag}>
           <Icon icon={Flag} color="heroStart" size={10} strokeWidth={3} />
@@ -79,6 +87,7 @@ export function NavigatorGrid({ items, currentIndex, width, onOpen }: Props) {
       {items.map((item, itemIndex) => (
         <Cell
           key={itemIndex}
+          noun={getItemNoun(item)}
           itemIndex={itemIndex}
           width={cellWidth}
           isCurrent={itemIndex === currentIndex}

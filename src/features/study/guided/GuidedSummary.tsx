@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { getObjectiveTitle } from '../../../catalog/blueprint';
 import { findQuestions } from '../../../catalog/questions';
 import { CONFIDENCE_LABELS } from '../../../components/question/ConfidenceSelector';
-import { QuestionResultRow } from '../../../components/question/QuestionResultRow';
+import { ItemResultRow } from '../../../components/ItemResultRow';
 import { formatPercent } from '../../../components/stats/scoreAppearance';
 import type { GuidedSession, Session } from '../../../domain/history/session';
 import { summarizeSession, type ObjectiveChange } from '../../../domain/study/summarizeSession';
@@ -73,7 +73,7 @@ export function GuidedSummary({ session }: { session: GuidedSession }) {
       <SectionHeader title="Look again" link={hasMisses ? filterLink : undefined} />
       <ListCard>
         {rows.map(({ item, itemIndex }) => (
-          <QuestionResultRow
+          <ItemResultRow
             key={itemIndex}
             item={item}
             itemIndex={itemIndex}

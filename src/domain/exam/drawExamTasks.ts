@@ -1,0 +1,38 @@
+import { sortBy } from '../collections/arrays';
+import type { History } from '../history/history';
+import { createPbqItem } from '../history/items';
+import { isExamSession, type ExamItem } from '../history/session';
+import { generateTicket } from '../lab/generateTicket';
+import { createLabItem } from '../lab/labItem';
+import type { PbqTask } from '../pbq/task';
+import { shuffleElements, type Random } from '../random/random';
+import { PBQ_SIMULATION } from './examFormats';
+
+/** One fault, anywhere in the network. */
+const EXAM_LAB_LEVEL = 2;
+
+export function getSeenTaskIds({ sessions, drillAttempts }: History): Set<string> {
+  const examItems = sessions.filter(isExamSession).flatMap(({ items }) => items);
+  return new Set([
+    ...drillAttempts.filter(({ kind }) => kind === 'pbq').map(({ itemKey }) => itemKey),
+    ...examItems.flatMap((item) => (item.kind === 'pbq' && item.wasShown ? item.taskId : [])),
+  ]);
+}
+
+/** Draws a new lab ticket, a configuration task and further tasks of any kind, unseen first. */
+export function drawExamTasks(
+  tasks: readonly PbqTask[],
+  seenTaskIds: ReadonlySet<string>,
+  random: Random,
+): ExamItem[] {
+  const candidates = sortBy(shuffleElements(tasks, random), ({ id }) =>
+    Number(seenTaskIds.has(id)),
+  );
+  const requiredTasks = candidates.filter(({ kind }) => kind === 'config').slice(0, 1);
+  const drawnTasks = [...new Set([...requiredTasks, ...candidates])].slice(
+    0,
+    PBQ_SIMULATION.taskCount - 1,
+  );
+  const labItem = createLabItem(generateTicket(EXAM_LAB_LEVEL, random));
+  return shuffleElements<ExamItem>([labItem, ...drawnTasks.map(createPbqItem)], random);
+}

@@ -1,0 +1,48 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Timer from 'lucide-react-native/icons/timer';
+import { findPbqTask } from '../../catalog/pbqTasks';
+import { getItemVerdict } from '../../components/ItemResultRow';
+import { LabDebrief } from '../../components/lab/debrief/LabDebrief';
+import { PbqResult } from '../../components/pbq/PbqResult';
+import { CONFIDENCE_LABELS } from '../../components/question/ConfidenceSelector';
+import { UnavailableItem } from '../../components/question/UnavailableItem';
+import type { PbqItem } from '../../domain/history/items';
+import type { ExamItem } from '../../domain/history/session';
+import { formatDuration } from '../../domain/time/format';
+import { useAppNavigation } from '../../routes';
+import { Badge } from '../../ui/Badge';
+import { Row } from '../../ui/Stack';
+import { QuestionReview } from './QuestionReview';
+
+function PbqReview({ item }: { item: PbqItem }) {
+  const task = findPbqTask(item.taskId);
+  return task ? (
+    <PbqResult task={task} answer={item.response?.answer ?? null} />
+  ) : (
+    <UnavailableItem />
+  );
+}
+
+export function ItemReview({ item, itemSeed }: { item: ExamItem; itemSeed: number }) {
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <Row gap={8} isWrapping>
+        <Badge {...getItemVerdict(item)} />
+        {item.kind === 'question' && item.confidence && (
+          <Badge label={`${CONFIDENCE_LABELS[item.confidence]} confidence`} />
+        )}
+        <Badge icon={Timer} label={formatDuration(item.durationMs)} />
+        {item.isFlagged && <Badge icon={Flag} tone="warning" label="Flagged" />}
+      </Row>
+      {item.kind === 'question' && <QuestionReview item={item} itemSeed={itemSeed} />}
+      {item.kind === 'pbq' && <PbqReview item={item} />}
+      {item.kind === 'lab' && (
+        <LabDebrief
+          item={item}
+          onOpenTopic={(topic) => navigation.navigate('TopicNote', { topic })}
+        />
+      )}
+    </>
+  );
+}
