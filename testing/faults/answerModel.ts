@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import type { History } from '../../src/domain/history/history';
 import type { Session } from '../../src/domain/history/session';
 
-/** `value` is the selected option ids, the card grade, or the lab's outcome. */
+/** `value` is the selected option ids, the card grade, or the ids of a lab's edited devices. */
 export function createAnswerId(sessionId: string, itemIndex: number, value: string): string {
   return `${sessionId}/${itemIndex}/${value}`;
 }
@@ -10,6 +10,7 @@ export function createAnswerId(sessionId: string, itemIndex: number, value: stri
 function getAnswerValue(item: Session['items'][number]): string | undefined {
   if (item.kind === 'question') return item.response?.selectedIds.join();
   if (item.kind === 'flashcard') return item.response?.grade;
+  if (item.kind === 'lab') return item.response?.editedDevices.map(({ id }) => id).join();
   return undefined;
 }
 

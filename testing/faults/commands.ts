@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { findQuestions, questions } from '../../src/catalog/questions';
 import { createRange, getElement } from '../../src/domain/collections/arrays';
 import { CARD_GRADES } from '../../src/domain/history/items';
-import { EMPTY_SCOPE, isExamSession, type Session } from '../../src/domain/history/session';
+import { EMPTY_SCOPE, isExamSession, isLabSession, isUnfinished, type Session } from '../../src/domain/history/session';
+import { getLabItem } from '../../src/domain/lab/labItem';
 import { drawElement, drawInteger, type Random } from '../../src/domain/random/random';
 import { getCurrentQuestionId } from '../../src/domain/study/studySession';
 import type { AppStore } from '../../src/state/appStore';
@@ -85,6 +86,22 @@ function answerDrills({ actions, services, model, random }: CommandContext): voi
   model.addAnswers(itemKeys);
 }
 
+/** Starts a ticket, edits one of its devices, or submits it. */
+function advanceLab(context: CommandContext): void {
+  const { actions, model, random } = context;
+  const session = getSessions(context).filter(isLabSession).find(isUnfinished);
+  if (!session) {
+    actions.startLab({ level: 1 });
+  } else if (getLabItem(session).response) {
+    actions.submitLab(session.id);
+  } else {
+    const device = drawElement(getLabItem(session).ticket.network.devices, random);
+    actions.revealLabHint(session.id, 0);
+    actions.setLabDevices(session.id, [device]);
+    model.addAnswers([createAnswerId(session.id, 0, device.id)]);
+  }
+}
+
 /** The merge rule, stated independently of `planRestore`: the greater string wins. */
 function getPrecedence(session: Session): string {
   const isDiscardedExam = isExamSession(session) && session.status === 'abandoned';
@@ -133,6 +150,7 @@ const COMMAND_WEIGHTS: [Command, number][] = [
   [answerExamItem, 4],
   [changeExamStatus, 1],
   [answerDrills, 3],
+  [advanceLab, 2],
   [changeSmallRecords, 1],
   [({ actions }) => actions.shareBackup(), 2],
   [restoreBackup, 2],

@@ -72,6 +72,13 @@ test('of two open study sessions, the older is abandoned with its answers', () =
   ]);
 });
 
+test('of two open labs, the older is abandoned, and an open study session stays', () => {
+  const [olderLab, newerLab] = [EXAM, FLASHCARDS].map((session) => buildVersion({ ...session, mode: 'lab' }, 'active', 1));
+  const merged = mergeSessions([buildVersion(GUIDED, 'active', 1), olderLab], [newerLab]);
+
+  expect(merged.map(({ status }) => status)).toEqual(['active', 'abandoned', 'active']);
+});
+
 test('two copies of one unfinished exam are no conflict, but two exams are', () => {
   const local = buildBackup({ sessions: [buildVersion(EXAM, 'paused', 1)] });
   const laterCopy = buildVersion(EXAM, 'paused', 2);

@@ -1,7 +1,7 @@
 import { sortBy, upsertElements } from '../collections/arrays';
 import { reopenExam } from '../exam/examSession';
 import type { History } from '../history/history';
-import { isExamSession, isStudySession, isUnfinished, type Session } from '../history/session';
+import { isExamSession, isLabSession, isStudySession, isUnfinished, type Session } from '../history/session';
 import type { Settings } from '../settings/settings';
 import { markUpdated, type Timestamp } from '../time/timestamp';
 import type { UserData } from './backup';
@@ -60,7 +60,10 @@ function planSessions(local: readonly Session[], incoming: readonly Session[]): 
     isExamSession(session) ? reopenExam(session, true) : session,
   );
   const merged = upsertElements(local, selected, getId);
-  return upsertElements(selected, abandonAllButNewest(merged.filter(isStudySession)), getId);
+  const abandoned = [isStudySession, isLabSession].flatMap((hasMode) =>
+    abandonAllButNewest(merged.filter(hasMode)),
+  );
+  return upsertElements(selected, abandoned, getId);
 }
 
 export function hasNewerSettings(local: UserData, backup: UserData): boolean {
