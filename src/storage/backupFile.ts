@@ -26,9 +26,10 @@ const SMALL_RECORD_LIMITS: RecordLimits = {
   maxLength: MAX_VALUE_LENGTH / DRILL_CHUNK_SIZE,
 };
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().positive() });
+const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().catch(0) });
 
 const bodySchema = z.object({
+  version: z.literal(FORMAT_VERSION),
   createdAt: timestampSchema,
   settings: settingsSchema,
   sessions: z.array(z.unknown()),

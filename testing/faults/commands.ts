@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { findQuestions, questions } from '../../src/catalog/questions';
 import { createRange, getElement } from '../../src/domain/collections/arrays';
 import { CARD_GRADES } from '../../src/domain/history/items';
-import { EMPTY_SCOPE, isExamSession, isLabSession, isUnfinished, type Session } from '../../src/domain/history/session';
+import {
+  EMPTY_SCOPE,
+  isExamSession,
+  isLabSession,
+  isUnfinished,
+  type Session,
+} from '../../src/domain/history/session';
 import { getLabItem } from '../../src/domain/lab/labItem';
 import { drawElement, drawInteger, type Random } from '../../src/domain/random/random';
 import { getCurrentQuestionId } from '../../src/domain/study/studySession';

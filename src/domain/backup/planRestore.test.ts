@@ -73,7 +73,9 @@ test('of two open study sessions, the older is abandoned with its answers', () =
 });
 
 test('of two open labs, the older is abandoned, and an open study session stays', () => {
-  const [olderLab, newerLab] = [EXAM, FLASHCARDS].map((session) => buildVersion({ ...session, mode: 'lab' }, 'active', 1));
+  const [olderLab, newerLab] = [EXAM, FLASHCARDS].map((session) =>
+    buildVersion({ ...session, mode: 'lab' }, 'active', 1),
+  );
   const merged = mergeSessions([buildVersion(GUIDED, 'active', 1), olderLab], [newerLab]);
 
   expect(merged.map(({ status }) => status)).toEqual(['active', 'abandoned', 'active']);

@@ -1,7 +1,13 @@
 import { sortBy, upsertElements } from '../collections/arrays';
 import { reopenExam } from '../exam/examSession';
 import type { History } from '../history/history';
-import { isExamSession, isLabSession, isStudySession, isUnfinished, type Session } from '../history/session';
+import {
+  isExamSession,
+  isLabSession,
+  isStudySession,
+  isUnfinished,
+  type Session,
+} from '../history/session';
 import type { Settings } from '../settings/settings';
 import { markUpdated, type Timestamp } from '../time/timestamp';
 import type { UserData } from './backup';
