@@ -1,7 +1,7 @@
 import { countWhere } from '../collections/arrays';
 import { isScoredExam } from '../exam/scoring';
 import type { History } from '../history/history';
-import { isFlashcardSession } from '../history/session';
+import { isFlashcardSession, isLabSession } from '../history/session';
 import type { Settings } from '../settings/settings';
 import { deriveQuestionProgress } from '../stats/questionProgress';
 import { sumTallies } from '../stats/tally';
@@ -20,6 +20,7 @@ export function summarizeHistory({ sessions, drillAttempts, bookmarks }: History
     examCount: countWhere(sessions, isScoredExam),
     cardReviewCount: countWhere(cards, ({ response }) => response !== null),
     drillAttemptCount: drillAttempts.length,
+    labCount: countWhere(sessions.filter(isLabSession), ({ status }) => status === 'submitted'),
     bookmarkCount: countWhere(bookmarks, ({ isBookmarked }) => isBookmarked),
   };
 }

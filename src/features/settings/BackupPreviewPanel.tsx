@@ -20,6 +20,7 @@ const SUMMARY_ROWS: { label: string; field: keyof HistorySummary }[] = [
   { label: 'Exam results', field: 'examCount' },
   { label: 'Flashcard reviews', field: 'cardReviewCount' },
   { label: 'Drill attempts', field: 'drillAttemptCount' },
+  { label: 'Lab tickets', field: 'labCount' },
   { label: 'Bookmarks', field: 'bookmarkCount' },
 ];
 

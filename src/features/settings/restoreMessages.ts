@@ -48,7 +48,7 @@ export const RESTORE_MESSAGES: Record<RestoreStatus, RestoreMessage> = {
   restored: {
     ...SUCCESS,
     title: 'Backup restored',
-    message: 'Your stats and review queues now include it.',
+    message: 'Its history is now on this device, and counts in your stats and review queues.',
   },
   unchanged: {
     ...SUCCESS,
