@@ -3,6 +3,7 @@ import type { Services } from '../src/services/services';
 import { createFakeServices } from '../testing/fakes/createFakeServices';
 import { createSeededUuids } from '../testing/fakes/createSeededUuids';
 import { downloadJsonFile, pickBrowserFile } from './browserFiles';
+import { browserDatePicker } from './browserDatePicker';
 import { openScenarioStorage } from './scenarios';
 
 /** `?scenario=` selects a prepared database, and `?seed=` makes the random draws repeatable. */
@@ -12,6 +13,7 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
     storage: await openScenarioStorage(query.get('scenario') ?? 'default'),
     pickFile: pickBrowserFile,
     shareJsonFile: downloadJsonFile,
+    datePicker: browserDatePicker,
     random: seed === null ? Math.random : createSeededRandom(Number(seed)),
     createUuid: createSeededUuids(Math.random),
   });

@@ -7,7 +7,12 @@ import { deriveResultLog } from '../../src/domain/stats/resultLog';
 import { drawBank, drawCandidate, type Assumptions } from './candidateModel';
 import { simulateCandidate } from './simulateCandidate';
 
-type Trial = { assumptions: Assumptions; answerCount: number; candidateCount: number; seed: number };
+type Trial = {
+  assumptions: Assumptions;
+  answerCount: number;
+  candidateCount: number;
+  seed: number;
+};
 
 /** A candidate for whom the app shows no forecast has no outcome, for either estimator. */
 function simulateOutcomes({ assumptions, answerCount, candidateCount, seed }: Trial) {

@@ -63,12 +63,15 @@ if (options.sensitivity) {
 const results = evaluateModel('base', {}, CANDIDATE_COUNT);
 printResults(results, CANDIDATE_COUNT);
 for (const { answerCount, errorRatio, coveragePercent } of results) {
-  const isCalibrated = coveragePercent >= MIN_COVERAGE_PERCENT && coveragePercent <= MAX_COVERAGE_PERCENT;
+  const isCalibrated =
+    coveragePercent >= MIN_COVERAGE_PERCENT && coveragePercent <= MAX_COVERAGE_PERCENT;
   if (errorRatio <= MAX_ERROR_RATIO && isCalibrated) continue;
   console.log(
     `Target missed at ${answerCount} answers: expected ratio <= ${MAX_ERROR_RATIO} and coverage ${MIN_COVERAGE_PERCENT}-${MAX_COVERAGE_PERCENT}%`,
   );
   process.exitCode = 1;
 }
-const ratios = results.map(({ errorRatio, answerCount }) => `${errorRatio.toFixed(3)} at ${answerCount} answers`);
+const ratios = results.map(
+  ({ errorRatio, answerCount }) => `${errorRatio.toFixed(3)} at ${answerCount} answers`,
+);
 console.log(`MAE ratio, forecast to raw accuracy: ${ratios.join(', ')}`);

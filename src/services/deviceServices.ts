@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { pickFile, shareJsonFile } from './deviceFiles';
+import { deviceDatePicker } from './deviceDatePicker';
 import type { HapticKind, Services } from './services';
 
 const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
@@ -13,6 +14,7 @@ const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
 
 export const deviceServices: Services = {
   storage: AsyncStorage,
+  datePicker: deviceDatePicker,
   getNowMs: Date.now,
   random: Math.random,
   createUuid: randomUUID,

@@ -1,4 +1,5 @@
 import type { Random } from '../domain/random/random';
+import type { DatePicker } from './datePicker';
 
 /** The part of AsyncStorage's interface that the app uses. */
 export type KeyValueStorage = {
@@ -16,6 +17,7 @@ export type PickedFile = { sizeBytes: number; readText: () => Promise<string> };
 /** Everything that the app needs from the device. */
 export type Services = {
   storage: KeyValueStorage;
+  datePicker: DatePicker;
   getNowMs: () => number;
   random: Random;
   createUuid: () => string;

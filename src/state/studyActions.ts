@@ -26,7 +26,7 @@ import { setNotice, type StoreContext } from './storeContext';
 
 export type StudyRequest = { questionCount: number } & (
   | { mode: 'guided' | 'flashcards'; scope: Scope; isHardOnly: boolean }
-  | { mode: 'review'; questions: readonly Question[] }
+  | { mode: StudySession['mode']; questions: readonly Question[] }
 );
 
 type ItemTarget = { sessionId: string; itemIndex: number };
@@ -37,7 +37,7 @@ export function createStudyActions(context: StoreContext) {
 
   function orderQuestions(request: StudyRequest): Question[] {
     const { sessions } = store.getState().history;
-    if (request.mode === 'review') return selectAvailableQuestions(sessions, request.questions);
+    if ('questions' in request) return selectAvailableQuestions(sessions, request.questions);
     const available = selectAvailableQuestions(sessions);
     const candidates = filterQuestions(available, request.scope, request.isHardOnly);
     const progress = selectProgress(sessions);
@@ -49,7 +49,7 @@ export function createStudyActions(context: StoreContext) {
   function createSession(request: StudyRequest, questions: Question[]): StudySession {
     const { mode } = request;
     const origin = context.createSessionOrigin();
-    const scope = mode === 'review' ? EMPTY_SCOPE : request.scope;
+    const scope = 'questions' in request ? EMPTY_SCOPE : request.scope;
     return mode === 'flashcards'
       ? { ...createSessionFields(questions.map(createFlashcardItem), origin), mode, scope }
       : { ...createSessionFields(questions.map(createQuestionItem), origin), mode, scope };

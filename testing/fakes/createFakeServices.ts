@@ -1,5 +1,6 @@
 import { createSeededRandom } from '../../src/domain/random/random';
 import type { Services } from '../../src/services/services';
+import { createFakeDatePicker } from './createFakeDatePicker';
 import { createMemoryStorage } from './createMemoryStorage';
 import { createSeededUuids } from './createSeededUuids';
 
@@ -9,6 +10,7 @@ const createUuid = createSeededUuids(createSeededRandom(2));
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
   return {
     storage: createMemoryStorage(),
+    datePicker: createFakeDatePicker(),
     getNowMs: () => Date.now(),
     random: createSeededRandom(1),
     createUuid,

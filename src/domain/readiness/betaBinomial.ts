@@ -11,7 +11,8 @@ function getCountProbabilities({ mean, variance }: RateEstimate, trialCount: num
   const masses = [1];
   let mass = 1;
   for (const count of createRange(trialCount)) {
-    mass *= ((trialCount - count) * (count + alpha)) / ((count + 1) * (trialCount - count - 1 + beta));
+    mass *=
+      ((trialCount - count) * (count + alpha)) / ((count + 1) * (trialCount - count - 1 + beta));
     masses.push(mass);
   }
   const totalMass = sumBy(masses, (value) => value);

@@ -26,7 +26,10 @@ function getPosterior(answers: readonly WeightedAnswer[], prior: { mean: number;
   return { mean, variance, priorShare: prior.weight / totalWeight };
 }
 
-function estimateExamRate(answers: readonly WeightedAnswer[], domains: readonly Domain[]): RateEstimate {
+function estimateExamRate(
+  answers: readonly WeightedAnswer[],
+  domains: readonly Domain[],
+): RateEstimate {
   const overall = getPosterior(answers, OVERALL_PRIOR);
   const domainPrior = { mean: overall.mean, weight: POOLING_WEIGHT };
   const posteriors = domains.map(({ id, weightPercent }) => {
@@ -44,7 +47,10 @@ function estimateExamRate(answers: readonly WeightedAnswer[], domains: readonly 
 }
 
 /** The score on a simulation of unseen questions. `freshAnswers` must be newest first. */
-export function forecastScore(freshAnswers: readonly FreshAnswer[], domains: readonly Domain[]): Forecast {
+export function forecastScore(
+  freshAnswers: readonly FreshAnswer[],
+  domains: readonly Domain[],
+): Forecast {
   const answers = freshAnswers.map(({ domainId, isCorrect }, index) => ({
     domainId,
     isCorrect,

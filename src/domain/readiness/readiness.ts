@@ -40,7 +40,10 @@ function findEvidenceGap(answers: readonly FreshAnswer[], domains: readonly Doma
     return missingCount > 0 ? { domain, missingCount } : [];
   });
   const domainMissingCount = sumBy(domainGaps, ({ missingCount }) => missingCount);
-  return { missingCount: Math.max(MIN_ANSWER_COUNT - answers.length, domainMissingCount), domainGaps };
+  return {
+    missingCount: Math.max(MIN_ANSWER_COUNT - answers.length, domainMissingCount),
+    domainGaps,
+  };
 }
 
 function canFillGap(gap: EvidenceGap, freshQuestions: ReadinessInput['freshQuestions']): boolean {
@@ -53,7 +56,12 @@ function canFillGap(gap: EvidenceGap, freshQuestions: ReadinessInput['freshQuest
   );
 }
 
-export function assessReadiness({ freshAnswers, freshQuestions, domains, nowMs }: ReadinessInput): Readiness {
+export function assessReadiness({
+  freshAnswers,
+  freshQuestions,
+  domains,
+  nowMs,
+}: ReadinessInput): Readiness {
   const oldestAt = subDays(nowMs, MAX_ANSWER_AGE_DAYS).toISOString();
   const answers = freshAnswers.filter(({ answeredAt }) => answeredAt >= oldestAt);
   const gap = findEvidenceGap(answers, domains);
@@ -61,7 +69,9 @@ export function assessReadiness({ freshAnswers, freshQuestions, domains, nowMs }
     const forecast = forecastScore(answers, domains);
     return { status: 'predicted', answerCount: answers.length, forecast };
   }
-  return canFillGap(gap, freshQuestions) ? { status: 'insufficient', ...gap } : { status: 'exhausted' };
+  return canFillGap(gap, freshQuestions)
+    ? { status: 'insufficient', ...gap }
+    : { status: 'exhausted' };
 }
 
 /** Where the forecast and its range lie relative to the pass mark. */

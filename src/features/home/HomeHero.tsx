@@ -3,19 +3,16 @@ import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { domains } from '../../catalog/blueprint';
-import { formatPercent } from '../../components/stats/scoreAppearance';
-import { HeroScoreRing } from '../../components/stats/scoreRings';
-import type { Session } from '../../domain/history/session';
-import { getAccuracyPercent } from '../../domain/stats/tally';
-import { formatCount } from '../../domain/text/format';
+import type { History } from '../../domain/history/history';
 import { QUICK_PRACTICE_QUESTION_COUNT, useStudyFlow } from '../../flows/useStudyFlow';
-import { selectAccuracy, selectOpenStudySession, selectScoredExams } from '../../state/selectors';
+import { selectOpenStudySession } from '../../state/selectors';
 import { Button } from '../../ui/Button';
 import { HeroCard } from '../../ui/HeroCard';
 import { IconTile } from '../../ui/IconTile';
 import { NodeGraph } from '../../ui/NodeGraph';
-import { Row, Stack } from '../../ui/Stack';
+import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { HeroScore } from './HeroScore';
 
 function Welcome() {
   return (
@@ -37,33 +34,15 @@ function Welcome() {
   );
 }
 
-export function HomeHero({ sessions }: { sessions: readonly Session[] }) {
+type Props = { history: History; nowMs: number; hasResults: boolean };
+
+export function HomeHero({ history, nowMs, hasResults }: Props) {
   const { openSession, startPractice } = useStudyFlow();
-  const { overall } = selectAccuracy(sessions);
-  const percent = getAccuracyPercent(overall);
-  const lastExam = selectScoredExams(sessions).at(-1);
-  const studySession = selectOpenStudySession(sessions);
+  const studySession = selectOpenStudySession(history.sessions);
 
   return (
     <HeroCard>
-      {percent === null && !lastExam ? (
-        <Welcome />
-      ) : (
-        <Row gap={16}>
-          <HeroScoreRing percent={percent ?? 0} />
-          <Stack gap={2} isFlexible>
-            <Text variant="caption" color="heroTextSecondary">
-              Overall accuracy
-            </Text>
-            <Text variant="heading" color="heroText">
-              {formatCount(overall.attemptCount, 'answer')}
-            </Text>
-            <Text variant="caption" color="heroTextSecondary">
-              {lastExam ? `Last exam ${formatPercent(lastExam.scorePercent)}` : 'No exam taken yet'}
-            </Text>
-          </Stack>
-        </Row>
-      )}
+      {hasResults ? <HeroScore history={history} nowMs={nowMs} /> : <Welcome />}
       {studySession ? (
         <Button
           variant="hero"

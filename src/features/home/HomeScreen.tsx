@@ -3,10 +3,11 @@ import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import { examCode } from '../../catalog/blueprint';
 import { PausedExamCard } from '../../components/PausedExamCard';
+import { formatCountdown } from '../../domain/plan/countdown';
 import { useExamFlow } from '../../flows/useExamFlow';
 import { useAppNavigation } from '../../routes';
-import { useFocusedHistory } from '../../state/hooks';
-import { selectUnfinishedExam } from '../../state/selectors';
+import { useFocusedHistory, useStoreState } from '../../state/hooks';
+import { selectCardStates, selectProgress, selectUnfinishedExam } from '../../state/selectors';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Columns } from '../../ui/Columns';
 import { TabHeader } from '../../ui/headers';
@@ -16,11 +17,16 @@ import { useLayout } from '../../ui/useLayout';
 import { DomainReadiness } from './DomainReadiness';
 import { HomeHero } from './HomeHero';
 import { QueueCounts } from './QueueCounts';
+import { TodaySection } from './TodaySection';
 
 export function HomeScreen() {
   const navigation = useAppNavigation();
   const { isNarrow } = useLayout();
-  const { sessions } = useFocusedHistory();
+  const { nowMs, ...history } = useFocusedHistory();
+  const { sessions } = history;
+  const examDate = useStoreState(({ settings }) => settings.examDate);
+  const hasResults = selectProgress(sessions).statsByQuestionId.size > 0;
+  const hasPlan = hasResults || examDate !== null || selectCardStates(sessions).size > 0;
   const unfinishedExam = selectUnfinishedExam(sessions);
   const { startExam, resumeExam, dialog } = useExamFlow(unfinishedExam);
   const openReview = () => navigation.navigate('Review');
@@ -31,7 +37,7 @@ export function HomeScreen() {
       header={
         <TabHeader
           title="Home"
-          caption={`${examCode} practice`}
+          caption={examDate ? formatCountdown(examDate, nowMs) : `${examCode} practice`}
           trailing={
             <IconButton
               icon={SettingsIcon}
@@ -48,7 +54,8 @@ export function HomeScreen() {
             {unfinishedExam?.status === 'paused' && (
               <PausedExamCard exam={unfinishedExam} onResume={resumeExam} />
             )}
-            <HomeHero sessions={sessions} />
+            <HomeHero history={history} nowMs={nowMs} hasResults={hasResults} />
+            {hasPlan && <TodaySection history={history} nowMs={nowMs} onStartExam={startExam} />}
           </>
         }
         second={

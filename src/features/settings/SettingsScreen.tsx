@@ -11,9 +11,11 @@ import { Screen } from '../../ui/Screen';
 import { SegmentedControl, type Segment } from '../../ui/SegmentedControl';
 import { Switch } from '../../ui/Switch';
 import { Text } from '../../ui/Text';
+import { DailyTimeRow } from './DailyTimeRow';
 import { DeleteHistoryRow } from './DeleteHistoryRow';
 import { RestoreBackupRow } from './RestoreBackupRow';
 import { SaveBackupRow } from './SaveBackupRow';
+import { ExamDateRow } from './ExamDateRow';
 
 const TEXT_SCALE_SEGMENTS: Segment<Settings['textScale']>[] = [
   { value: 0.9, label: 'Small' },
@@ -35,6 +37,8 @@ export function SettingsScreen() {
   return (
     <Screen header={<BackHeader title="Settings" onBack={navigation.goBack} />}>
       <ListCard>
+        <ExamDateRow />
+        <DailyTimeRow />
         <Switch
           leading={<IconTile icon={Pause} tone="primary" />}
           label="Auto-pause exams"

@@ -1,0 +1,89 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
+import { countWhere } from '../collections/arrays';
+import type { Question } from '../content/question';
+import { isScoredExam } from '../exam/scoring';
+import type { DrillAttempt } from '../history/drillAttempt';
+import { isFlashcardSession, type Session } from '../history/session';
+import type { ResultLog } from '../stats/resultLog';
+import type { Timestamp } from '../time/timestamp';
+import { estimateMinutes, type PlanTask, type TaskKind } from './planTask';
+
+type ActivityInput = {
+  sessions: readonly Session[];
+  drillAttempts: readonly DrillAttempt[];
+  resultLog: ResultLog;
+  nowMs: number;
+};
+
+type DayActivity = {
+  answeredIds: ReadonlySet<string>;
+  gradedIds: ReadonlySet<string>;
+  /** Work that counts toward a kind of task whatever its content was. */
+  unitCounts: Partial<Record<TaskKind, number>>;
+};
+
+export type TaskProgress = PlanTask & {
+  remainingCount: number;
+  remainingMinuteCount: number;
+  remainingQuestions: Question[];
+};
+
+function summarizeAnswers(resultLog: ResultLog, isToday: (timestamp: Timestamp) => boolean) {
+  const answeredIds = new Set<string>();
+  let newQuestionCount = 0;
+  for (const [questionId, results] of resultLog) {
+    const result = results.find(({ item, countedAt }) => isToday(countedAt) && item.response);
+    if (!result) continue;
+    answeredIds.add(questionId);
+    if (result === results[0] && !result.isFromExam) newQuestionCount += 1;
+  }
+  return { answeredIds, newQuestionCount };
+}
+
+/** What was done on the local day of `nowMs`, wherever in the app it was started. */
+export function deriveDayActivity({
+  sessions,
+  drillAttempts,
+  resultLog,
+  nowMs,
+}: ActivityInput): DayActivity {
+  const startAt = startOfDay(nowMs).toISOString();
+  const endAt = endOfDay(nowMs).toISOString();
+  const isToday = (timestamp: Timestamp) => timestamp >= startAt && timestamp <= endAt;
+
+  const { answeredIds, newQuestionCount } = summarizeAnswers(resultLog, isToday);
+  const updatedSessions = sessions.filter(({ updatedAt }) => updatedAt >= startAt);
+  const gradedCards = updatedSessions
+    .filter(isFlashcardSession)
+    .flatMap(({ items }) => items.filter(({ response }) => response && isToday(response.gradedAt)));
+  const exams = updatedSessions.filter(isScoredExam).filter((exam) => isToday(exam.submittedAt));
+  const attempts = drillAttempts.filter(({ attemptedAt }) => isToday(attemptedAt));
+  return {
+    answeredIds,
+    gradedIds: new Set(gradedCards.map(({ questionId }) => questionId)),
+    unitCounts: {
+      newQuestions: newQuestionCount,
+      port: countWhere(attempts, ({ kind }) => kind === 'port'),
+      subnet: countWhere(attempts, ({ kind }) => kind === 'subnet'),
+      checkpoint: exams.length,
+      simulation: countWhere(exams, ({ mode }) => mode === 'simulation'),
+    },
+  };
+}
+
+export function getTaskProgress(task: PlanTask, activity: DayActivity): TaskProgress {
+  const completedIds = task.kind === 'flashcards' ? activity.gradedIds : activity.answeredIds;
+  const pendingQuestions = task.questions.filter(({ id }) => !completedIds.has(id));
+  const completedCount = Math.max(
+    task.questions.length - pendingQuestions.length,
+    activity.unitCounts[task.kind] ?? 0,
+  );
+  const remainingCount = Math.max(task.targetCount - completedCount, 0);
+  return {
+    ...task,
+    remainingCount,
+    remainingMinuteCount: estimateMinutes(task.kind, remainingCount),
+    remainingQuestions: pendingQuestions.slice(0, remainingCount),
+  };
+}
