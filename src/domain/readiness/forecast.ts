@@ -59,9 +59,11 @@ export function forecastScore(
   const rate = estimateExamRate(answers, domains);
   const { questionCount } = EXAM_FORMATS.simulation;
   const { lowCount, highCount } = getPredictiveInterval(rate, questionCount, RANGE_COVERAGE);
+  const percent = 100 * rate.mean;
+  // Near 0% or 100% the interval can shrink to a single count that excludes the mean.
   return {
-    percent: 100 * rate.mean,
-    lowPercent: (100 * lowCount) / questionCount,
-    highPercent: (100 * highCount) / questionCount,
+    percent,
+    lowPercent: Math.min((100 * lowCount) / questionCount, percent),
+    highPercent: Math.max((100 * highCount) / questionCount, percent),
   };
 }

@@ -1,0 +1,56 @@
+import { domains } from '../../src/catalog/blueprint';
+import { questions } from '../../src/catalog/questions';
+import { drawExamQuestions } from '../../src/domain/exam/drawExamQuestions';
+import { EXAM_FORMATS } from '../../src/domain/exam/examFormats';
+import type { History } from '../../src/domain/history/history';
+import { CARD_GRADES } from '../../src/domain/history/items';
+import type { Session } from '../../src/domain/history/session';
+import type { PlanTask } from '../../src/domain/plan/planTask';
+import { drawElement, type Random } from '../../src/domain/random/random';
+import { deriveQuestionProgress } from '../../src/domain/stats/questionProgress';
+import { buildDrillAttempts } from './drillAttempts';
+import { buildFlashcardSession, buildGuidedSession, buildScoredExam } from './sessions';
+
+const CORRECT_PROBABILITY = 0.7;
+
+/** Appends the records that a candidate leaves by completing `task` from `startMs` on. */
+export function completeTask(
+  history: History,
+  task: PlanTask,
+  startMs: number,
+  random: Random,
+): History {
+  const { kind } = task;
+  const appendSession = (session: Session) => ({
+    ...history,
+    sessions: [...history.sessions, session],
+  });
+  const drawAnswers = (source: Pick<PlanTask, 'questions'>) =>
+    source.questions.map((question) => ({ question, isCorrect: random() < CORRECT_PROBABILITY }));
+
+  switch (kind) {
+    case 'port':
+    case 'subnet': {
+      const attempts = buildDrillAttempts(task.targetCount, () => startMs, random).map(
+        (attempt) => ({ ...attempt, kind }),
+      );
+      return { ...history, drillAttempts: [...history.drillAttempts, ...attempts] };
+    }
+    case 'checkpoint':
+    case 'simulation': {
+      const progress = deriveQuestionProgress(history.sessions);
+      const { questionCount } = EXAM_FORMATS[kind];
+      const draw = drawExamQuestions({ domains, questions, questionCount, progress, random });
+      return appendSession(buildScoredExam(drawAnswers(draw), startMs, kind));
+    }
+    case 'flashcards': {
+      const cards = task.questions.map((question) => ({
+        question,
+        grade: drawElement(CARD_GRADES, random),
+      }));
+      return appendSession(buildFlashcardSession(cards, startMs));
+    }
+    default:
+      return appendSession(buildGuidedSession(drawAnswers(task), startMs));
+  }
+}
