@@ -1,6 +1,6 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
-import { countWhere } from '../collections/arrays';
+import { countWhere, getElement } from '../collections/arrays';
 import type { Question } from '../content/question';
 import { isScoredExam } from '../exam/scoring';
 import type { DrillAttempt } from '../history/drillAttempt';
@@ -29,11 +29,19 @@ export type TaskProgress = PlanTask & {
   remainingQuestions: Question[];
 };
 
-function summarizeAnswers(resultLog: ResultLog, isToday: (timestamp: Timestamp) => boolean) {
+/** The trailing elements that satisfy `predicate`. It does not read the earlier ones. */
+function takeLastWhile<T>(elements: readonly T[], predicate: (element: T) => boolean): T[] {
+  let startIndex = elements.length;
+  while (startIndex > 0 && predicate(getElement(elements, startIndex - 1))) startIndex -= 1;
+  return elements.slice(startIndex);
+}
+
+function summarizeAnswers(resultLog: ResultLog, startAt: Timestamp, endAt: Timestamp) {
   const answeredIds = new Set<string>();
   let newQuestionCount = 0;
   for (const [questionId, results] of resultLog) {
-    const result = results.find(({ item, countedAt }) => isToday(countedAt) && item.response);
+    const recentResults = takeLastWhile(results, ({ countedAt }) => countedAt >= startAt);
+    const result = recentResults.find(({ item, countedAt }) => countedAt <= endAt && item.response);
     if (!result) continue;
     answeredIds.add(questionId);
     if (result === results[0] && !result.isFromExam) newQuestionCount += 1;
@@ -52,13 +60,14 @@ export function deriveDayActivity({
   const endAt = endOfDay(nowMs).toISOString();
   const isToday = (timestamp: Timestamp) => timestamp >= startAt && timestamp <= endAt;
 
-  const { answeredIds, newQuestionCount } = summarizeAnswers(resultLog, isToday);
+  const { answeredIds, newQuestionCount } = summarizeAnswers(resultLog, startAt, endAt);
   const updatedSessions = sessions.filter(({ updatedAt }) => updatedAt >= startAt);
   const gradedCards = updatedSessions
     .filter(isFlashcardSession)
     .flatMap(({ items }) => items.filter(({ response }) => response && isToday(response.gradedAt)));
   const exams = updatedSessions.filter(isScoredExam).filter((exam) => isToday(exam.submittedAt));
-  const attempts = drillAttempts.filter(({ attemptedAt }) => isToday(attemptedAt));
+  const recentAttempts = takeLastWhile(drillAttempts, ({ attemptedAt }) => attemptedAt >= startAt);
+  const attempts = recentAttempts.filter(({ attemptedAt }) => isToday(attemptedAt));
   return {
     answeredIds,
     gradedIds: new Set(gradedCards.map(({ questionId }) => questionId)),

@@ -1,3 +1,4 @@
+import { sortBy } from '../collections/arrays';
 import type { QuestionItem } from '../history/items';
 import { isExamSession, type Session } from '../history/session';
 import type { Timestamp } from '../time/timestamp';
@@ -9,20 +10,12 @@ export type QuestionResult = { item: QuestionItem; countedAt: Timestamp; isFromE
 /** Each question's results by question id, oldest first. No list is empty. */
 export type ResultLog = ReadonlyMap<string, readonly QuestionResult[]>;
 
-/** Sessions can overlap, but results nearly always arrive in order. */
-function insertResult(results: QuestionResult[], result: QuestionResult): void {
-  const lastCountedAt = results[results.length - 1]?.countedAt ?? '';
-  if (result.countedAt >= lastCountedAt) {
-    results.push(result);
-    return;
-  }
-  const laterIndex = results.findIndex(({ countedAt }) => countedAt > result.countedAt);
-  results.splice(laterIndex, 0, result);
-}
-
 /** Leaves out unfinished and abandoned exams, and exam questions that were never shown. */
 export function deriveResultLog(sessions: readonly Session[]): ResultLog {
   const resultLog = new Map<string, QuestionResult[]>();
+  // Results arrive out of order only where sessions overlap.
+  const unorderedIds = new Set<string>();
+  let latestAt = '';
   for (const session of sessions.filter(isCountedSession)) {
     const isFromExam = isExamSession(session);
     const submittedAt = isFromExam ? session.submittedAt : null;
@@ -30,9 +23,17 @@ export function deriveResultLog(sessions: readonly Session[]): ResultLog {
       if (item.kind !== 'question' || item.isCorrect === null || !item.wasShown) continue;
       const result = { item, countedAt: submittedAt ?? getScoredAt(item, session), isFromExam };
       const results = resultLog.get(item.questionId);
-      if (results) insertResult(results, result);
+      if (results) results.push(result);
       else resultLog.set(item.questionId, [result]);
+      if (result.countedAt >= latestAt) latestAt = result.countedAt;
+      else unorderedIds.add(item.questionId);
     }
+  }
+  for (const id of unorderedIds) {
+    resultLog.set(
+      id,
+      sortBy(resultLog.get(id) ?? [], ({ countedAt }) => countedAt),
+    );
   }
   return resultLog;
 }

@@ -35,7 +35,7 @@ const EXPLANATIONS = [
   {
     icon: MoveHorizontal,
     title: 'The range allows for luck',
-    subtitle: `Your score should land inside it about ${10 * RANGE_COVERAGE} times in 10.`,
+    subtitle: `On such a simulation, your score should land inside it about ${10 * RANGE_COVERAGE} times in 10.`,
   },
 ];
 
