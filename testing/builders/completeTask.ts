@@ -1,15 +1,23 @@
 import { domains } from '../../src/catalog/blueprint';
 import { questions } from '../../src/catalog/questions';
+import { getElement } from '../../src/domain/collections/arrays';
 import { drawExamQuestions } from '../../src/domain/exam/drawExamQuestions';
 import { EXAM_FORMATS } from '../../src/domain/exam/examFormats';
 import type { History } from '../../src/domain/history/history';
 import { CARD_GRADES } from '../../src/domain/history/items';
-import type { Session } from '../../src/domain/history/session';
+import { createSessionFields, type Session } from '../../src/domain/history/session';
+import { generateTicket } from '../../src/domain/lab/generateTicket';
+import { createLabItem, scoreLabItem } from '../../src/domain/lab/labItem';
 import type { PlanTask } from '../../src/domain/plan/planTask';
 import { drawElement, type Random } from '../../src/domain/random/random';
 import { deriveQuestionProgress } from '../../src/domain/stats/questionProgress';
 import { buildDrillAttempts } from './drillAttempts';
-import { buildFlashcardSession, buildGuidedSession, buildScoredExam } from './sessions';
+import {
+  buildFlashcardSession,
+  buildGuidedSession,
+  buildOrigin,
+  buildScoredExam,
+} from './sessions';
 
 const CORRECT_PROBABILITY = 0.7;
 
@@ -42,6 +50,16 @@ export function completeTask(
       const { questionCount } = EXAM_FORMATS[kind];
       const draw = drawExamQuestions({ domains, questions, questionCount, progress, random });
       return appendSession(buildScoredExam(drawAnswers(draw), startMs, kind));
+    }
+    case 'lab': {
+      const items = [scoreLabItem(createLabItem(generateTicket(1, random)))];
+      const fields = createSessionFields(items, buildOrigin(startMs));
+      return appendSession({
+        ...fields,
+        mode: 'lab',
+        status: 'submitted',
+        submittedAt: fields.startedAt,
+      });
     }
     case 'flashcards': {
       const cards = task.questions.map((question) => ({

@@ -4,7 +4,7 @@ import { countWhere, getElement } from '../collections/arrays';
 import type { Question } from '../content/question';
 import { isScoredExam } from '../exam/scoring';
 import type { DrillAttempt } from '../history/drillAttempt';
-import { isFlashcardSession, type Session } from '../history/session';
+import { isFlashcardSession, isLabSession, type Session } from '../history/session';
 import type { ResultLog } from '../stats/resultLog';
 import type { Timestamp } from '../time/timestamp';
 import { estimateMinutes, type PlanTask, type TaskKind } from './planTask';
@@ -66,6 +66,7 @@ export function deriveDayActivity({
     .filter(isFlashcardSession)
     .flatMap(({ items }) => items.filter(({ response }) => response && isToday(response.gradedAt)));
   const exams = updatedSessions.filter(isScoredExam).filter((exam) => isToday(exam.submittedAt));
+  const labs = updatedSessions.filter(isLabSession);
   const recentAttempts = takeLastWhile(drillAttempts, ({ attemptedAt }) => attemptedAt >= startAt);
   const attempts = recentAttempts.filter(({ attemptedAt }) => isToday(attemptedAt));
   return {
@@ -75,6 +76,7 @@ export function deriveDayActivity({
       newQuestions: newQuestionCount,
       port: countWhere(attempts, ({ kind }) => kind === 'port'),
       subnet: countWhere(attempts, ({ kind }) => kind === 'subnet'),
+      lab: countWhere(labs, ({ submittedAt }) => submittedAt !== null && isToday(submittedAt)),
       checkpoint: exams.length,
       simulation: countWhere(exams, ({ mode }) => mode === 'simulation'),
     },

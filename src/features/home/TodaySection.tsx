@@ -20,7 +20,7 @@ export function TodaySection({
   onStartExam,
 }: Props) {
   const navigation = useAppNavigation();
-  const startTask = useTaskFlow(onStartExam);
+  const startTask = useTaskFlow(sessions, onStartExam);
   const examDate = useStoreState(({ settings }) => settings.examDate);
   const dailyMinuteCount = useStoreState(({ settings }) => settings.dailyMinuteCount);
   const plan = useMemo(

@@ -16,6 +16,8 @@ import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import { deviceDatePicker } from '../../services/deviceDatePicker';
 
 const DAY_MS = 86_400_000;
+/** A day on which the practice rotation gives a lab ticket. */
+const LAB_DAY_MS = TEST_NOW_MS + DAY_MS;
 
 function buildRecords(answered: readonly Question[], { isCorrect = true, ageDays = 2 } = {}) {
   const answers = answered.map((question) => ({ question, isCorrect }));
@@ -70,6 +72,18 @@ test('the flashcard row starts exactly the due cards', async () => {
     mode: 'flashcards',
     items: cards.map(({ question }) => ({ questionId: question.id })),
   });
+});
+
+test('the lab row starts one ticket, and then resumes it', async () => {
+  jest.setSystemTime(LAB_DAY_MS);
+  const { readStoredHistory, relaunchApp } = await renderApp({
+    records: buildRecords(questions.slice(0, 1)),
+  });
+  await pressButton('1 lab ticket, 10 min');
+  await relaunchApp();
+  await pressButton('1 lab ticket, 10 min');
+
+  expect((await readStoredHistory()).sessions.map(({ mode }) => mode)).toEqual(['guided', 'lab']);
 });
 
 test('a miss joins the plan when the app returns on the next day', async () => {

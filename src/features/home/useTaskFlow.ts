@@ -1,13 +1,23 @@
-import type { ExamMode, StudySession } from '../../domain/history/session';
+import type { ExamMode, Session, StudySession } from '../../domain/history/session';
+import { getPlannedLabLevel } from '../../domain/plan/labLevel';
 import type { TaskKind } from '../../domain/plan/planTask';
 import type { TaskProgress } from '../../domain/plan/taskProgress';
 import { useStudyFlow } from '../../flows/useStudyFlow';
 import { useAppNavigation } from '../../routes';
+import { useActions } from '../../state/hooks';
+import { selectLabStats, selectUnfinishedLab } from '../../state/labSelectors';
 
 /** Returns a function that starts what remains of a task. */
-export function useTaskFlow(startExam: (mode: ExamMode) => void) {
+export function useTaskFlow(sessions: readonly Session[], startExam: (mode: ExamMode) => void) {
   const navigation = useAppNavigation();
   const { startSession } = useStudyFlow();
+  const { startLab } = useActions();
+
+  function openLab(): void {
+    const level = getPlannedLabLevel(selectLabStats(sessions));
+    const sessionId = selectUnfinishedLab(sessions)?.id ?? startLab({ level });
+    navigation.navigate('Lab', { sessionId });
+  }
 
   return function startTask({ kind, remainingQuestions: questions }: TaskProgress): void {
     const startStudy = (mode: StudySession['mode']) =>
@@ -19,7 +29,7 @@ export function useTaskFlow(startExam: (mode: ExamMode) => void) {
       flashcards: () => startStudy('flashcards'),
       port: () => navigation.navigate('DrillsTab'),
       subnet: () => navigation.navigate('DrillsTab'),
-      lab: () => navigation.navigate('DrillsTab'),
+      lab: openLab,
       checkpoint: () => startExam('checkpoint'),
       simulation: () => startExam('simulation'),
     };
