@@ -9,6 +9,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { PbqKind } from './domain/pbq/task';
 import type { EndlessDrillKind } from './domain/history/drillAttempt';
+import type { SheetId } from './domain/content/note';
 
 type SessionParams = { sessionId: string };
 
@@ -21,6 +22,16 @@ export type HomeStackParams = {
 /** Registered in both the Study stack and the root stack, so each opens in its caller's stack. */
 type ReferenceParams = {
   TopicNote: { topic: string };
+  /** `pinnedPortId` names a port fact to show above the sheet's blocks. */
+  Sheet: { sheetId: SheetId; pinnedPortId?: string };
+  Search: undefined;
+  QuestionPreview: { questionId: string };
+};
+
+export type StudyStackParams = ReferenceParams & {
+  StudyPicker: undefined;
+  ReferenceIndex: undefined;
+  Glossary: undefined;
 };
 
 export type ReferenceScreenProps<Name extends keyof ReferenceParams> = {
@@ -29,7 +40,7 @@ export type ReferenceScreenProps<Name extends keyof ReferenceParams> = {
 
 export type TabParams = {
   HomeTab: NavigatorScreenParams<HomeStackParams> | undefined;
-  StudyTab: undefined;
+  StudyTab: NavigatorScreenParams<StudyStackParams> | undefined;
   DrillsTab: undefined;
   ExamsTab: undefined;
   StatsTab: undefined;
@@ -64,5 +75,7 @@ export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScr
 
 /** An action bubbles up, so a screen reaches its siblings and those of every parent navigator. */
 export function useAppNavigation() {
-  return useNavigation<NativeStackNavigationProp<RootStackParams & TabParams & HomeStackParams>>();
+  return useNavigation<
+    NativeStackNavigationProp<RootStackParams & TabParams & HomeStackParams & StudyStackParams>
+  >();
 }

@@ -10,6 +10,9 @@ import { LabLevelsScreen } from '../features/lab/LabLevelsScreen';
 import { LabScreen } from '../features/lab/LabScreen';
 import { PbqActivityScreen } from '../features/pbq/PbqActivityScreen';
 import { PbqListScreen } from '../features/pbq/PbqListScreen';
+import { QuestionPreviewScreen } from '../features/reference/search/QuestionPreviewScreen';
+import { SearchScreen } from '../features/reference/search/SearchScreen';
+import { SheetScreen } from '../features/reference/SheetScreen';
 import { TopicNoteScreen } from '../features/reference/TopicNoteScreen';
 import { ItemReviewScreen } from '../features/review/ItemReviewScreen';
 import { FlashcardsScreen } from '../features/study/flashcards/FlashcardsScreen';
@@ -50,6 +53,9 @@ export const RootNavigator = memo(function RootNavigator() {
         <RootStack.Screen name="ItemReview" component={ItemReviewScreen} />
 
         <RootStack.Screen name="TopicNote" component={TopicNoteScreen} />
+        <RootStack.Screen name="Sheet" component={SheetScreen} />
+        <RootStack.Screen name="Search" component={SearchScreen} />
+        <RootStack.Screen name="QuestionPreview" component={QuestionPreviewScreen} />
 
         <RootStack.Screen name="PbqList" component={PbqListScreen} />
         {/* A full-screen back swipe would compete with dragging a choice. */}

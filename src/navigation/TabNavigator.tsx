@@ -6,8 +6,8 @@ import { HomeScreen } from '../features/home/HomeScreen';
 import { ReviewScreen } from '../features/review/ReviewScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { StatsScreen } from '../features/stats/StatsScreen';
-import { StudyPickerScreen } from '../features/study/picker/StudyPickerScreen';
 import type { HomeStackParams, TabParams } from '../routes';
+import { StudyNavigator } from './StudyNavigator';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -30,7 +30,7 @@ export function TabNavigator() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="HomeTab" component={HomeNavigator} />
-      <Tabs.Screen name="StudyTab" component={StudyPickerScreen} />
+      <Tabs.Screen name="StudyTab" component={StudyNavigator} />
       <Tabs.Screen name="DrillsTab" component={DrillsScreen} />
       <Tabs.Screen name="ExamsTab" component={ExamsScreen} />
       <Tabs.Screen name="StatsTab" component={StatsScreen} />

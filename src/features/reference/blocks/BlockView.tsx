@@ -1,13 +1,16 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { portFacts } from '../../../catalog/ports';
 import { ExhibitView } from '../../../components/ExhibitView';
-import type { Note } from '../../../domain/content/note';
+import type { Block } from '../../../domain/content/note';
 import { RichText } from '../../../ui/RichText';
 import { Table } from '../../../ui/Table';
+import { ConnectorCard } from '../connectors/ConnectorCard';
 import { ItemList } from './ItemList';
+import { PortList } from './PortList';
 
-export const BlockView = memo(function BlockView({ block }: { block: Note['blocks'][number] }) {
+export const BlockView = memo(function BlockView({ block }: { block: Block }) {
   switch (block.kind) {
     case 'paragraph':
       return <RichText text={block.text} />;
@@ -25,6 +28,14 @@ export const BlockView = memo(function BlockView({ block }: { block: Note['block
     case 'terminal':
     case 'topology':
       return <ExhibitView exhibit={block} />;
+    case 'ports':
+      return (
+        <PortList
+          facts={portFacts.filter((fact) => fact.isInObjectives === block.isInObjectives)}
+        />
+      );
+    case 'connector':
+      return <ConnectorCard {...block} />;
   }
 });
 

@@ -1,3 +1,4 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo } from 'react';
@@ -10,6 +11,7 @@ import {
 import { getAccuracyPercent, MIN_ATTEMPT_COUNT, type Tally } from '../../../domain/stats/tally';
 import type { ScopeNode } from '../../../domain/study/scopeTree';
 import { formatCount } from '../../../domain/text/format';
+import { useAppNavigation } from '../../../routes';
 import { Badge } from '../../../ui/Badge';
 import { RowAccessory } from '../../../ui/RowAccessory';
 import { SelectionMark } from '../../../ui/SelectionMark';
@@ -39,6 +41,7 @@ export const ScopeRow = memo(function ScopeRow({
   onToggleChecked,
   onToggleExpanded,
 }: Props) {
+  const navigation = useAppNavigation();
   const { isNarrow } = useLayout();
   const percent = getAccuracyPercent(tally, node.level === 'domain' ? 1 : MIN_ATTEMPT_COUNT);
   const details = [formatCount(questionCount, 'question')];
@@ -67,7 +70,13 @@ export const ScopeRow = memo(function ScopeRow({
           <Badge label={formatPercent(percent)} tone={getScoreAppearance(percent).tone} />
         )}
       </Touchable>
-      {node.level !== 'topic' && (
+      {node.level === 'topic' ? (
+        <RowAccessory
+          icon={BookOpen}
+          label={`Read the note: ${node.title}`}
+          onPress={() => navigation.push('TopicNote', { topic: node.id })}
+        />
+      ) : (
         <RowAccessory
           icon={isExpanded ? ChevronUp : ChevronDown}
           label={`${isExpanded ? 'Collapse' : 'Expand'} ${node.title}`}

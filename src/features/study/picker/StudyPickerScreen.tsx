@@ -10,11 +10,11 @@ import {
   selectAvailableQuestions,
   selectCardStates,
 } from '../../../state/selectors';
-import { TabHeader } from '../../../ui/headers';
 import { Screen } from '../../../ui/Screen';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { PickerFooter } from './PickerFooter';
 import { ScopeList } from './ScopeList';
+import { StudyHeader } from './StudyHeader';
 
 export function StudyPickerScreen() {
   const { sessions, nowMs } = useFocusedHistory();
@@ -40,7 +40,7 @@ export function StudyPickerScreen() {
       layout="list"
       header={
         <>
-          <TabHeader title="Study" />
+          <StudyHeader />
           <SegmentedControl
             label="Mode"
             segments={[

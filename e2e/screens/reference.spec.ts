@@ -1,0 +1,56 @@
+import { submitGuidedAnswer } from '../support/answers';
+import { test } from '../support/fixtures';
+
+test('reference index, note, sheets and glossary', async ({ app }) => {
+  await app.launch();
+  await app.openTab('Study');
+  await app.tapButton('Reference');
+  await app.captureScreen('reference-index');
+  for (const title of ['Ports', 'Connectors', 'Troubleshooting steps']) {
+    await app.tapButton(title);
+    await app.captureScreen(`reference-${title.toLowerCase().replace(' ', '-')}`);
+    await app.tapButton('Back');
+  }
+  await app.tapButton(/^Glossary/);
+  await app.captureScreen('reference-glossary');
+  await app.tapButton('Back');
+  await app.tapRole('button', /^Network Operations/);
+  await app.captureScreen('reference-domain');
+  await app.tapButton(/^Recovery metrics/);
+  await app.captureScreen('reference-note');
+});
+
+test('search', async ({ app }) => {
+  await app.launch();
+  await app.openTab('Study');
+  await app.tapButton('Search');
+  await app.captureScreen('search-start');
+  await app.getByRole('searchbox').fill('zzzzqq');
+  await app.getByText('No results').waitFor();
+  await app.captureScreen('search-empty');
+  await app.getByRole('searchbox').fill('3389');
+  await app.captureScreen('search-results');
+  await app.tapButton(/^Question: /);
+  await app.captureScreen('search-question');
+});
+
+test('references under an explanation', async ({ app }) => {
+  await app.launch();
+  await app.openTab('Study');
+  await app.tapButton('Search');
+  await app.tapRole('button', 'DHCP relay');
+  await app.tapButton(/^Note: DHCP and SLAAC/);
+  await app.tapButton('Practice this topic');
+  await submitGuidedAnswer(app, { isCorrect: false });
+  await app.getByRole('group', 'Acronyms').scrollIntoViewIfNeeded();
+  await app.captureScreen('explanation-references');
+  await app
+    .getByRole('button', /^Define /)
+    .first()
+    .tap();
+  await app.captureScreen('explanation-acronym');
+  await app.tapButton('Close');
+  await app.tapButton(/^Read the note/);
+  await app.tapButton('Practice this topic');
+  await app.captureScreen('explanation-end-session');
+});

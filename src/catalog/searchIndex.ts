@@ -1,0 +1,14 @@
+import { buildSearchIndex, type SearchIndex } from '../domain/reference/searchIndex';
+import { glossaryEntries } from './glossary';
+import { notes } from './notes';
+import { portFacts } from './ports';
+import { questions } from './questions';
+import { sheets } from './sheets';
+
+let indexPromise: Promise<SearchIndex> | undefined;
+
+/** Builds the index on the first call, so that startup does not wait for it. */
+export function loadSearchIndex(): Promise<SearchIndex> {
+  indexPromise ??= buildSearchIndex({ notes, sheets, glossaryEntries, portFacts, questions });
+  return indexPromise;
+}

@@ -1,0 +1,92 @@
+import type { GlossaryEntry } from '../content/glossary';
+import type { Block, Note, Sheet } from '../content/note';
+import { formatPorts, formatTransport, type PortFact } from '../content/port';
+import type { Question } from '../content/question';
+import { stripMarkup } from '../text/format';
+import { listNotePassages, listPassages } from './blockText';
+
+/** The options, explanation, topic and concepts of a question can each reveal its key. */
+type QuestionStem = Pick<Question, 'id' | 'scenario' | 'prompt'>;
+
+export type SearchContent = {
+  notes: readonly Note[];
+  sheets: readonly Sheet[];
+  glossaryEntries: readonly GlossaryEntry[];
+  portFacts: readonly PortFact[];
+  questions: readonly QuestionStem[];
+};
+
+export type SearchEntry =
+  | { kind: 'note'; note: Note }
+  | { kind: 'sheet'; sheet: Sheet }
+  | { kind: 'glossary'; glossaryEntry: GlossaryEntry }
+  | { kind: 'port'; portFact: PortFact }
+  | { kind: 'question'; question: QuestionStem };
+
+/** All the text that is indexed for an entry, or shown in its result row. */
+type SearchText = { title: string; keywords: string[]; passages: string[] };
+
+export function listSearchEntries(content: SearchContent): SearchEntry[] {
+  return [
+    ...content.notes.map((note): SearchEntry => ({ kind: 'note', note })),
+    ...content.sheets.map((sheet): SearchEntry => ({ kind: 'sheet', sheet })),
+    ...content.glossaryEntries.map((glossaryEntry): SearchEntry => ({
+      kind: 'glossary',
+      glossaryEntry,
+    })),
+    ...content.portFacts.map((portFact): SearchEntry => ({ kind: 'port', portFact })),
+    ...content.questions.map((question): SearchEntry => ({ kind: 'question', question })),
+  ];
+}
+
+/** Headings, row headers and bold spans name what a block defines. */
+function listBlockKeywords(block: Block): string[] {
+  if (block.kind === 'heading') return [block.text];
+  if (block.kind === 'connector') return [block.name];
+  if (block.kind === 'table') return block.rows.flatMap((cells) => cells.slice(0, 1));
+  const texts = 'items' in block ? block.items : block.kind === 'paragraph' ? [block.text] : [];
+  return texts.flatMap((text) => text.match(/\*\*[^*]+\*\*/g) ?? []);
+}
+
+export function getSearchText(entry: SearchEntry): SearchText {
+  switch (entry.kind) {
+    case 'note': {
+      const { topic, blocks } = entry.note;
+      return {
+        title: topic,
+        keywords: blocks.flatMap(listBlockKeywords),
+        passages: listNotePassages(entry.note),
+      };
+    }
+    case 'sheet': {
+      const { title, summary, blocks } = entry.sheet;
+      return {
+        title,
+        keywords: blocks.flatMap(listBlockKeywords),
+        passages: [summary, ...listPassages(blocks)],
+      };
+    }
+    case 'glossary': {
+      const { term, senses } = entry.glossaryEntry;
+      return {
+        title: term,
+        keywords: senses.map(({ expansion }) => expansion),
+        passages: senses.map(({ expansion, meaning }) => stripMarkup(`${expansion}. ${meaning}`)),
+      };
+    }
+    case 'port': {
+      const { portFact } = entry;
+      return {
+        title: `${portFact.protocol} · port ${formatPorts(portFact)}`,
+        keywords: [portFact.fullName],
+        passages: [
+          stripMarkup(`${portFact.fullName}, on ${formatTransport(portFact)}. ${portFact.note}`),
+        ],
+      };
+    }
+    case 'question': {
+      const { prompt, scenario } = entry.question;
+      return { title: stripMarkup(prompt), keywords: [], passages: [stripMarkup(scenario)] };
+    }
+  }
+}

@@ -1,0 +1,56 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { getObjectiveLabel } from '../../catalog/blueprint';
+import { getDomainIdentity } from '../../components/domainIdentity';
+import { sumBy } from '../../domain/collections/arrays';
+import type { Domain } from '../../domain/content/blueprint';
+import { formatCount } from '../../domain/text/format';
+import { Icon } from '../../ui/Icon';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
+
+type Props = { domain: Domain; onOpenNote: (topic: string) => void };
+
+export function DomainNotes({ domain, onOpenNote }: Props) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const noteCount = sumBy(domain.objectives, ({ topics }) => topics.length);
+  return (
+    <>
+      <ListRow
+        title={domain.name}
+        subtitle={formatCount(noteCount, 'note')}
+        leading={<IconTile {...getDomainIdentity(domain)} />}
+        trailing={
+          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={18} />
+        }
+        aria-expanded={isExpanded}
+        isSelection
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded &&
+        domain.objectives.map(({ id, topics }) => (
+          <View key={id} style={styles.objective}>
+            <Text
+              role="heading"
+              variant="caption"
+              weight="semibold"
+              color={getDomainIdentity(domain).tone}
+            >
+              {getObjectiveLabel(id)}
+            </Text>
+            {topics.map(({ name }) => (
+              <ListRow key={name} title={name} onPress={() => onOpenNote(name)} />
+            ))}
+          </View>
+        ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  objective: { paddingTop: 12, borderTopWidth: 1, borderColor: theme.colors.border },
+}));

@@ -1,0 +1,89 @@
+import { useRef, useState } from 'react';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { findQuestion } from '../../../catalog/questions';
+import { AnswerFeedback } from '../../../components/question/AnswerFeedback';
+import { OptionList } from '../../../components/question/OptionList';
+import { QuestionStem } from '../../../components/question/QuestionStem';
+import { UnavailableItem, WithheldItem } from '../../../components/question/UnavailableItem';
+import type { Question } from '../../../domain/content/question';
+import { drawSeed } from '../../../domain/random/random';
+import { toggleOption } from '../../../domain/study/answers';
+import { BookmarkButton } from '../../../flows/BookmarkButton';
+import { QuestionReferences } from '../../../flows/QuestionReferences';
+import { useAppNavigation, type ReferenceScreenProps } from '../../../routes';
+import { useActions, useServices, useStoreState } from '../../../state/hooks';
+import { selectWithheldQuestionIds } from '../../../state/selectors';
+import { Button } from '../../../ui/Button';
+import { BackHeader } from '../../../ui/headers';
+import { Screen } from '../../../ui/Screen';
+import { ReferenceHeader } from '../ReferenceHeader';
+
+/** A selection is marked when the key is revealed, but is not recorded as a response. */
+function QuestionPreview({ question }: { question: Question }) {
+  const navigation = useAppNavigation();
+  const { random } = useServices();
+  const { recordKeyReveal } = useActions();
+  const scrollRef = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
+  const [itemSeed] = useState(() => drawSeed(random));
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const answerProps = { question, itemSeed, selectedIds };
+
+  function revealAnswer() {
+    recordKeyReveal(question.id);
+    setIsRevealed(true);
+  }
+
+  function scrollToFeedbackOnce({ nativeEvent }: LayoutChangeEvent) {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+  }
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={
+        <BackHeader
+          title="Question"
+          onBack={navigation.goBack}
+          trailing={<BookmarkButton questionId={question.id} />}
+        />
+      }
+      footer={
+        !isRevealed && <Button label="Show answer" caption="Not scored" onPress={revealAnswer} />
+      }
+    >
+      <QuestionStem question={question} />
+      {isRevealed ? (
+        <View onLayout={scrollToFeedbackOnce}>
+          <AnswerFeedback
+            {...answerProps}
+            references={<QuestionReferences question={question} />}
+          />
+        </View>
+      ) : (
+        <OptionList
+          {...answerProps}
+          onToggle={(optionId) => setSelectedIds((ids) => toggleOption(question, ids, optionId))}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function QuestionPreviewScreen({ route }: ReferenceScreenProps<'QuestionPreview'>) {
+  const { questionId } = route.params;
+  const question = findQuestion(questionId);
+  // An exam can draw the question while this screen is mounted in the Study tab.
+  const isWithheld = useStoreState(({ history }) =>
+    selectWithheldQuestionIds(history.sessions).has(questionId),
+  );
+  if (question && !isWithheld) return <QuestionPreview question={question} />;
+  return (
+    <Screen header={<ReferenceHeader title="Question" />}>
+      {isWithheld ? <WithheldItem /> : <UnavailableItem />}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { getSearchText, type SearchEntry } from '../../../domain/reference/searchEntry';
+import type { SearchResult } from '../../../domain/reference/searchIndex';
+import { createSnippet } from '../../../domain/reference/searchSnippet';
+import { stripMarkup } from '../../../domain/text/format';
+import { IconTile } from '../../../ui/IconTile';
+import { Chevron } from '../../../ui/ListRow';
+import { RichText } from '../../../ui/RichText';
+import { Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { Touchable } from '../../../ui/Touchable';
+import { useLayout } from '../../../ui/useLayout';
+import { ENTRY_KINDS } from './entryKinds';
+
+type Props = { result: SearchResult; onOpen: (entry: SearchEntry) => void };
+
+export const SearchResultRow = memo(function SearchResultRow({ result, onOpen }: Props) {
+  const { entry, matchedTerms } = result;
+  const { isNarrow } = useLayout();
+  const { label, icon, tone } = ENTRY_KINDS[entry.kind];
+  const { title, passages } = getSearchText(entry);
+  const snippet = createSnippet(passages, matchedTerms);
+  return (
+    <Touchable
+      aria-label={`${label}: ${title}, ${stripMarkup(snippet)}`}
+      onPress={() => onOpen(entry)}
+      style={styles.row}
+    >
+      {!isNarrow && <IconTile icon={icon} tone={tone} />}
+      <Stack gap={0} isFlexible>
+        <Text variant="micro" color={tone}>
+          {label}
+        </Text>
+        <Text variant="label" weight="semibold" numberOfLines={2}>
+          {title}
+        </Text>
+        <RichText
+          text={snippet}
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={isNarrow ? 3 : 2}
+        />
+      </Stack>
+      <Chevron />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
+});
