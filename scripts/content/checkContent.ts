@@ -1,12 +1,16 @@
 import { checkPbqTasks } from './checkPbqTasks';
 import { checkPorts } from './checkPorts';
 import { checkBlueprint, checkQuestions } from './checkQuestions';
+import { checkGlossary, checkNotes, checkSheets } from './checkReference';
 
 const CHECKS = {
   blueprint: checkBlueprint,
   ports: checkPorts,
   questions: checkQuestions,
   pbqTasks: checkPbqTasks,
+  notes: checkNotes,
+  sheets: checkSheets,
+  glossary: checkGlossary,
 };
 
 for (const [name, runCheck] of Object.entries(CHECKS)) {
