@@ -20,13 +20,17 @@ function selectPassage(passages: readonly string[], terms: readonly string[]): s
 }
 
 /** Returns the passage that best matches `terms`, with the matching words in `**` bold markup. */
-export function createSnippet(passages: readonly string[], terms: readonly string[]): string {
+export function createSnippet(
+  passages: readonly string[],
+  terms: readonly string[],
+  { keepsStart = false } = {},
+): string {
   const words = selectPassage(passages, terms).match(WORD_PATTERN) ?? [];
   const matchFlags = words.map((word) =>
     tokenizeContent(word).some((token) => terms.includes(token)),
   );
   const markedWords = words.map((word, index) => (matchFlags[index] ? `**${word}**` : word));
   const firstMatchIndex = matchFlags.indexOf(true);
-  if (firstMatchIndex <= MAX_LEADING_WORD_COUNT) return markedWords.join(' ');
+  if (keepsStart || firstMatchIndex <= MAX_LEADING_WORD_COUNT) return markedWords.join(' ');
   return `…${markedWords.slice(firstMatchIndex - CONTEXT_WORD_COUNT).join(' ')}`;
 }

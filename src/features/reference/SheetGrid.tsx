@@ -22,7 +22,7 @@ import { useLayout, useMeasuredWidth } from '../../ui/useLayout';
 const COLUMN_COUNT = 3;
 
 /** Below this width, at the default text size, the longest word of a title exceeds its tile. */
-const MIN_GRID_WIDTH = 340;
+const MIN_GRID_WIDTH = 342;
 
 const SHEET_ICONS: Record<SheetId, LucideIcon> = {
   ports: Hash,
@@ -45,7 +45,7 @@ function SheetTiles({ onOpenSheet }: Props) {
         <Card
           key={id}
           paddingVertical={12}
-          paddingHorizontal={2}
+          paddingHorizontal={4}
           isFlexible
           onPress={() => onOpenSheet(id)}
         >

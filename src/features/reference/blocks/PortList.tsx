@@ -24,7 +24,7 @@ export function PortList({ facts }: { facts: readonly PortFact[] }) {
             </Row>
           </Row>
           <RichText
-            text={`${fact.fullName}. ${fact.note}`}
+            text={fact.fullName === fact.protocol ? fact.note : `${fact.fullName}. ${fact.note}`}
             variant="caption"
             color="textSecondary"
           />

@@ -61,6 +61,7 @@ const styles = StyleSheet.create((theme) => ({
   drawing: (isWide: boolean) => ({
     width: isWide ? 340 : '100%',
     height: 104,
+    alignSelf: 'center',
     borderRadius: theme.radii.field,
     backgroundColor: theme.colors.surfaceMuted,
   }),

@@ -20,7 +20,8 @@ export const SearchResultRow = memo(function SearchResultRow({ result, onOpen }:
   const { isNarrow } = useLayout();
   const { label, icon, tone } = ENTRY_KINDS[entry.kind];
   const { title, passages } = getSearchText(entry);
-  const snippet = createSnippet(passages, matchedTerms);
+  const isDefinition = entry.kind === 'glossary' || entry.kind === 'port';
+  const snippet = createSnippet(passages, matchedTerms, { keepsStart: isDefinition });
   return (
     <Touchable
       aria-label={`${label}: ${title}, ${stripMarkup(snippet)}`}
