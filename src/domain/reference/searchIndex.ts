@@ -41,6 +41,7 @@ export async function buildSearchIndex(content: SearchContent): Promise<SearchIn
   const documents = listSearchEntries(content).map((entry, id) => ({ id, entry }));
   const engine = new MiniSearch<SearchDocument>({
     fields: Object.keys(FIELD_BOOSTS),
+    storeFields: ['title'],
     extractField,
     tokenize: tokenizeContent,
     searchOptions: {
@@ -86,13 +87,17 @@ function findMatches({ engine }: SearchIndex, terms: string[]) {
   return engine.search({ combineWith: 'AND', queries: terms.map(createFuzzyQuery) });
 }
 
-/** Returns reference entries by descending relevance, then questions by descending relevance. */
+/** Returns exact title matches, other reference entries, then questions, each by relevance. */
 export function searchEntries(
   index: SearchIndex,
   query: string,
   withheldQuestionIds: ReadonlySet<string>,
 ): SearchResult[] {
-  const results = findMatches(index, tokenizeQuery(query).slice(0, MAX_QUERY_TERM_COUNT))
+  const queryTerms = tokenizeQuery(query).slice(0, MAX_QUERY_TERM_COUNT);
+  const isExactTitle = (title: string) => tokenizeQuery(title).join('') === queryTerms.join('');
+  const results = sortBy(findMatches(index, queryTerms), ({ title }) =>
+    Number(!isExactTitle(String(title))),
+  )
     .map(({ id, terms }) => ({ ...getElement(index.documents, Number(id)), matchedTerms: terms }))
     .filter(
       ({ entry }) => entry.kind !== 'question' || !withheldQuestionIds.has(entry.question.id),

@@ -115,7 +115,7 @@ test('a question from search records a key reveal only when its answer is shown'
   expect(screen.queryByText(EXPLANATION)).toBeNull();
   expect((await readStoredHistory()).keyReveals).toEqual([]);
 
-  await pressButton('Show answer');
+  await pressButton(/^Show answer/);
   expect(screen.getByText(EXPLANATION)).toBeOnTheScreen();
   expect(await readStoredHistory()).toMatchObject({
     sessions: [],
