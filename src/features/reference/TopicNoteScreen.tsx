@@ -7,6 +7,7 @@ import type { ReferenceScreenProps } from '../../routes';
 import { Callout } from '../../ui/Callout';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
+import { useLayout } from '../../ui/useLayout';
 import { ArticleTitle } from './ArticleTitle';
 import { BlockView } from './blocks/BlockView';
 import { PracticeTopicButton } from './PracticeTopicButton';
@@ -14,6 +15,7 @@ import { ReferenceHeader } from './ReferenceHeader';
 
 export function TopicNoteScreen({ route }: ReferenceScreenProps<'TopicNote'>) {
   const { topic } = route.params;
+  const { isLandscapePhone } = useLayout();
   const note = findNote(topic);
   if (!note) {
     return (
@@ -26,11 +28,13 @@ export function TopicNoteScreen({ route }: ReferenceScreenProps<'TopicNote'>) {
       </Screen>
     );
   }
+  // In landscape, a footer would take a third of the width for one button.
+  const practiceButton = <PracticeTopicButton topic={topic} />;
   return (
     <Screen
       contentKey={topic}
       header={<ReferenceHeader />}
-      footer={<PracticeTopicButton topic={topic} />}
+      footer={!isLandscapePhone && practiceButton}
     >
       <ArticleTitle
         title={topic}
@@ -45,6 +49,7 @@ export function TopicNoteScreen({ route }: ReferenceScreenProps<'TopicNote'>) {
         title="Easy to mix up"
         message={note.confusion}
       />
+      {isLandscapePhone && practiceButton}
     </Screen>
   );
 }

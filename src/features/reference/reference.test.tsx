@@ -134,6 +134,7 @@ test('a running exam exposes no reference, even with a note open in the Study ta
   await renderApp();
   await searchFromStudy('spaning tree');
   await pressButton(/^Note: Spanning tree,/);
+  expect(screen.getByText('Easy to mix up')).toBeOnTheScreen();
   await openTab('Exams');
   await pressButton(/^Start checkpoint/);
   await selectAnswer({ isCorrect: false });
