@@ -11,7 +11,7 @@ const IGNORED_PATTERNS = {
 };
 
 const NON_ACRONYMS = {
-  units: ['GB', 'GHz', 'KB', 'MB', 'MHz'],
+  units: ['GB', 'GHz', 'KB', 'MB', 'MHz', 'TB'],
   properNames: ['DomainKeys', 'IBM', 'JavaScript', 'macOS', 'MySQL', 'NetFlow', 'PortFast', 'SQLnet', 'US', 'WiFi'],
   protocolKeywords: ['authNoPriv', 'GET', 'GetBulk', 'GetNext', 'noAuthNoPriv', 'NOTIFY', 'STARTTLS', 'StartTLS'],
   vlanNames: ['DESIGN', 'FINANCE', 'SALES', 'SUPPORT'],
