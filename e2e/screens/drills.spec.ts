@@ -37,6 +37,7 @@ test('subnetting lab', async ({ app }) => {
   await openDrill(app, 'Subnetting');
   await app.tapButton('Check');
   await app.captureScreen('drill-subnet-malformed');
+  await app.tapButton('New problem');
   await fillSubnetForm(app, -1);
   await expect(getSubject(app)).toBeInViewport({ ratio: 0.99 });
   await expect(app.getByRole('textbox', 'Hosts')).toBeInViewport({ ratio: 0.99 });

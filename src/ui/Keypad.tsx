@@ -8,6 +8,7 @@ import { Text } from './Text';
 import type { ColorName } from './theme/colors';
 import { SIZES } from './theme/themes';
 import { Touchable } from './Touchable';
+import { useLayout } from './useLayout';
 
 const DIGIT_ROWS = [
   ['1', '2', '3'],
@@ -58,6 +59,7 @@ export function Keypad({
   submitLabel,
   onSubmit,
 }: Props) {
+  const { isNarrow } = useLayout();
   const rows = [...DIGIT_ROWS, [leftSymbol, '0', ...rightSymbols]];
   return (
     <View style={styles.column(0)}>
@@ -76,7 +78,7 @@ export function Keypad({
               onPress={() => onInsert(shortcut)}
               style={styles.shortcut}
             >
-              <Text variant="control" color="primary" isMonospace>
+              <Text variant={isNarrow ? 'micro' : 'control'} color="primary" isMonospace>
                 {shortcut}
               </Text>
             </Touchable>
@@ -110,7 +112,7 @@ export function Keypad({
           <IconKey icon={Delete} label="Delete" onPress={onDelete} onLongPress={onClear} />
           {onNextField && <IconKey icon={ArrowDown} label="Next field" onPress={onNextField} />}
           <Touchable onPress={onSubmit} style={styles.key(1, 'primary')}>
-            <Text variant="button" color="onPrimary">
+            <Text variant={isNarrow ? 'badge' : 'button'} color="onPrimary">
               {submitLabel}
             </Text>
           </Touchable>
@@ -138,7 +140,7 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: 'center',
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: 10,
+    paddingHorizontal: 6,
     borderRadius: theme.radii.field,
     backgroundColor: theme.colors.primarySubtle,
   },

@@ -83,7 +83,7 @@ export function generateIpv6ShorteningProblem(random: Random): ChoiceProblem {
   ];
   return {
     itemKey: `shorten:${canonical}`,
-    prompt: 'Which is the standard short form?',
+    prompt: 'Which is the standard short form (RFC 5952)?',
     subject: {
       kind: 'address',
       text: `${groups.slice(0, 4).join(':')}:\n${groups.slice(4).join(':')}`,

@@ -1,11 +1,10 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState, type ReactNode } from 'react';
-import { sortBy } from '../../domain/collections/arrays';
 import type { ChoiceProblem, DrillOption } from '../../domain/drills/choiceProblem';
 import { Button } from '../../ui/Button';
-import { Stack } from '../../ui/Stack';
 import { DrillFrame, PreviousAnswerLine } from './DrillFrame';
-import { OptionButton, OptionResult } from './optionViews';
+import { OptionButtons } from './OptionButtons';
+import { OptionResults } from './OptionResults';
 import { ProblemCard } from './ProblemCard';
 import { SolutionCard } from './SolutionCard';
 import type { Drill } from './useDrill';
@@ -28,7 +27,6 @@ export function ChoiceRound({ drill, problem, modeControl, children }: Props) {
   const { scrollRef, scrollToLayout, scrollToOffset } = useScrollTo();
   const isCompact = useIsCompact();
   const [selectedOption, setSelectedOption] = useState<DrillOption | null>(null);
-  const markedOptions = options.filter((option) => option.isCorrect || option === selectedOption);
 
   function submitOption(option: DrillOption) {
     setSelectedOption((earlierOption) => earlierOption ?? option);
@@ -39,21 +37,13 @@ export function ChoiceRound({ drill, problem, modeControl, children }: Props) {
     <DrillFrame drill={drill} result={result} modeControl={modeControl} scrollRef={scrollRef}>
       <ProblemCard subject={subject} prompt={prompt} />
       {result ? (
-        <Stack
-          key="results"
-          gap={8}
+        <OptionResults
+          options={options}
+          selectedOption={selectedOption}
           onLayout={isCompact ? scrollToLayout : () => scrollToOffset(0)}
-        >
-          {sortBy(markedOptions, ({ isCorrect }) => Number(isCorrect)).map((option, index) => (
-            <OptionResult key={index} option={option} isSelected={option === selectedOption} />
-          ))}
-        </Stack>
+        />
       ) : (
-        <Stack key="options" gap={8} role="group" aria-label="Options">
-          {options.map((option, index) => (
-            <OptionButton key={index} option={option} onPress={() => submitOption(option)} />
-          ))}
-        </Stack>
+        <OptionButtons options={options} onSelect={submitOption} />
       )}
       {!result && drill.previousAnswer && <PreviousAnswerLine {...drill.previousAnswer} />}
       {solution.kind === 'steps' &&
@@ -68,7 +58,7 @@ export function ChoiceRound({ drill, problem, modeControl, children }: Props) {
             onPress={showSolution}
           />
         ))}
-      {children}
+      {!result && children}
     </DrillFrame>
   );
 }

@@ -106,7 +106,7 @@ export function DrillFrame({
       }
     >
       {children}
-      {isCompact && modeControl}
+      {isCompact && !result && modeControl}
     </Screen>
   );
 }

@@ -17,8 +17,7 @@ const DIRECTIONS = [
   { value: 'mixed', label: 'Mixed' },
 ] as const;
 
-const EXAM_PROTOCOL_COUNT = countWhere(portFacts, ({ isInObjectives }) => isInObjectives);
-const EXTRAS_CAPTION = `${portFacts.length - EXAM_PROTOCOL_COUNT} beyond the exam’s ${EXAM_PROTOCOL_COUNT}`;
+const EXTRA_PROTOCOL_COUNT = countWhere(portFacts, ({ isInObjectives }) => !isInObjectives);
 
 export function PortDrill() {
   const { portDirection, hasExtraPorts } = useStoreState(({ settings }) => settings);
@@ -38,7 +37,7 @@ export function PortDrill() {
       <Card paddingVertical={8}>
         <Switch
           label="Extra protocols"
-          caption={EXTRAS_CAPTION}
+          caption={`${EXTRA_PROTOCOL_COUNT} more that are not in the exam’s port list`}
           value={hasExtraPorts}
           onChange={(value) => drill.changeSetting('hasExtraPorts', value)}
         />

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { formatPorts, formatTransport } from '../../../domain/content/port';
+import { formatTransport } from '../../../domain/content/port';
 import {
   describePortFact,
   gradePorts,
@@ -91,17 +91,17 @@ export function TypedPortRound({
         )}
       </ProblemCard>
       {result && (
-        <View onLayout={scrollToLayout}>
+        <View tabIndex={0} onLayout={scrollToLayout}>
           <ResultCard
             isCorrect
             caption={isFullyCorrect(result) ? 'On the exam' : 'Correct answer'}
-            text={formatPorts(fact)}
+            text={describePortFact(fact)}
             detail={fact.note}
           />
         </View>
       )}
       {!result && drill.previousAnswer && <PreviousAnswerLine {...drill.previousAnswer} />}
-      {children}
+      {!result && children}
     </DrillFrame>
   );
 }

@@ -30,7 +30,7 @@ import { SubnetField } from './SubnetField';
 
 const EMPTY_ANSWER: SubnetAnswer = { network: '', broadcast: '', usableRange: '', hostCount: '' };
 /** Keeps the previous field's value visible above the active field. */
-const FIELD_CLEARANCE = 60;
+const FIELD_CLEARANCE = 52;
 const ACTION_APPEARANCE = { variant: 'secondary', isSmall: true } as const;
 
 /** The leading octets, which most answers repeat, and 255. */
@@ -85,7 +85,7 @@ export function SubnetRound({ drill, problem: { itemKey, cidr }, modeControl }: 
     );
     activateField(null);
     submitMarks(marks);
-    scrollToOffset(0);
+    scrollToField(SUBNET_FIELD_NAMES[isCompact ? marks.indexOf(false) : 0] ?? 'network');
   }
 
   const checkAnswer = () => void handleSubmit(submitAnswer, activateMalformedField)();

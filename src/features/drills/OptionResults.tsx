@@ -1,0 +1,33 @@
+import type { ViewProps } from 'react-native';
+import { sortBy } from '../../domain/collections/arrays';
+import type { DrillOption } from '../../domain/drills/choiceProblem';
+import { ResultCard } from '../../ui/ResultCard';
+import { Stack } from '../../ui/Stack';
+
+type Props = Pick<ViewProps, 'onLayout'> & {
+  options: readonly DrillOption[];
+  selectedOption: DrillOption | null;
+};
+
+/** The selected option and the key, each with its rationale. */
+export function OptionResults({ options, selectedOption, onLayout }: Props) {
+  const markedOptions = options.filter((option) => option.isCorrect || option === selectedOption);
+  return (
+    // Focusable, so that a keyboard can scroll a result that has no controls.
+    <Stack gap={8} tabIndex={0} onLayout={onLayout}>
+      {sortBy(markedOptions, ({ isCorrect }) => Number(isCorrect)).map((option, index) => (
+        <ResultCard
+          key={index}
+          isCorrect={option.isCorrect}
+          caption={
+            option === selectedOption
+              ? `Your answer · ${option.isCorrect ? 'correct' : 'incorrect'}`
+              : 'Correct answer'
+          }
+          text={option.text}
+          detail={[option.detail, option.rationale].filter(Boolean).join('\n') || undefined}
+        />
+      ))}
+    </Stack>
+  );
+}
