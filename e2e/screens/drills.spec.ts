@@ -23,6 +23,7 @@ test('ports drill', async ({ app }) => {
   await app.captureScreen('drill-ports-choice');
   await answerUntilVerdict(app);
   await app.captureScreen('drill-ports-miss');
+  await app.tapButton('New problem');
   await app.tapRole('radio', 'Protocol → port');
   await tapKeys(app, '161/16');
   await expect(getSubject(app)).toBeInViewport({ ratio: 0.99 });
