@@ -16,8 +16,9 @@ import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import { deviceDatePicker } from '../../services/deviceDatePicker';
 
 const DAY_MS = 86_400_000;
-/** A day on which the practice rotation gives a lab ticket. */
+/** Days of the practice rotation. */
 const LAB_DAY_MS = TEST_NOW_MS + DAY_MS;
+const SUBNET_DAY_MS = TEST_NOW_MS + 2 * DAY_MS;
 
 function buildRecords(answered: readonly Question[], { isCorrect = true, ageDays = 2 } = {}) {
   const answers = answered.map((question) => ({ question, isCorrect }));
@@ -84,6 +85,14 @@ test('the lab row starts one ticket, and then resumes it', async () => {
   await pressButton('1 lab ticket, 10 min');
 
   expect((await readStoredHistory()).sessions.map(({ mode }) => mode)).toEqual(['guided', 'lab']);
+});
+
+test('the drill row opens its drill', async () => {
+  jest.setSystemTime(SUBNET_DAY_MS);
+  await renderApp({ records: buildRecords(questions.slice(0, 1)) });
+  await pressButton('3 subnetting problems, 4 min');
+
+  expect(screen.getByRole('heading', { name: 'Subnetting' })).toBeOnTheScreen();
 });
 
 test('a miss joins the plan when the app returns on the next day', async () => {
