@@ -15,6 +15,13 @@ import type { Question } from '../../domain/content/question';
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import { deviceDatePicker } from '../../services/deviceDatePicker';
 
+// On Android the package requires its native module at import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 const DAY_MS = 86_400_000;
 /** Days of the practice rotation. */
 const LAB_DAY_MS = TEST_NOW_MS + DAY_MS;
@@ -143,7 +150,7 @@ test('the exam date survives a relaunch, and can be cleared', async () => {
 test("the platform's picker stores the local day of the selected time", async () => {
   const date = new Date('2027-02-01T23:30');
   const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+  const openDialog = jest.mocked(DateTimePickerAndroid.open);
   await renderApp({ datePicker: deviceDatePicker });
   await pressButton('Settings');
   await pressButton('Exam date: Not set');
