@@ -1,6 +1,5 @@
 import { domains } from '../../src/catalog/blueprint';
 import { questions } from '../../src/catalog/questions';
-import { getElement } from '../../src/domain/collections/arrays';
 import { drawExamQuestions } from '../../src/domain/exam/drawExamQuestions';
 import { EXAM_FORMATS } from '../../src/domain/exam/examFormats';
 import type { History } from '../../src/domain/history/history';
