@@ -47,3 +47,14 @@ test('a new query shows its first result after the list was scrolled', async ({ 
   await app.getByRole('searchbox').fill('spanning tree');
   await expect(app.getByRole('button', /^Note: Spanning tree,/)).toBeInViewport();
 });
+
+test('results can be filtered by type and paginated', async ({ app }) => {
+  await app.launch();
+  await app.openTab('Study');
+  await app.tapButton('Search');
+  await app.getByRole('searchbox').fill('switch');
+  await app.tapRole('radio', /^Questions/);
+  await app.tapButton('Show more');
+
+  await expect(app.getByRole('button', /^Question: /)).toHaveCount(20);
+});

@@ -1,6 +1,5 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { GlossaryDefinition } from '../../../components/GlossaryDefinition';
 import { groupBy } from '../../../domain/collections/arrays';
@@ -10,12 +9,18 @@ import { searchEntries, type SearchIndex } from '../../../domain/reference/searc
 import { useAppNavigation } from '../../../routes';
 import { useFocusedHistory } from '../../../state/hooks';
 import { selectWithheldQuestionIds } from '../../../state/selectors';
+import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { FilterChips } from '../../../ui/FilterChips';
-import { List } from '../../../ui/List';
-import { ListCardSegment } from '../../../ui/ListCard';
+import { ListCard } from '../../../ui/ListCard';
 import { ENTRY_KINDS } from './entryKinds';
 import { SearchResultRow } from './SearchResultRow';
+
+/**
+ * Results are paginated, not virtualized: React can interrupt a deferred render of plain rows for a
+ * keystroke, whereas LegendList renders its rows synchronously.
+ */
+const PAGE_SIZE = 10;
 
 type Props = { searchIndex: SearchIndex; query: string; onChangeQuery: (query: string) => void };
 
@@ -59,10 +64,8 @@ export const SearchResults = memo(function SearchResults({
     () => searchEntries(searchIndex, query, selectWithheldQuestionIds(sessions)),
     [searchIndex, query, sessions],
   );
-  const listRef = useRef<LegendListRef>(null);
-  useEffect(() => {
-    void listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+  const [pagination, setPagination] = useState({ query, rowCount: PAGE_SIZE });
+  const rowCount = pagination.query === query ? pagination.rowCount : PAGE_SIZE;
 
   const resultsByKind = groupBy(results, ({ entry }) => entry.kind);
   const filteredResults = selectedKind && resultsByKind.get(selectedKind);
@@ -72,37 +75,38 @@ export const SearchResults = memo(function SearchResults({
     label: `${ENTRY_KINDS[kind].filterLabel} ${length}`,
   }));
 
+  if (results.length === 0) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="No results"
+        message="Try fewer words, an acronym or a port number."
+        action={{ label: 'Start over', variant: 'secondary', onPress: () => onChangeQuery('') }}
+      />
+    );
+  }
   return (
     <>
-      <List
-        listRef={listRef}
-        rows={rows}
-        getKey={({ id }) => String(id)}
-        estimatedRowHeight={100}
-        header={
-          kindFilters.length > 1 ? (
-            <FilterChips
-              label="Result type"
-              filters={[{ value: null, label: `All ${results.length}` }, ...kindFilters]}
-              value={filteredResults ? selectedKind : null}
-              onChange={setSelectedKind}
-            />
-          ) : undefined
-        }
-        emptyState={
-          <EmptyState
-            icon={SearchX}
-            title="No results"
-            message="Try fewer words, an acronym or a port number."
-            action={{ label: 'Start over', variant: 'secondary', onPress: () => onChangeQuery('') }}
-          />
-        }
-        renderRow={(result, index) => (
-          <ListCardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-            <SearchResultRow result={result} onOpen={openEntry} />
-          </ListCardSegment>
-        )}
-      />
+      {kindFilters.length > 1 && (
+        <FilterChips
+          label="Result type"
+          filters={[{ value: null, label: `All ${results.length}` }, ...kindFilters]}
+          value={filteredResults ? selectedKind : null}
+          onChange={setSelectedKind}
+        />
+      )}
+      <ListCard>
+        {rows.slice(0, rowCount).map((result, index) => (
+          <SearchResultRow key={index} result={result} onOpen={openEntry} />
+        ))}
+      </ListCard>
+      {rows.length > rowCount && (
+        <Button
+          label="Show more"
+          variant="secondary"
+          onPress={() => setPagination({ query, rowCount: rowCount + PAGE_SIZE })}
+        />
+      )}
       {definition}
     </>
   );

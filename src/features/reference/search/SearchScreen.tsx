@@ -1,8 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import type { ScrollView, TextInput } from 'react-native';
 import { useAppNavigation } from '../../../routes';
 import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
@@ -19,8 +19,12 @@ export function SearchScreen() {
   const navigation = useAppNavigation();
   const searchIndex = useSearchIndex();
   const inputRef = useRef<TextInput>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [query]);
 
   function clearText() {
     setText('');
@@ -29,7 +33,7 @@ export function SearchScreen() {
 
   return (
     <Screen
-      layout={query && searchIndex ? 'list' : 'scroll'}
+      scrollRef={scrollRef}
       avoidsKeyboard
       header={
         <Row gap={8}>
