@@ -2,8 +2,8 @@ import { portFacts } from '../../catalog/ports';
 import { getSheet } from '../../catalog/sheets';
 import type { ReferenceScreenProps } from '../../routes';
 import { Screen } from '../../ui/Screen';
+import { ArticleBody } from './ArticleBody';
 import { ArticleTitle } from './ArticleTitle';
-import { BlockView } from './blocks/BlockView';
 import { PortList } from './blocks/PortList';
 import { ReferenceHeader } from './ReferenceHeader';
 
@@ -14,9 +14,7 @@ export function SheetScreen({ route }: ReferenceScreenProps<'Sheet'>) {
     <Screen header={<ReferenceHeader />}>
       <ArticleTitle title={title} caption={summary} />
       {pinnedPort && <PortList facts={[pinnedPort]} />}
-      {blocks.map((block, index) => (
-        <BlockView key={index} block={block} />
-      ))}
+      <ArticleBody blocks={blocks} />
     </Screen>
   );
 }

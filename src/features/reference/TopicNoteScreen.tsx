@@ -8,8 +8,8 @@ import { Callout } from '../../ui/Callout';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { useLayout } from '../../ui/useLayout';
+import { ArticleBody } from './ArticleBody';
 import { ArticleTitle } from './ArticleTitle';
-import { BlockView } from './blocks/BlockView';
 import { PracticeTopicButton } from './PracticeTopicButton';
 import { ReferenceHeader } from './ReferenceHeader';
 
@@ -40,16 +40,15 @@ export function TopicNoteScreen({ route }: ReferenceScreenProps<'TopicNote'>) {
         title={topic}
         caption={`${getObjectiveLabelOfTopic(topic)} · ${getReadingMinutes(note)} min read`}
       />
-      {note.blocks.map((block, index) => (
-        <BlockView key={index} block={block} />
-      ))}
-      <Callout
-        icon={TriangleAlert}
-        tone="warning"
-        title="Easy to mix up"
-        message={note.confusion}
-      />
-      {isLandscapePhone && practiceButton}
+      <ArticleBody blocks={note.blocks}>
+        <Callout
+          icon={TriangleAlert}
+          tone="warning"
+          title="Easy to mix up"
+          message={note.confusion}
+        />
+        {isLandscapePhone && practiceButton}
+      </ArticleBody>
     </Screen>
   );
 }
