@@ -17,6 +17,7 @@ test('reference index, note, sheets and glossary', async ({ app }) => {
   await app.tapRole('button', /^Network Operations/);
   await app.captureScreen('reference-domain');
   await app.tapButton(/^Recovery metrics/);
+  await app.getByText('Easy to mix up').waitFor();
   await app.captureScreen('reference-note');
 });
 
@@ -29,6 +30,7 @@ test('search', async ({ app }) => {
   await app.getByText('No results').waitFor();
   await app.captureScreen('search-empty');
   await app.getByRole('searchbox').fill('3389');
+  await app.getByRole('button', /^Port: RDP/).waitFor();
   await app.captureScreen('search-results');
   await app.tapButton(/^Question: /);
   await app.captureScreen('search-question');
