@@ -8,7 +8,7 @@ import { test } from '../support/fixtures';
 import { openPbqList, openPbqTask } from '../support/pbq';
 
 const KEY_LABELS: Record<string, string> = { '.': 'Dot', '/': 'Slash' };
-const LONG_PRESS_MS = 500;
+const LONG_PRESS_MS = 800;
 
 const matchTask = requirePbqTask('match', 'match-sort-faults-by-layer');
 const orderTask = requirePbqTask('order', 'order-follow-request-down');
@@ -119,4 +119,13 @@ test('the active field scrolls into view above the keypad', async ({ app }) => {
   await expect(app.getByRole('textbox', 'CAM1 IP')).toBeInViewport({ ratio: 1 });
   await app.tapButton('Next field');
   await expect(app.getByRole('textbox', 'CAM1 Mask')).toBeInViewport({ ratio: 1 });
+});
+
+test('a text field reopens the keypad after a choice field was active', async ({ app }) => {
+  await startTask(app, requirePbqTask('config', 'config-set-access-and-trunk-ports'));
+  await app.tapRole('textbox', 'Gi0/1 Untagged VLAN');
+  await app.tapRole('button', /^Gi0\/1 Mode/);
+  await expect(app.getByRole('radio', 'Trunk')).toBeVisible();
+  await app.tapRole('textbox', 'Gi0/1 Untagged VLAN');
+  await expect(app.getByRole('button', 'Dot')).toBeVisible();
 });

@@ -62,7 +62,6 @@ function OptionEditor({ field, form, options, isCompact }: OptionEditorProps) {
             label: 'Next field',
             variant: 'secondary',
             isSmall: true,
-            isDisabled: !nextField,
             onPress: () => activateField(nextField?.id ?? null),
           },
           { label: 'Done', isSmall: true, onPress: () => activateField(null) },

@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { useForm, type Resolver } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { PbqAnswer } from '../../../domain/pbq/answer';
 import {
   findFieldErrors,
@@ -54,12 +55,18 @@ export function useConfigForm(
     onChange({ kind: 'config', values: { ...getValues() } });
   }
 
-  const { activeName, activateField, getFieldProps, keypadProps } = useKeypadInput<string>({
+  const keypadInput = useKeypadInput<string>({
     initialName: null,
     getText: (fieldId) => getValues(fieldId),
     setText,
   });
-  const activeIndex = fields.findIndex(({ id }) => id === activeName);
+  const activeIndex = fields.findIndex(({ id }) => id === keypadInput.activeName);
+
+  function activateField(fieldId: string | null) {
+    // A choice cell takes no focus, and a text input that kept it would ignore its next press.
+    if (fields.some(({ id, row }) => id === fieldId && 'options' in row)) Keyboard.dismiss();
+    keypadInput.activateField(fieldId);
+  }
 
   return {
     values,
@@ -70,7 +77,7 @@ export function useConfigForm(
     getErrorMessage: (fieldId: string) => errors[fieldId]?.message,
     setText,
     activateField,
-    getFieldProps,
-    keypadProps,
+    getFieldProps: keypadInput.getFieldProps,
+    keypadProps: keypadInput.keypadProps,
   };
 }
