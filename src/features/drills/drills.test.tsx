@@ -139,7 +139,7 @@ test('a missed port shows the correct answer', async () => {
   await checkAnswer({ Port: '21/22' });
 
   expect(screen.getByText('Incorrect')).toBeOnTheScreen();
-  expect(screen.getByText('20/21')).toBeOnTheScreen();
+  expect(screen.getByText('FTP is 20/21')).toBeOnTheScreen();
 });
 
 test.each([
