@@ -1,0 +1,66 @@
+import Info from 'lucide-react-native/icons/info';
+import { formatPercent } from '../../components/stats/scoreAppearance';
+import { HeroScoreRing } from '../../components/stats/scoreRings';
+import { Icon } from '../../ui/Icon';
+import { Row, Stack } from '../../ui/Stack';
+import { Text, type TextProps } from '../../ui/Text';
+import { useLayout } from '../../ui/useLayout';
+
+type Props = {
+  percent: number;
+  label: string;
+  title: string;
+  range?: string;
+  footnote?: string;
+  lastExamPercent?: number;
+};
+
+function Caption(props: TextProps) {
+  return <Text variant="caption" color="heroTextSecondary" {...props} />;
+}
+
+function LastExam({ percent }: { percent?: number }) {
+  if (percent === undefined) return <Caption>No exam taken yet</Caption>;
+  return (
+    <Caption>
+      Last exam{' '}
+      <Caption weight="semibold" color="heroText">
+        {formatPercent(percent)}
+      </Caption>
+    </Caption>
+  );
+}
+
+/** In a narrow layout, only the title stays beside the ring. */
+export function ScoreSummary({ percent, label, title, range, footnote, lastExamPercent }: Props) {
+  const { isNarrow } = useLayout();
+  const header = (
+    <Row gap={4} justify="space-between">
+      <Caption>{label}</Caption>
+      <Icon icon={Info} color="heroTextSecondary" size={16} />
+    </Row>
+  );
+  const details = (
+    <Stack gap={2}>
+      {range !== undefined && <Caption>{range}</Caption>}
+      <LastExam percent={lastExamPercent} />
+    </Stack>
+  );
+  return (
+    <Stack gap={isNarrow ? 8 : 12}>
+      {isNarrow && header}
+      <Row gap={16}>
+        <HeroScoreRing percent={percent} />
+        <Stack gap={2} isFlexible>
+          {!isNarrow && header}
+          <Text variant="heading" color="heroText">
+            {title}
+          </Text>
+          {!isNarrow && details}
+        </Stack>
+      </Row>
+      {isNarrow && details}
+      {footnote !== undefined && <Caption>{footnote}</Caption>}
+    </Stack>
+  );
+}
