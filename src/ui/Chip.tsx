@@ -5,7 +5,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 type Props = Pick<TouchableProps, 'onPress' | 'role' | 'aria-label'> & {
   label: string;
-  /** A smaller second line. */
+  /** A second line. It makes the chip's text and padding smaller. */
   caption?: string;
   /** When given, the chip is a radio button. */
   isSelected?: boolean;
@@ -22,18 +22,23 @@ export function Chip({
   isFlexible,
   ...touchableProps
 }: Props) {
+  const hasCaption = caption !== undefined;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       isSelection
-      style={styles.chip(isSelected, isFlexible)}
+      style={styles.chip(isSelected, isFlexible, hasCaption)}
       {...touchableProps}
     >
-      <Text variant="control" color={isSelected ? 'primary' : 'text'} isMonospace={isMonospace}>
+      <Text
+        variant={hasCaption ? 'badge' : 'control'}
+        color={isSelected ? 'primary' : 'text'}
+        isMonospace={isMonospace}
+      >
         {label}
       </Text>
-      {caption !== undefined && (
+      {hasCaption && (
         <Text variant="micro" weight="medium" color="textSecondary">
           {caption}
         </Text>
@@ -43,13 +48,17 @@ export function Chip({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  chip: (isSelected: boolean | undefined, isFlexible: boolean | undefined) => ({
+  chip: (
+    isSelected: boolean | undefined,
+    isFlexible: boolean | undefined,
+    hasCaption: boolean,
+  ) => ({
     flex: isFlexible ? 1 : undefined,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: isFlexible ? 2 : 14,
+    paddingHorizontal: isFlexible ? 2 : hasCaption ? 8 : 14,
     borderRadius: theme.radii.field,
     borderWidth: 1,
     borderColor: theme.colors[isSelected ? 'primary' : isFlexible ? 'controlBorder' : 'border'],

@@ -1,6 +1,6 @@
 import { objectives } from '../../src/catalog/blueprint';
 import { questions } from '../../src/catalog/questions';
-import { createRange, getElement } from '../../src/domain/collections/arrays';
+import { createRange, getElement, sortBy } from '../../src/domain/collections/arrays';
 import type { History } from '../../src/domain/history/history';
 import { CARD_GRADES } from '../../src/domain/history/items';
 import type { Session } from '../../src/domain/history/session';
@@ -12,6 +12,7 @@ import {
 } from '../../src/domain/random/random';
 import { toTimestamp } from '../../src/domain/time/timestamp';
 import { buildDrillAttempts } from './drillAttempts';
+import { buildLabSessions } from './labSessions';
 import {
   buildFlashcardSession,
   buildGuidedSession,
@@ -32,6 +33,7 @@ export type HistorySize = (typeof HISTORY_SIZES)['sample'];
 /** The question counts of the sessions in one cycle. 30 is a checkpoint, and 90 a simulation. */
 const SESSION_LENGTHS = [20, 20, 30, 20, 40, 30, 20, 20, 10, 90];
 const CYCLE_RESPONSE_COUNT = 300;
+const RESPONSES_PER_LAB = 150;
 
 /** A candidate who improves as `progress` goes from 0 to 1, and is uneven across objectives. */
 function drawAnswers(answerCount: number, progress: number, random: Random): Answer[] {
@@ -65,12 +67,14 @@ export function buildHistory({ responseCount, dayCount }: HistorySize, nowMs: nu
   const getTimeMs = (progress: number) =>
     Math.round(nowMs - DAY_MS * (1 + dayCount * (1 - progress)));
   const sessionCount = (responseCount / CYCLE_RESPONSE_COUNT) * SESSION_LENGTHS.length;
+  const questionSessions = createRange(sessionCount).flatMap((index) => {
+    const progress = (index + 1) / sessionCount;
+    const answerCount = getElement(SESSION_LENGTHS, index % SESSION_LENGTHS.length);
+    return buildSessions(drawAnswers(answerCount, progress, random), getTimeMs(progress), random);
+  });
+  const labSessions = buildLabSessions(responseCount / RESPONSES_PER_LAB, getTimeMs);
   return {
-    sessions: createRange(sessionCount).flatMap((index) => {
-      const progress = (index + 1) / sessionCount;
-      const answerCount = getElement(SESSION_LENGTHS, index % SESSION_LENGTHS.length);
-      return buildSessions(drawAnswers(answerCount, progress, random), getTimeMs(progress), random);
-    }),
+    sessions: sortBy([...questionSessions, ...labSessions], ({ startedAt }) => startedAt),
     drillAttempts: buildDrillAttempts(responseCount, getTimeMs, random),
     bookmarks: shuffleElements(questions, random)
       .slice(0, responseCount / 150)

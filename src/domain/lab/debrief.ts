@@ -1,9 +1,9 @@
 import { getElement } from '../collections/arrays';
 import { simulateNetwork } from '../network/simulateNetwork';
-import { applyEdits } from './edits';
 import { runEvidence, type EvidenceOutput } from './evidence';
 import type { FaultDefinition } from './faultDefinition';
 import { FAULT_DEFINITIONS } from './faultTable';
+import { getHealthyNetwork } from './healthyNetwork';
 import { tracePacketPath, type PacketPath } from './packetPath';
 import type { Fault, Ticket } from './ticket';
 
@@ -14,14 +14,10 @@ export type FaultDebrief = Pick<Fault, 'kind' | 'cause' | 'fixSummary'> &
     packetPath: PacketPath | null;
   };
 
-export function createDebrief({ network, faults, requirements }: Ticket): FaultDebrief[] {
+export function createDebrief(ticket: Ticket): FaultDebrief[] {
+  const { network, faults, requirements } = ticket;
   const faulted = simulateNetwork(network);
-  const healthy = simulateNetwork(
-    applyEdits(
-      network,
-      faults.flatMap(({ fixEdits }) => fixEdits),
-    ),
-  );
+  const healthy = simulateNetwork(getHealthyNetwork(ticket));
   return faults.map(({ kind, cause, fixSummary, evidence, deviceId, requirementIndex }) => {
     const { title, objectiveId, topic } = FAULT_DEFINITIONS[kind];
     const reported = getElement(requirements, requirementIndex);

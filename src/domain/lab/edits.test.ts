@@ -26,7 +26,7 @@ test('switching a host to DHCP clears its static options', () => {
 test.each<NetworkEdit>([
   { type: 'removeRoute', deviceId: 'R1', index: 5 },
   { type: 'removeRoute', deviceId: 'PC1', index: 0 },
-  { type: 'removeAclRule', deviceId: 'R1', aclName: 'NONE', index: 0 },
+  { type: 'moveAclRule', deviceId: 'R1', aclName: 'NONE', index: 0, toIndex: 1 },
   { type: 'setSwitchPort', deviceId: 'SW1', port: { name: 'Gi0/9' } },
 ])('$type on $deviceId changes nothing when its target does not exist', (edit) => {
   expect(applyEdits(buildNetwork(), [edit])).toEqual(buildNetwork());

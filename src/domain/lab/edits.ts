@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { replaceElement } from '../collections/arrays';
+import { moveElement, removeElement, replaceElement } from '../collections/arrays';
 import {
-  aclRuleSchema,
   dhcpScopeSchema,
   dnsRecordSchema,
   hostAddressingSchema,
@@ -9,7 +8,6 @@ import {
   routerInterfaceSchema,
   staticRouteSchema,
   switchPortSchema,
-  type AclRule,
   type Device,
   type Host,
   type Network,
@@ -21,9 +19,8 @@ function defineEdit<Type extends string, Shape extends z.ZodRawShape>(type: Type
 }
 
 const indexSchema = z.int().min(0);
-const aclPositionShape = { aclName: z.string(), index: indexSchema };
 
-/** Every change that a device form can make. Faults and reference fixes use the same edits. */
+/** A change that injects a fault, or that is part of its reference fix. */
 export const networkEditSchema = z.discriminatedUnion('type', [
   defineEdit('setHostAddressing', { addressing: hostAddressingSchema }),
   defineEdit('setHostLink', { link: linkSettingsSchema }),
@@ -32,10 +29,7 @@ export const networkEditSchema = z.discriminatedUnion('type', [
   defineEdit('addRoute', { route: staticRouteSchema }),
   defineEdit('setRoute', { index: indexSchema, route: staticRouteSchema }),
   defineEdit('removeRoute', { index: indexSchema }),
-  defineEdit('addAclRule', { ...aclPositionShape, rule: aclRuleSchema }),
-  defineEdit('setAclRule', { ...aclPositionShape, rule: aclRuleSchema }),
-  defineEdit('moveAclRule', { ...aclPositionShape, toIndex: indexSchema }),
-  defineEdit('removeAclRule', aclPositionShape),
+  defineEdit('moveAclRule', { aclName: z.string(), index: indexSchema, toIndex: indexSchema }),
   defineEdit('setDhcpScope', { scope: dhcpScopeSchema }),
   defineEdit('setDnsRecord', { record: dnsRecordSchema }),
 ]);
@@ -46,39 +40,12 @@ function replaceByKey<T>(elements: readonly T[], key: keyof T, replacement: T): 
   return elements.map((element) => (element[key] === replacement[key] ? replacement : element));
 }
 
-function removeElement<T>(elements: readonly T[], index: number): T[] {
-  return elements.filter((_, elementIndex) => elementIndex !== index);
-}
-
-function insertElements<T>(elements: readonly T[], index: number, inserted: readonly T[]): T[] {
-  return [...elements.slice(0, index), ...inserted, ...elements.slice(index)];
-}
-
-function editAclRules(
-  rules: AclRule[],
-  edit: Extract<NetworkEdit, { aclName: string }>,
-): AclRule[] {
-  const { index } = edit;
-  switch (edit.type) {
-    case 'addAclRule':
-      return insertElements(rules, index, [edit.rule]);
-    case 'setAclRule':
-      return replaceElement(rules, index, edit.rule);
-    case 'moveAclRule':
-      return insertElements(
-        removeElement(rules, index),
-        edit.toIndex,
-        rules.slice(index, index + 1),
-      );
-    case 'removeAclRule':
-      return removeElement(rules, index);
-  }
-}
-
 function editRouter(router: Router, edit: NetworkEdit): Router {
-  if ('aclName' in edit) {
+  if (edit.type === 'moveAclRule') {
     const acls = router.acls?.map((acl) =>
-      acl.name === edit.aclName ? { ...acl, rules: editAclRules(acl.rules, edit) } : acl,
+      acl.name === edit.aclName
+        ? { ...acl, rules: moveElement(acl.rules, edit.index, edit.toIndex) }
+        : acl,
     );
     return { ...router, acls };
   }

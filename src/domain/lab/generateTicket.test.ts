@@ -92,7 +92,7 @@ describe('over 1,000 seeds', () => {
         .flatMap(({ evidence }) => evidence)
         .every(({ deviceId, command }) =>
           command.split(' ').every((token, index, tokens) => {
-            const { suggestions } = suggestNextTokens(
+            const suggestions = suggestNextTokens(
               state,
               deviceId,
               tokens.slice(0, index).join(' '),

@@ -12,12 +12,18 @@ const REQUIREMENTS: Requirement[] = [
 ];
 const REPORTED_LABEL = `PC1 can open ${NAME}`;
 
-function listIncorrectParts(network: Network, edits: NetworkEdit[], extra: Requirement[] = []) {
+function gradeRepair(network: Network, repairedNetwork: Network, extra: Requirement[]) {
   const faults = [{ kind: 'wrongAddress' as const, requirementIndex: 0 }];
   const ticket = { network, faults, requirements: [...REQUIREMENTS, ...extra] };
-  return gradeTicket(ticket, applyEdits(network, edits)).parts.filter(
-    ({ isCorrect }) => !isCorrect,
-  );
+  return {
+    incorrectParts: gradeTicket(ticket, repairedNetwork).parts.filter(
+      ({ isCorrect }) => !isCorrect,
+    ),
+  };
+}
+
+function listIncorrectParts(network: Network, edits: NetworkEdit[], extra: Requirement[] = []) {
+  return gradeRepair(network, applyEdits(network, edits), extra).incorrectParts;
 }
 
 describe('a duplex mismatch', () => {
@@ -71,40 +77,32 @@ test('a static address on a DHCP client loses the address part', () => {
 });
 
 describe('an ACL with its deny rule first', () => {
-  const operands = { source: 'any', destination: 'any' };
-  const rules: AclRule[] = [
-    { action: 'deny', protocol: 'tcp', ...operands },
-    { action: 'permit', protocol: 'tcp', port: 443, ...operands },
-    { action: 'permit', protocol: 'ip', ...operands },
-  ];
-  const network = buildNetwork({
-    r1: { acls: [{ name: 'LAN', rules }] },
-    r1Lan: { inboundAcl: 'LAN' },
-  });
-  const blocked: Requirement[] = [
-    { kind: 'blocked', hostId: 'PC1', service: { kind: 'ssh', targetId: 'SRV1' } },
-  ];
-  const firstRule = { deviceId: 'R1', aclName: 'LAN', index: 0 };
+  const permitAll: AclRule = {
+    action: 'permit',
+    protocol: 'ip',
+    source: 'any',
+    destination: 'any',
+  };
+  const permitHttps: AclRule = { ...permitAll, protocol: 'tcp', port: 443 };
+  const denyTcp: AclRule = { ...permitAll, action: 'deny', protocol: 'tcp' };
+  const buildAclNetwork = (rules: AclRule[]) =>
+    buildNetwork({ r1: { acls: [{ name: 'LAN', rules }] }, r1Lan: { inboundAcl: 'LAN' } });
+  const gradeRules = (rules: AclRule[]) =>
+    gradeRepair(buildAclNetwork([denyTcp, permitHttps, permitAll]), buildAclNetwork(rules), [
+      { kind: 'blocked', hostId: 'PC1', service: { kind: 'ssh', targetId: 'SRV1' } },
+    ]);
 
-  test.each<NetworkEdit>([
-    { ...firstRule, type: 'moveAclRule', toIndex: 1 },
-    {
-      ...firstRule,
-      type: 'addAclRule',
-      rule: { action: 'permit', protocol: 'tcp', port: 443, ...operands },
-    },
-    {
-      ...firstRule,
-      type: 'setAclRule',
-      rule: { action: 'deny', protocol: 'tcp', port: 22, ...operands },
-    },
-  ])('earns every part when fixed with $type', (fix) => {
-    expect(listIncorrectParts(network, [fix], blocked)).toEqual([]);
+  test.each([
+    ['moving', [permitHttps, denyTcp, permitAll]],
+    ['adding', [permitHttps, denyTcp, permitHttps, permitAll]],
+    ['narrowing', [{ ...denyTcp, port: 22 }, permitHttps, permitAll]],
+  ])('earns every part when fixed by %s a rule', (_, rules) => {
+    expect(gradeRules(rules).incorrectParts).toEqual([]);
   });
 
   test('loses one part when the deny rule is removed', () => {
-    expect(
-      listIncorrectParts(network, [{ ...firstRule, type: 'removeAclRule' }], blocked),
-    ).toMatchObject([{ label: 'Blocked traffic stays blocked', details: ['PC1 can SSH to SRV1'] }]);
+    expect(gradeRules([permitHttps, permitAll]).incorrectParts).toMatchObject([
+      { label: 'Blocked traffic stays blocked', details: ['PC1 can SSH to SRV1'] },
+    ]);
   });
 });

@@ -82,7 +82,8 @@ export function describeRequirement(requirement: Requirement, isMet: boolean): s
   const { hostId } = requirement;
   if (requirement.kind !== 'address') {
     const canConnect = (requirement.kind === 'allowed') === isMet;
-    return `${hostId} ${canConnect ? 'can' : "can't"} ${formatServiceAction(requirement.service)}`;
+    const failure = requirement.kind === 'blocked' ? 'is blocked when it tries to' : "can't";
+    return `${hostId} ${canConnect ? 'can' : failure} ${formatServiceAction(requirement.service)}`;
   }
   const { assignment, vlan } = requirement;
   if (assignment === 'dhcp') {

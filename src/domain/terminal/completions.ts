@@ -17,9 +17,9 @@ export type Completion = Suggestion & { input: string };
  */
 function listSuggestions(context: CompletionContext, input: string): Suggestion[] {
   const { deviceId, state, documentedState } = context;
-  const documented = suggestNextTokens(documentedState, deviceId, input).suggestions;
+  const documented = suggestNextTokens(documentedState, deviceId, input);
   const undocumented = suggestNextTokens(state, deviceId, input)
-    .suggestions.filter(({ token }) => !documented.some((other) => other.token === token))
+    .filter(({ token }) => !documented.some((other) => other.token === token))
     .map(({ token }) => ({ token }));
   return [...documented, ...undocumented];
 }

@@ -1,6 +1,7 @@
+import { sortBy } from '../collections/arrays';
 import { formatAddress, parseAddress, type Ipv4Address } from '../ipv4/address';
 import { listListeningPorts } from '../network/connection';
-import { listHosts } from '../network/devices';
+import { getDevice, listHosts } from '../network/devices';
 import type { Device, DnsRecord, Network } from '../network/network';
 import { listInterfaces } from '../network/networkState';
 import type { TerminalContext } from './command';
@@ -13,6 +14,9 @@ type Parameter = {
   listSuggestions: (context: TerminalContext) => Suggestion[];
 };
 
+/** The most frequent ping targets come first. */
+const SUGGESTION_ORDER: Device['kind'][] = ['host', 'router', 'switch'];
+
 function listDnsRecords(network: Network): DnsRecord[] {
   return listHosts(network).flatMap(({ dnsRecords }) => dnsRecords ?? []);
 }
@@ -22,13 +26,14 @@ function suggestAddress(address: Ipv4Address | null | undefined, label: string):
 }
 
 function suggestAddresses({ state, gateway, dnsServer, routes }: TerminalContext): Suggestion[] {
+  const interfaces = sortBy(listInterfaces(state), ({ deviceId }) =>
+    SUGGESTION_ORDER.indexOf(getDevice(state.network, deviceId).kind),
+  );
   return [
     ...suggestAddress(gateway, 'gateway'),
     ...suggestAddress(dnsServer, 'DNS'),
     ...routes.flatMap(({ nextHop }) => suggestAddress(nextHop, 'next hop')),
-    ...listInterfaces(state).flatMap(({ cidr, deviceId }) =>
-      suggestAddress(cidr?.address, deviceId),
-    ),
+    ...interfaces.flatMap(({ cidr, deviceId }) => suggestAddress(cidr?.address, deviceId)),
     ...listDnsRecords(state.network).map(({ address }) => ({ token: address })),
     { token: '127.0.0.1', label: 'loopback' },
   ];

@@ -1,6 +1,7 @@
 import { buildNetwork } from '../../../testing/builders/network';
 import { TERMINAL_COLUMN_COUNT } from '../content/exhibit';
 import { simulateNetwork } from '../network/simulateNetwork';
+import type { Platform } from './command';
 import { listCommands } from './commandTable';
 import { runCommand } from './runCommand';
 import { suggestNextTokens } from './suggestions';
@@ -9,11 +10,13 @@ import { listSyntaxes, parseTokens, splitTokens } from './syntax';
 const STATE = simulateNetwork(buildNetwork());
 
 /** Follows every chip, and lists the inputs that are complete or have no further chip. */
-function listChipInputs(deviceId: string, input = ''): string[] {
-  const { suggestions, isComplete } = suggestNextTokens(STATE, deviceId, input);
+function listChipInputs(deviceId: string, platform: Platform, input = ''): string[] {
+  const suggestions = suggestNextTokens(STATE, deviceId, input);
   const longerInputs = suggestions.flatMap(({ token }) =>
-    listChipInputs(deviceId, `${input} ${token}`),
+    listChipInputs(deviceId, platform, `${input} ${token}`),
   );
+  const isComplete =
+    parseTokens(listSyntaxes(listCommands(platform)), splitTokens(input)).kind === 'match';
   return isComplete || suggestions.length === 0 ? [input, ...longerInputs] : longerInputs;
 }
 
@@ -23,7 +26,7 @@ describe.each([
   ['SW1', 'switch'],
   ['R1', 'router'],
 ] as const)('on %s', (deviceId, platform) => {
-  const inputs = listChipInputs(deviceId);
+  const inputs = listChipInputs(deviceId, platform);
 
   test('chips build every command and nothing else', () => {
     const commands = listCommands(platform);
@@ -39,7 +42,7 @@ describe.each([
 });
 
 test('a target is suggested by name, then by gateway and DNS server', () => {
-  expect(suggestNextTokens(STATE, 'PC1', 'ping').suggestions.slice(0, 3)).toEqual([
+  expect(suggestNextTokens(STATE, 'PC1', 'ping').slice(0, 3)).toEqual([
     { token: 'intranet.corp.example' },
     { token: '10.0.10.1', label: 'gateway' },
     { token: '10.0.20.5', label: 'DNS' },
@@ -47,6 +50,6 @@ test('a target is suggested by name, then by gateway and DNS server', () => {
 });
 
 test('chips continue an abbreviated command', () => {
-  const { suggestions } = suggestNextTokens(STATE, 'R2', 'SH INT');
+  const suggestions = suggestNextTokens(STATE, 'R2', 'SH INT');
   expect(suggestions.map(({ token }) => token)).toEqual(['status', 'counters', 'Gi0/0', 'Gi0/1']);
 });

@@ -6,16 +6,9 @@ import {
   filterSyntaxes,
   listElementsAt,
   listSyntaxes,
-  parseTokens,
   preferPrimarySyntaxes,
   splitTokens,
 } from './syntax';
-
-type NextTokens = {
-  suggestions: Suggestion[];
-  /** True when `input` is already a whole command. */
-  isComplete: boolean;
-};
 
 function removeDuplicates(suggestions: Suggestion[]): Suggestion[] {
   return suggestions.filter(
@@ -28,7 +21,7 @@ export function suggestNextTokens(
   state: NetworkState,
   deviceId: string,
   input: string,
-): NextTokens {
+): Suggestion[] {
   const context = { ...getDeviceState(state, deviceId), state };
   const platform = getPlatform(context.device);
   const syntaxes = platform ? listSyntaxes(listCommands(platform)) : [];
@@ -37,8 +30,5 @@ export function suggestNextTokens(
   const suggestions = listElementsAt(candidates, tokens.length).flatMap(
     (element) => PARAMETERS.get(element)?.listSuggestions(context) ?? { token: element },
   );
-  return {
-    suggestions: removeDuplicates(suggestions),
-    isComplete: parseTokens(syntaxes, tokens).kind === 'match',
-  };
+  return removeDuplicates(suggestions);
 }

@@ -22,7 +22,7 @@ function PartRow({ label, isCorrect, details }: TicketGrade['parts'][number]) {
   const tone = isCorrect ? 'success' : 'danger';
   const verdict = (
     <Text variant="caption" weight="semibold" color={tone}>
-      {isCorrect ? 'Passed' : 'Failed'}
+      {isCorrect ? 'Earned' : 'Missed'}
     </Text>
   );
   return (

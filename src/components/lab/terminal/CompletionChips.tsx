@@ -20,7 +20,7 @@ export function CompletionChips({ completions, isSingleRow, onSelect }: Props) {
     <View style={styles.frame(isSingleRow)}>
       {completions.length === 0 ? (
         <Text variant="caption" color="textSecondary" align="center">
-          Nothing more to add. Tap Run.
+          No more suggestions. Tap Run.
         </Text>
       ) : (
         <ScrollView

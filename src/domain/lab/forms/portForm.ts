@@ -46,11 +46,12 @@ export function formatPortForm(port: SwitchPort): PortFormValues {
 }
 
 export function parsePortForm(values: PortFormValues): SwitchPort {
+  const vlan = values.isTrunk ? values.nativeVlan : values.accessVlan;
   return {
     ...parseLinkForm(values),
     name: values.name,
     isShutdown: !values.isEnabled,
-    vlan: values.isTrunk ? values.nativeVlan : values.accessVlan,
+    vlan: vlan === DEFAULT_VLAN ? undefined : vlan,
     trunkVlans: values.isTrunk ? values.trunkVlans : undefined,
     poe: omitAuto(values.poe),
   };
