@@ -3,7 +3,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import type { Ticket } from '../../domain/lab/ticket';
 import { getDevice } from '../../domain/network/devices';
-import { getPlatform } from '../../domain/terminal/command';
+import { getPlatform, type Platform } from '../../domain/terminal/command';
 import { Badge } from '../../ui/Badge';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
@@ -18,6 +18,8 @@ const TAB_BUTTONS = [
   { tab: 'configure', label: 'Configure', icon: SlidersHorizontal },
 ] as const;
 
+const OS_NAMES: Partial<Record<Platform, string>> = { windows: 'Windows', linux: 'Linux' };
+
 type Props = {
   ticket: Ticket;
   deviceId: string;
@@ -28,8 +30,8 @@ type Props = {
 export function DeviceCard({ ticket, deviceId, isEdited, onOpen }: Props) {
   const hasIcons = useLayout().totalTextScale <= 1;
   const profile = ticket.devices.find(({ id }) => id === deviceId);
-  const hasTerminal = getPlatform(getDevice(ticket.network, deviceId)) !== null;
-  const tabButtons = TAB_BUTTONS.filter(({ tab }) => hasTerminal || tab !== 'terminal');
+  const platform = getPlatform(getDevice(ticket.network, deviceId));
+  const tabButtons = TAB_BUTTONS.filter(({ tab }) => platform !== null || tab !== 'terminal');
   return (
     <Card gap={8} paddingVertical={12}>
       <Row gap={4} justify="space-between" isWrapping>
@@ -38,7 +40,7 @@ export function DeviceCard({ ticket, deviceId, isEdited, onOpen }: Props) {
           {isEdited && <Badge label="Edited" tone="primary" />}
         </Row>
         <Text variant="caption" color="textSecondary">
-          {profile?.role}
+          {[profile?.role, platform && OS_NAMES[platform]].filter(Boolean).join(' · ')}
         </Text>
       </Row>
       {profile?.isManaged ? (
