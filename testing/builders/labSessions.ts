@@ -1,16 +1,19 @@
-import { createRange } from '../../src/domain/collections/arrays';
+import { createRange, getElement } from '../../src/domain/collections/arrays';
+import type { LabItem } from '../../src/domain/history/items';
 import { createSessionFields, type LabSession } from '../../src/domain/history/session';
 import { generateTicket } from '../../src/domain/lab/generateTicket';
 import { getHealthyNetwork } from '../../src/domain/lab/healthyNetwork';
 import { answerLabItem, createLabItem, scoreLabItem } from '../../src/domain/lab/labItem';
 import type { Ticket } from '../../src/domain/lab/ticket';
 import type { Device } from '../../src/domain/network/network';
-import { createSeededRandom, drawElement } from '../../src/domain/random/random';
+import { createSeededRandom, drawElement, type Random } from '../../src/domain/random/random';
 import { toTimestamp } from '../../src/domain/time/timestamp';
 import { buildOrigin } from './sessions';
 
 const TICKET_DURATION_MS = 220_000;
 const FIX_PROBABILITY = 0.7;
+/** Longer histories repeat tickets, because generating each one would slow the tests. */
+const MAX_TICKET_COUNT = 20;
 
 /** The devices that the reference fixes change, after those fixes. */
 export function listRepairedDevices(ticket: Ticket): Device[] {
@@ -23,18 +26,22 @@ export function buildOpenLab(ticket: Ticket, startMs?: number): LabSession {
   return { ...createSessionFields([createLabItem(ticket)], buildOrigin(startMs)), mode: 'lab' };
 }
 
-function buildScoredLab(ticket: Ticket, editedDevices: Device[], startMs: number): LabSession {
-  const session = buildOpenLab(ticket, startMs);
-  const endMs = startMs + TICKET_DURATION_MS;
+function drawScoredItem(random: Random): LabItem {
+  const ticket = generateTicket(drawElement([1, 2, 3] as const, random), random);
+  const editedDevices = random() < FIX_PROBABILITY ? listRepairedDevices(ticket) : [];
+  return scoreLabItem(answerLabItem(createLabItem(ticket), editedDevices, 0));
+}
+
+function buildScoredLab(item: LabItem, startMs: number): LabSession {
+  const submittedAt = toTimestamp(startMs + TICKET_DURATION_MS);
+  const response = item.response && { ...item.response, answeredAt: submittedAt };
+  const items = [{ ...item, response, durationMs: TICKET_DURATION_MS }];
   return {
-    ...session,
+    ...createSessionFields(items, buildOrigin(startMs)),
+    mode: 'lab',
     status: 'submitted',
-    submittedAt: toTimestamp(endMs),
-    updatedAt: toTimestamp(endMs),
-    items: session.items.map((item) => ({
-      ...scoreLabItem(answerLabItem(item, editedDevices, endMs)),
-      durationMs: TICKET_DURATION_MS,
-    })),
+    submittedAt,
+    updatedAt: submittedAt,
   };
 }
 
@@ -44,9 +51,13 @@ export function buildLabSessions(
   getTimeMs: (progress: number) => number,
 ): LabSession[] {
   const random = createSeededRandom(sessionCount);
-  return createRange(sessionCount).map((index) => {
-    const ticket = generateTicket(drawElement([1, 2, 3] as const, random), random);
-    const editedDevices = random() < FIX_PROBABILITY ? listRepairedDevices(ticket) : [];
-    return buildScoredLab(ticket, editedDevices, getTimeMs((index + 0.5) / sessionCount));
-  });
+  const items = createRange(Math.min(sessionCount, MAX_TICKET_COUNT)).map(() =>
+    drawScoredItem(random),
+  );
+  return createRange(sessionCount).map((index) =>
+    buildScoredLab(
+      getElement(items, index % items.length),
+      getTimeMs((index + 0.5) / sessionCount),
+    ),
+  );
 }

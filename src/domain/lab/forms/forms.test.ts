@@ -1,6 +1,5 @@
 import { formatAclRuleForm, parseAclRuleForm } from './aclRuleForm';
 import { formatDhcpScopeForm, parseDhcpScopeForm } from './dhcpScopeForm';
-import { parseDnsRecordForm } from './dnsRecordForm';
 import { formatHostForm, parseHostForm } from './hostForm';
 import { formatRouteForm, parseRouteForm } from './routeForm';
 import { formatRouterInterfaceForm, parseRouterInterfaceForm } from './routerInterfaceForm';
@@ -21,7 +20,6 @@ const SCOPE = {
   lastAddress: '10.0.10.30',
   otherClientCount: 4,
 };
-const RECORD = { name: 'intranet.corp.example', address: '10.0.20.5' };
 
 test.each([
   ['static host', parseHostForm(formatHostForm(HOST)), HOST],

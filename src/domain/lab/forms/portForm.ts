@@ -46,12 +46,11 @@ export function formatPortForm(port: SwitchPort): PortFormValues {
 }
 
 export function parsePortForm(values: PortFormValues): SwitchPort {
-  const vlan = values.isTrunk ? values.nativeVlan : values.accessVlan;
   return {
     ...parseLinkForm(values),
     name: values.name,
     isShutdown: !values.isEnabled,
-    vlan: vlan === DEFAULT_VLAN ? undefined : vlan,
+    vlan: values.isTrunk ? values.nativeVlan : values.accessVlan,
     trunkVlans: values.isTrunk ? values.trunkVlans : undefined,
     poe: omitAuto(values.poe),
   };

@@ -1,5 +1,6 @@
 import { formatAddress } from '../../ipv4/address';
 import { getMask, requireCidr } from '../../ipv4/subnet';
+import { DEFAULT_VLAN } from '../../network/devices';
 import type { DhcpScope, Router, RouterInterface, Switch, SwitchPort } from '../../network/network';
 import { formatSviName } from '../../network/switching';
 import type { Command } from '../command';
@@ -30,7 +31,10 @@ function formatSwitchPort(port: SwitchPort): string[] {
   const { trunkVlans, vlan, poe } = port;
   return formatInterface(port, [
     ` switchport mode ${trunkVlans ? 'trunk' : 'access'}`,
-    ...formatSetting(`switchport ${trunkVlans ? 'trunk native' : 'access'} vlan`, vlan),
+    ...formatSetting(
+      `switchport ${trunkVlans ? 'trunk native' : 'access'} vlan`,
+      vlan === DEFAULT_VLAN ? undefined : vlan,
+    ),
     ...formatSetting('switchport trunk allowed vlan', trunkVlans && formatVlanList(trunkVlans)),
     ...formatSetting('power inline', poe === 'off' ? 'never' : poe),
   ]);
