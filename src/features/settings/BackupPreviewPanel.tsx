@@ -10,8 +10,10 @@ import { useStoreState } from '../../state/hooks';
 import { Callout } from '../../ui/Callout';
 import { Card } from '../../ui/Card';
 import { DialogPanel } from '../../ui/Dialog';
+import { Metrics } from '../../ui/Metrics';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useLayout } from '../../ui/useLayout';
 
 const TITLE = 'Restore this backup?';
 
@@ -37,6 +39,24 @@ function SummaryRow({ label, value }: { label: string; value: string }) {
   );
 }
 
+/** In landscape, a list would push the buttons off the screen. */
+function BackupContents({ summary }: { summary: HistorySummary }) {
+  const { isLandscapePhone } = useLayout();
+  const metrics = SUMMARY_ROWS.map(({ label, field }) => ({
+    label,
+    value: formatInteger(summary[field]),
+  }));
+  return (
+    <Card gap={8} paddingVertical={12}>
+      {isLandscapePhone ? (
+        <Metrics metrics={metrics} />
+      ) : (
+        metrics.map((metric) => <SummaryRow key={metric.label} {...metric} />)
+      )}
+    </Card>
+  );
+}
+
 type Props = { backup: Backup; onConfirm: () => void; onCancel: () => void };
 
 export function BackupPreviewPanel({ backup, onConfirm, onCancel }: Props) {
@@ -58,11 +78,7 @@ export function BackupPreviewPanel({ backup, onConfirm, onCancel }: Props) {
         { label: 'Cancel', variant: 'plain', onPress: onCancel },
       ]}
     >
-      <Card gap={8} paddingVertical={12}>
-        {SUMMARY_ROWS.map(({ label, field }) => (
-          <SummaryRow key={field} label={label} value={formatInteger(summary[field])} />
-        ))}
-      </Card>
+      <BackupContents summary={summary} />
       <Text variant="label" color="textSecondary">
         It is added to your history, and newer work is kept.{' '}
         {replacesSettings ? 'Its settings replace yours.' : 'Your settings stay as they are.'}
