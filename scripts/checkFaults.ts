@@ -1,4 +1,4 @@
-// Runs outside Jest, whose module sandbox makes each sequence about three times slower.
+// Runs outside Jest, whose module sandbox slows every sequence.
 import { mock } from 'node:test';
 import { TEST_NOW_MS } from '../testing/builders/sessions';
 import { runFaultSequence } from '../testing/faults/runFaultSequence';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import type { History } from '../../src/domain/history/history';
 import type { Session } from '../../src/domain/history/session';
 
-/** `value` is the selected option ids, the card grade, or the ids of a lab's edited devices. */
+/** `value` is the selected option ids, the card grade, the PBQ kind, or the ids of a lab's edited devices. */
 export function createAnswerId(sessionId: string, itemIndex: number, value: string): string {
   return `${sessionId}/${itemIndex}/${value}`;
 }
@@ -11,7 +11,7 @@ function getAnswerValue(item: Session['items'][number]): string | undefined {
   if (item.kind === 'question') return item.response?.selectedIds.join();
   if (item.kind === 'flashcard') return item.response?.grade;
   if (item.kind === 'lab') return item.response?.editedDevices.map(({ id }) => id).join();
-  return undefined;
+  return item.response?.answer.kind;
 }
 
 /** A drill attempt is identified by its `itemKey`, which the commands keep unique. */
@@ -81,7 +81,11 @@ export function createAnswerModel() {
     },
 
     recordCompletedWrite(key: string, text: string): void {
-      if (key === 'deletionPending') commitDeletion();
+      if (key === 'deletionPending') {
+        // A write that was in flight when the deletion started is deleted too.
+        durableIds.clear();
+        commitDeletion();
+      }
       if (key.startsWith('session:'))
         markDurable(listAnswerIds({ sessions: [JSON.parse(text).data] }));
       if (key.startsWith('drillChunk:')) {

@@ -1,15 +1,19 @@
 import assert from 'node:assert/strict';
+import { findPbqTask } from '../../src/catalog/pbqTasks';
 import { findQuestions, questions } from '../../src/catalog/questions';
 import { createRange, getElement } from '../../src/domain/collections/arrays';
+import type { ItemEdit } from '../../src/domain/exam/examEdits';
 import { CARD_GRADES } from '../../src/domain/history/items';
 import {
   EMPTY_SCOPE,
   isExamSession,
   isLabSession,
   isUnfinished,
+  type ExamItem,
   type Session,
 } from '../../src/domain/history/session';
 import { getLabItem } from '../../src/domain/lab/labItem';
+import { getReferenceAnswer } from '../../src/domain/pbq/answer';
 import { drawElement, drawInteger, type Random } from '../../src/domain/random/random';
 import { getCurrentQuestionId } from '../../src/domain/study/studySession';
 import type { AppStore } from '../../src/state/appStore';
@@ -61,21 +65,36 @@ function answerStudyItem(context: CommandContext): void {
   }
 }
 
+function drawExamAnswer(item: ExamItem, random: Random): { edit: ItemEdit; value: string } {
+  if (item.kind === 'pbq') {
+    const task = findPbqTask(item.taskId);
+    assert.ok(task, `task ${item.taskId} is not in the catalog`);
+    return { edit: { type: 'setPbqAnswer', answer: getReferenceAnswer(task) }, value: task.kind };
+  }
+  if (item.kind === 'lab') {
+    const device = drawElement(item.ticket.network.devices, random);
+    return { edit: { type: 'setLabDevices', editedDevices: [device] }, value: device.id };
+  }
+  const question = getElement(findQuestions([item.questionId]), 0);
+  const optionId = drawElement(question.options, random).id;
+  return { edit: { type: 'toggleOption', question, optionId }, value: optionId };
+}
+
 function answerExamItem(context: CommandContext): void {
   const { actions, store, model, random } = context;
   actions.startExam(random() < 0.1 ? 'simulation' : 'checkpoint');
   const { examActor } = store.getState();
   const exam = selectUnfinishedExam(getSessions(context));
   assert.ok(exam && examActor, 'startExam left no unfinished exam');
-  const itemIndex = drawInteger(0, exam.items.length - 1, random);
+  // PBQs and labs are the first items of an exam.
+  const itemIndex = drawInteger(0, 9, random);
   const item = getElement(exam.items, itemIndex);
   examActor.send({ type: 'RESUME' });
   examActor.send({ type: 'EDIT', itemIndex, edit: { type: 'open' } });
-  if (item.kind !== 'question' || item.response) return;
-  const question = getElement(findQuestions([item.questionId]), 0);
-  const optionId = drawElement(question.options, random).id;
-  examActor.send({ type: 'EDIT', itemIndex, edit: { type: 'toggleOption', question, optionId } });
-  model.addAnswers([createAnswerId(exam.id, itemIndex, optionId)]);
+  if (item.response) return;
+  const { edit, value } = drawExamAnswer(item, random);
+  examActor.send({ type: 'EDIT', itemIndex, edit });
+  model.addAnswers([createAnswerId(exam.id, itemIndex, value)]);
 }
 
 function changeExamStatus({ store, random }: CommandContext): void {
@@ -147,7 +166,7 @@ function changeSmallRecords({ actions, random }: CommandContext): void {
   const { id } = drawElement(questions.slice(0, 3), random);
   actions.toggleBookmark(id);
   actions.recordKeyReveal(id);
-  actions.updateSettings({ isAutoPauseEnabled: random() < 0.5 });
+  actions.updateSettings({ isAutoPauseEnabled: random() < 0.5, includesPbqs: true });
 }
 
 const COMMAND_WEIGHTS: [Command, number][] = [
