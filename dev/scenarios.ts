@@ -1,8 +1,11 @@
 import { createStore, delMany, getMany, keys, set, setMany, type UseStore } from 'idb-keyval';
+import { questions } from '../src/catalog/questions';
 import type { KeyValueStorage } from '../src/services/services';
 import { createKey } from '../src/storage/keys';
 import type { RecordChanges } from '../src/storage/repository';
 import { buildHistory, HISTORY_SIZES, type HistorySize } from '../testing/builders/history';
+import { findLongestQuestions } from '../testing/builders/longestQuestions';
+import { buildActiveExam, buildOpenGuidedSession } from '../testing/builders/sessions';
 import { writeRecords } from '../testing/builders/writeRecords';
 import { createFakeServices } from '../testing/fakes/createFakeServices';
 import { createMemoryStorage } from '../testing/fakes/createMemoryStorage';
@@ -29,6 +32,23 @@ const SCENARIOS: Record<string, Scenario> = {
   'sample-history': { createEntries: () => encodeHistory(HISTORY_SIZES.sample) },
   'usual-history': { createEntries: () => encodeHistory(HISTORY_SIZES.usual) },
   'large-history': { createEntries: () => encodeHistory(HISTORY_SIZES.tenfold) },
+  'longest-content': {
+    createEntries: () =>
+      encodeRecords({ sessions: [buildOpenGuidedSession(Object.values(findLongestQuestions()))] }),
+  },
+  'exam-ending': {
+    createEntries: () =>
+      encodeRecords({
+        sessions: [
+          {
+            ...buildActiveExam(questions.slice(0, 30), Date.now()),
+            remainingMs: 15_000,
+            shortfallCount: 2,
+          },
+        ],
+      }),
+  },
+  'slow-storage': { storageOverrides: { getAllKeys: () => new Promise(() => {}) } },
   'write-failure': { storageOverrides: { setItem: rejectCall } },
   'read-failure': {
     createEntries: () => encodeHistory(HISTORY_SIZES.sample),

@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
+import { listFixSteps } from '../../testing/labSteps';
 import { selectAnswer } from '../support/answers';
 import { test } from '../support/fixtures';
+import { performSteps } from '../support/lab';
+import { fillSlots, LAB_ITEM, MATCH_TASK, startPbqSimulation } from '../support/pbqSimulation';
 
 test('a 90-question simulation keeps its answers across a reload', async ({ app }) => {
   await app.launch();
@@ -48,4 +51,32 @@ test('exam review scrolled to item 90, then filtered to 3, shows those 3', async
       ratio: 0.9,
     });
   }
+});
+
+test('a simulation with PBQs keeps their work across a reload inside one', async ({ app }) => {
+  await startPbqSimulation(app);
+  await performSteps(app, listFixSteps(LAB_ITEM.ticket, LAB_ITEM.ticket.faults[0]));
+  await app.tapButton('Next');
+  await fillSlots(app, MATCH_TASK.slots.slice(0, 2));
+
+  await app.reloadPage();
+  await app.tapButton('Resume');
+
+  await fillSlots(app, MATCH_TASK.slots.slice(2));
+  for (let number = 2; number < 6; number += 1) await app.tapButton('Next');
+  await selectAnswer(app, { isCorrect: true });
+  await app.tapButton('Question navigator');
+  await app.tapButton('Submit exam');
+  await app.tapButton('Submit');
+  await expect(app.getByText('7/90')).toBeVisible();
+});
+
+test('resetting a PBQ leaves it unanswered', async ({ app }) => {
+  await startPbqSimulation(app);
+  await app.tapButton('Next');
+  await fillSlots(app, MATCH_TASK.slots.slice(0, 1));
+  await app.tapButton('Reset');
+  await app.tapButton('Reset PBQ');
+  await app.tapButton('Question navigator');
+  await expect(app.getByRole('button', 'PBQ 2, unanswered, current')).toBeVisible();
 });

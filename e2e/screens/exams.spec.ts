@@ -1,5 +1,7 @@
 import { selectAnswer } from '../support/answers';
 import { test } from '../support/fixtures';
+import { openDevice } from '../support/lab';
+import { fillSlots, LAB_ITEM, MATCH_TASK, startPbqSimulation } from '../support/pbqSimulation';
 
 test('an exam from start to item review', async ({ app }) => {
   await app.launch({ scenario: 'sample-history' });
@@ -40,4 +42,37 @@ test('an exam from start to item review', async ({ app }) => {
     .first()
     .tap();
   await app.captureScreen('exam-item-review');
+});
+
+test('the last seconds of an exam with a shortfall, and its expiry', async ({ app }) => {
+  await app.launch({ scenario: 'exam-ending' });
+  await app.tapButton('Resume');
+  await app.captureScreen('exam-last-minutes');
+  await app.getByText('Time expired').waitFor({ timeout: 30_000 });
+  await app.captureScreen('exam-expired');
+  await app.tapButton('Discard this result');
+  await app.captureScreen('exam-discard-result-dialog');
+});
+
+test('a simulation with PBQs', async ({ app }) => {
+  await startPbqSimulation(app, () => app.captureScreen('exams-with-pbqs'));
+  await app.getByText('PBQ · Troubleshooting').waitFor();
+  await app.captureScreen('exam-lab');
+  await openDevice(app, LAB_ITEM.ticket.faults[0].deviceId, 'Terminal');
+  await app.captureScreen('exam-lab-terminal');
+  await app.tapButton('Back');
+  await app.tapButton('Next');
+  await fillSlots(app, MATCH_TASK.slots.slice(0, 1));
+  await app.captureScreen('exam-pbq');
+  await app.tapButton('Reset');
+  await app.captureScreen('exam-pbq-reset-dialog');
+  await app.tapButton('Cancel');
+  await app.tapButton('Question navigator');
+  await app.captureScreen('exam-pbq-navigator');
+  await app.tapButton('Submit exam');
+  await app.tapButton('Submit');
+  await app.captureScreen('exam-pbq-results');
+  await app.tapRole('radio', /^Incorrect/);
+  await app.tapButton(/^PBQ 2,/);
+  await app.captureScreen('exam-pbq-review');
 });

@@ -44,3 +44,9 @@ for (const scenario of ['read-failure', 'corrupt-storage', 'write-failure']) {
     await app.captureScreen(`notice-${scenario}`);
   });
 }
+
+test('loading', async ({ app, page }) => {
+  await page.goto('/?scenario=slow-storage');
+  await app.getByRole('progressbar').waitFor();
+  await app.captureScreen('loading');
+});

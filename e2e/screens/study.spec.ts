@@ -1,3 +1,5 @@
+import { stripMarkup } from '../../src/domain/text/format';
+import { findLongestQuestions } from '../../testing/builders/longestQuestions';
 import { selectAnswer, submitGuidedAnswer } from '../support/answers';
 import { test } from '../support/fixtures';
 
@@ -38,4 +40,18 @@ test('flashcards', async ({ app }) => {
   }
   for (let index = 4; index < 10; index += 1) await app.tapButton('Skip');
   await app.captureScreen('flashcard-summary');
+});
+
+test('the longest scenario, option and exhibits', async ({ app }) => {
+  await app.launch({ scenario: 'longest-content' });
+  await app.tapButton(/^Continue session/);
+  for (const [partName, { exhibit, prompt }] of Object.entries(findLongestQuestions())) {
+    if (exhibit)
+      await app.getByText(stripMarkup(prompt)).evaluate((element) => element.scrollIntoView(false));
+    if (partName === 'option')
+      await app.page.getByLabel('Options', { exact: true }).scrollIntoViewIfNeeded();
+    await app.captureScreen(`longest-${partName}`);
+    await submitGuidedAnswer(app, { isCorrect: true });
+    await app.tapButton('Next');
+  }
 });

@@ -26,6 +26,9 @@ const RootStack = createNativeStackNavigator<RootStackParams>();
 /** An exam whose timer is running is always on screen, also after a relaunch. */
 const RUNNING_EXAM_STATE = { routes: [{ name: 'Tabs' }, { name: 'ExamRunner' }] };
 
+/** A full-screen back swipe would compete with dragging in a PBQ. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export const RootNavigator = memo(function RootNavigator() {
   const { background } = useUnistyles().theme.colors;
   const theme = useMemo(
@@ -58,18 +61,22 @@ export const RootNavigator = memo(function RootNavigator() {
         <RootStack.Screen name="QuestionPreview" component={QuestionPreviewScreen} />
 
         <RootStack.Screen name="PbqList" component={PbqListScreen} />
-        {/* A full-screen back swipe would compete with dragging a choice. */}
+
         <RootStack.Screen
           name="PbqActivity"
           component={PbqActivityScreen}
-          options={{ fullScreenGestureEnabled: false }}
+          options={EDGE_SWIPE_ONLY}
         />
         <RootStack.Screen name="Drill" component={DrillScreen} />
 
         <RootStack.Screen name="LabLevels" component={LabLevelsScreen} />
         <RootStack.Screen name="Lab" component={LabScreen} />
 
-        <RootStack.Screen name="ExamRunner" component={ExamRunnerScreen} />
+        <RootStack.Screen
+          name="ExamRunner"
+          component={ExamRunnerScreen}
+          options={EDGE_SWIPE_ONLY}
+        />
         <RootStack.Screen name="ExamResults" component={ExamResultsScreen} />
         <RootStack.Screen name="ExamHistory" component={ExamHistoryScreen} />
       </RootStack.Navigator>
