@@ -73,6 +73,7 @@ export function createExamActions(context: StoreContext) {
         ? drawExamTasks(pbqTasks, getSeenTaskIds(history), services.random)
         : [];
       const draw = drawExamQuestions({
+        mode,
         domains,
         questions: getExamCandidates(),
         questionCount: (includesPbqs ? PBQ_SIMULATION : EXAM_FORMATS[mode]).questionCount,

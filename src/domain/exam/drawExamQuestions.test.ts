@@ -16,8 +16,9 @@ const SECOND_DOMAIN = buildQuestions(40, 'second', { objectiveId: '2.1' });
 const HARD_QUESTIONS = buildQuestions(2, 'hard', { objectiveId: '2.1', difficulty: 3 });
 const BANK = [...FIRST_DOMAIN, ...SECOND_DOMAIN, ...HARD_QUESTIONS];
 
-function drawTwenty({ questions = BANK, sessions = [], seed = 1 }) {
+function drawTwenty({ questions = BANK, sessions = [], seed = 1, mode = 'checkpoint' }) {
   return drawExamQuestions({
+    mode,
     domains: DOMAINS,
     questions,
     questionCount: 20,
@@ -60,4 +61,10 @@ test('unseen and missed questions are drawn before the rest', () => {
 test("other domains fill a domain's shortfall, which is reported", () => {
   const draw = drawTwenty({ questions: [...FIRST_DOMAIN.slice(0, 7), ...SECOND_DOMAIN] });
   expect([draw.questions.length, draw.shortfallCount]).toEqual([20, 3]);
+});
+
+test('a simulation takes every unseen question before a missed one', () => {
+  const misses = FIRST_DOMAIN.slice(10).map((question) => ({ question, isCorrect: false }));
+  const { questions } = drawTwenty({ mode: 'simulation', sessions: [buildGuidedSession(misses)] });
+  expect(new Set(questions.filter(isInFirstDomain))).toEqual(new Set(FIRST_DOMAIN.slice(0, 10)));
 });

@@ -1,6 +1,7 @@
 import { countWhere, getElement, replaceElement, sortBy } from '../collections/arrays';
 import { getDomainId, type Domain } from '../content/blueprint';
 import { isHardQuestion, type Question } from '../content/question';
+import type { ExamMode } from '../history/session';
 import { shuffleElements, type Random } from '../random/random';
 import { getFamiliarity, type QuestionProgress } from '../stats/questionProgress';
 import { interleaveDomains } from '../study/selectQuestions';
@@ -8,7 +9,14 @@ import { allocateByWeight } from './allocation';
 
 const MIN_DEMANDING_PERCENT = 10;
 
+/** A simulation measures readiness, so it repeats a miss only when unseen questions run out. */
+const DRAW_RANKS = {
+  checkpoint: { unseen: 0, missed: 0, seen: 1 },
+  simulation: { unseen: 0, missed: 1, seen: 2 },
+};
+
 type DrawInput = {
+  mode: ExamMode;
   domains: readonly Pick<Domain, 'id' | 'weightPercent'>[];
   questions: readonly Question[];
   questionCount: number;
@@ -37,14 +45,16 @@ function meetDemandingQuota(drawn: Question[], undrawn: readonly Question[]): Qu
 
 /** Draws by domain weight, from unseen and missed questions first. */
 export function drawExamQuestions({
+  mode,
   domains,
   questions,
   questionCount,
   progress,
   random,
 }: DrawInput): { questions: Question[]; shortfallCount: number } {
-  const candidates = sortBy(shuffleElements(questions, random), ({ id }) =>
-    getFamiliarity(progress, id) === 'seen' ? 1 : 0,
+  const candidates = sortBy(
+    shuffleElements(questions, random),
+    ({ id }) => DRAW_RANKS[mode][getFamiliarity(progress, id)],
   );
   const weights = domains.map((domain) => domain.weightPercent);
   const counts = allocateByWeight(weights, questionCount);
