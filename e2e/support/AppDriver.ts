@@ -7,6 +7,7 @@ type Point = { x: number; y: number };
 
 const ANIMATION_DURATION_MS = 350;
 const WRITE_DURATION_MS = 500;
+const FLING_TIMEOUT_MS = 150;
 const DRAG_STEP_COUNT = 10;
 
 /** Operates the preview by touch, as a candidate would. */
@@ -78,6 +79,8 @@ export class AppDriver {
         touchPoints: [{ x, y }],
       });
     }
+    // A finger that lifts while moving starts a fling, and Chromium drops the tap that stops one.
+    await this.page.waitForTimeout(FLING_TIMEOUT_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
   }

@@ -12,13 +12,10 @@ export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
     page.on('console', (message) => {
       if (message.type() === 'error') errors.push(`console error: ${message.text()}`);
     });
-    await page.route(
-      (url) => url.origin !== baseURL,
-      (route) => {
-        errors.push(`external request: ${route.request().url()}`);
-        return route.abort();
-      },
-    );
+    page.on('request', (request) => {
+      if (new URL(request.url()).origin !== baseURL)
+        errors.push(`external request: ${request.url()}`);
+    });
     await provideFixture(new AppDriver(page, hasLargestText));
     expect(errors).toEqual([]);
   },

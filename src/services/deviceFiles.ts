@@ -8,10 +8,17 @@ export async function pickFile(): Promise<PickedFile | null> {
   return file && { sizeBytes: file.size, readText: () => file.text() };
 }
 
+const OUTGOING_DIRECTORY_NAME = 'outgoing';
+
+export function deleteSharedFiles(): void {
+  const directory = new Directory(Paths.cache, OUTGOING_DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
+}
+
 /** The file stays until the next call: on Android its receiver may read it after the sheet closes. */
 export async function shareJsonFile(fileName: string, text: string): Promise<void> {
-  const directory = new Directory(Paths.cache, 'outgoing');
-  if (directory.exists) directory.delete();
+  deleteSharedFiles();
+  const directory = new Directory(Paths.cache, OUTGOING_DIRECTORY_NAME);
   directory.create();
   const file = new File(directory, fileName);
   file.create();

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { pickFile, shareJsonFile } from './deviceFiles';
+import { deleteSharedFiles, pickFile, shareJsonFile } from './deviceFiles';
 import { deviceDatePicker } from './deviceDatePicker';
 import type { HapticKind, Services } from './services';
 

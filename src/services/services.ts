@@ -27,4 +27,6 @@ export type Services = {
   pickFile: () => Promise<PickedFile | null>;
   /** Resolves when the share sheet closes. Neither platform reports whether the file was saved. */
   shareJsonFile: (fileName: string, text: string) => Promise<void>;
+  /** Deletes the app's own copy of what it shared. */
+  deleteSharedFiles: () => void;
 };

@@ -50,6 +50,7 @@ export async function loadAppStore(services: Services) {
       examActions.stopExamActor();
       store.setState({ history: EMPTY_HISTORY, isHistoryIncomplete: false });
       const deletion = repository.deleteHistory();
+      services.deleteSharedFiles();
       setNotice(store, 'readFailed', false);
       return deletion;
     },

@@ -52,6 +52,7 @@ export function Screen({
           <ScrollView
             key={contentKey}
             ref={scrollRef}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}
           >

@@ -12,13 +12,16 @@ export function useLayout() {
   const { width, height, fontScale } = useWindowDimensions();
   const totalTextScale = useTextScale() * fontScale;
   const isLandscapePhone = height < MIN_TALL_HEIGHT && width > height;
+  const isNarrow = width / totalTextScale < MIN_REGULAR_WIDTH;
   return {
     /** Two columns fit: a tablet, or a phone in landscape. */
     isWide: width >= MIN_WIDE_WIDTH,
     isTablet: width >= MIN_WIDE_WIDTH && !isLandscapePhone,
     isLandscapePhone,
     /** A small phone or large text: rows of controls should stack. */
-    isNarrow: width / totalTextScale < MIN_REGULAR_WIDTH,
+    isNarrow,
+    /** Narrow because of large text: decoration should give way to it. */
+    isCrowded: isNarrow && totalTextScale > 1,
     /** Little height is left beside a keypad or a tall footer. */
     isShort: height < MIN_FULL_HEIGHT,
     totalTextScale,

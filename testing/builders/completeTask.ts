@@ -47,7 +47,14 @@ export function completeTask(
     case 'simulation': {
       const progress = deriveQuestionProgress(history.sessions);
       const { questionCount } = EXAM_FORMATS[kind];
-      const draw = drawExamQuestions({ domains, questions, questionCount, progress, random });
+      const draw = drawExamQuestions({
+        mode: kind,
+        domains,
+        questions,
+        questionCount,
+        progress,
+        random,
+      });
       return appendSession(buildScoredExam(drawAnswers(draw), startMs, kind));
     }
     case 'lab': {

@@ -4,6 +4,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useLayout } from '../../ui/useLayout';
 import { formatPercent, getScoreAppearance } from './scoreAppearance';
 
 type Props = {
@@ -18,6 +19,7 @@ type Props = {
 };
 
 export function ScoreBarRow({ title, percent, valueLabel, leading, onPress }: Props) {
+  const { isCrowded } = useLayout();
   const variant = leading ? 'control' : 'caption';
   const spokenValue = valueLabel ?? (percent === null ? 'no answers' : formatPercent(percent));
   return (
@@ -26,7 +28,7 @@ export function ScoreBarRow({ title, percent, valueLabel, leading, onPress }: Pr
       onPress={onPress}
       style={styles.row}
     >
-      {leading}
+      {!isCrowded && leading}
       <Stack gap={4} isFlexible>
         <Row gap={8} align="flex-end">
           <Text variant={variant} weight="medium" isFlexible>

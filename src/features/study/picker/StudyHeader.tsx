@@ -3,23 +3,29 @@ import { SearchButton } from '../../../flows/SearchButton';
 import { useAppNavigation } from '../../../routes';
 import { Button } from '../../../ui/Button';
 import { TabHeader } from '../../../ui/headers';
+import { IconButton } from '../../../ui/IconButton';
 import { useLayout } from '../../../ui/useLayout';
 
 export function StudyHeader() {
   const navigation = useAppNavigation();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isCrowded } = useLayout();
+  const openReference = () => navigation.navigate('ReferenceIndex');
   return (
     <TabHeader
       title="Study"
       trailing={
         <>
-          <Button
-            label="Reference"
-            icon={isNarrow ? undefined : Library}
-            variant="secondary"
-            isSmall
-            onPress={() => navigation.navigate('ReferenceIndex')}
-          />
+          {isCrowded ? (
+            <IconButton icon={Library} label="Reference" tone="primary" onPress={openReference} />
+          ) : (
+            <Button
+              label="Reference"
+              icon={isNarrow ? undefined : Library}
+              variant="secondary"
+              isSmall
+              onPress={openReference}
+            />
+          )}
           <SearchButton />
         </>
       }
