@@ -20,6 +20,7 @@ export const deviceServices: Services = {
   createUuid: randomUUID,
   pickFile,
   shareJsonFile,
+  deleteSharedFiles,
   playHaptic: (kind) => void HAPTIC_PLAYERS[kind](),
   setKeepAwake: (isEnabled) => void (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
 };
