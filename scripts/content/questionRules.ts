@@ -18,7 +18,7 @@ function getTopics({ objectiveId }: Question) {
   return objectives.find(({ id }) => id === objectiveId)?.topics ?? [];
 }
 
-export function listQuestionTexts({ scenario, prompt, explanation, options }: Question): string[] {
+function listQuestionTexts({ scenario, prompt, explanation, options }: Question): string[] {
   return [scenario, prompt, explanation, ...options.flatMap(({ text, rationale }) => [text, rationale])];
 }
 

@@ -4,8 +4,7 @@ export const FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown().optional() });
 
-export type DecodeResult<T> =
-  { status: 'valid'; data: T } | { status: 'corrupt' } | { status: 'newer' };
+type DecodeResult<T> = { status: 'valid'; data: T } | { status: 'corrupt' } | { status: 'newer' };
 
 export function encodeValue(data: unknown): string {
   return JSON.stringify({ version: FORMAT_VERSION, data });

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../src/services/services';
 
-export type MemoryStorage = KeyValueStorage & { values: Map<string, string> };
+type MemoryStorage = KeyValueStorage & { values: Map<string, string> };
 
 export function createMemoryStorage(entries: Iterable<[string, string]> = []): MemoryStorage {
   const values = new Map(entries);

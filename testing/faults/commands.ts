@@ -21,7 +21,7 @@ import { selectOpenStudySession, selectUnfinishedExam } from '../../src/state/se
 import { decodeBackup } from '../../src/storage/backupFile';
 import { createAnswerId, listAnswerIds, type AnswerModel } from './answerModel';
 
-export type CommandContext = AppStore & {
+type CommandContext = AppStore & {
   model: AnswerModel;
   random: Random;
   /** Every backup that the sequence has shared, also before a restart or a deletion. */

@@ -9,7 +9,7 @@ import type { QuestionProgress } from '../stats/questionProgress';
 import { interleaveDomains } from '../study/selectQuestions';
 import type { Timestamp } from '../time/timestamp';
 
-export type CardState = { box: number; dueAt: Timestamp; lastGrade: CardGrade };
+type CardState = { box: number; dueAt: Timestamp; lastGrade: CardGrade };
 
 export const FIRST_BOX = 1;
 const INTERVAL_DAYS_BY_BOX = [0, 1, 3, 7, 14];

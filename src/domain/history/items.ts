@@ -75,7 +75,7 @@ export type CardGrade = (typeof CARD_GRADES)[number];
 export type QuestionItem = z.infer<typeof questionItemSchema>;
 export type PbqItem = z.infer<typeof pbqItemSchema>;
 export type LabItem = z.infer<typeof labItemSchema>;
-export type FlashcardItem = z.infer<typeof flashcardItemSchema>;
+type FlashcardItem = z.infer<typeof flashcardItemSchema>;
 
 export function createQuestionItem({ id, objectiveId }: Question): QuestionItem {
   return {

@@ -26,7 +26,7 @@ export function getReferenceAnswer(task: PbqTask): PbqAnswer {
   }
 }
 
-export type PbqProgress = { filledCount: number; inputCount: number };
+type PbqProgress = { filledCount: number; inputCount: number };
 
 /** Counts the slots, steps or fields that hold well-formed input, correct or not. */
 export function getPbqProgress(task: PbqTask, answer: PbqAnswer | null): PbqProgress {

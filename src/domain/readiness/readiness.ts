@@ -6,8 +6,8 @@ import { isLikelyPass } from '../exam/scoring';
 import { forecastScore, type Forecast } from './forecast';
 import type { FreshAnswer } from './freshAnswers';
 
-export const MIN_ANSWER_COUNT = 50;
-export const MIN_DOMAIN_ANSWER_COUNT = 3;
+const MIN_ANSWER_COUNT = 50;
+const MIN_DOMAIN_ANSWER_COUNT = 3;
 export const MAX_ANSWER_AGE_DAYS = 90;
 
 export type EvidenceGap = {

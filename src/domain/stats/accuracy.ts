@@ -11,7 +11,7 @@ export type Accuracy = {
   byTopic: Map<string | undefined, Tally>;
 };
 
-export type ObjectiveAccuracy = { objective: Objective; percent: number; attemptCount: number };
+type ObjectiveAccuracy = { objective: Objective; percent: number; attemptCount: number };
 
 const STUDY_NEXT_COUNT = 3;
 

@@ -2,7 +2,7 @@ import type { NetworkState } from '../network/networkState';
 import type { Suggestion } from './parameters';
 import { suggestNextTokens } from './suggestions';
 
-export type CompletionContext = {
+type CompletionContext = {
   deviceId: string;
   state: NetworkState;
   documentedState: NetworkState;

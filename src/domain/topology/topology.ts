@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_COLUMN = 3;
+const MAX_COLUMN = 3;
 
 const nodeSchema = z.strictObject({
   /** Also the displayed name. */
