@@ -1,23 +1,42 @@
-import { getElement, replaceElement } from '../collections/arrays';
+import { getElement, moveElement, replaceElement } from '../collections/arrays';
 import { createSeededRandom, shuffleElements } from '../random/random';
 import type { PbqAnswer } from './answer';
 import type { OrderStep, OrderTask } from './task';
 
-/** Returns a derangement: no step is at its correct index. */
-function shuffleSteps({ steps }: OrderTask, seed: number): OrderStep[] {
+/**
+ * A step is in order at its own index, or directly after its predecessor in `task`. One displaced
+ * step, which shifts the index of the others, therefore costs only two parts.
+ */
+export function isStepInOrder(
+  task: OrderTask,
+  arrangedSteps: readonly OrderStep[],
+  step: OrderStep,
+): boolean {
+  const index = arrangedSteps.indexOf(step);
+  const expectedIndex = task.steps.indexOf(step);
+  const followsPredecessor =
+    index > 0 && arrangedSteps[index - 1] === task.steps[expectedIndex - 1];
+  return index === expectedIndex || followsPredecessor;
+}
+
+/** Returns a permutation in which no step is in order. */
+function shuffleSteps(task: OrderTask, seed: number): OrderStep[] {
   const random = createSeededRandom(seed);
-  let shuffledSteps = steps;
-  while (shuffledSteps.some((step, index) => step === steps[index])) {
-    shuffledSteps = shuffleElements(steps, random);
+  let shuffledSteps = task.steps;
+  while (task.steps.some((step) => isStepInOrder(task, shuffledSteps, step))) {
+    shuffledSteps = shuffleElements(task.steps, random);
   }
   return shuffledSteps;
 }
 
+export function listAnsweredSteps(task: OrderTask, answer: PbqAnswer | null): OrderStep[] {
+  const stepIds = answer?.kind === 'order' ? answer.stepIds : [];
+  return stepIds.flatMap((id) => task.steps.find((step) => step.id === id) ?? []);
+}
+
 /** Returns the steps as displayed. Steps that `answer` lacks follow in their initial order. */
 export function arrangeSteps(task: OrderTask, answer: PbqAnswer | null, seed: number): OrderStep[] {
-  const stepIds = answer?.kind === 'order' ? answer.stepIds : [];
-  const answeredSteps = stepIds.flatMap((id) => task.steps.find((step) => step.id === id) ?? []);
-  return [...new Set([...answeredSteps, ...shuffleSteps(task, seed)])];
+  return [...new Set([...listAnsweredSteps(task, answer), ...shuffleSteps(task, seed)])];
 }
 
 export function moveStep(
@@ -26,8 +45,7 @@ export function moveStep(
   toIndex: number,
 ): PbqAnswer {
   const stepIds = steps.map(({ id }) => id);
-  stepIds.splice(toIndex, 0, ...stepIds.splice(fromIndex, 1));
-  return { kind: 'order', stepIds };
+  return { kind: 'order', stepIds: moveElement(stepIds, fromIndex, toIndex) };
 }
 
 export function swapSteps(

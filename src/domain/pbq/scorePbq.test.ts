@@ -25,8 +25,11 @@ describe('scoring', () => {
     }
   });
 
-  test('an answer of another kind, or with unknown ids, earns nothing', () => {
+  test('an answer of another kind earns nothing', () => {
     expect(scorePbq(matchTask, getReferenceAnswer(orderTask)).correctPartCount).toBe(0);
+  });
+
+  test('an answer with unknown ids earns nothing', () => {
     expect(scorePbq(orderTask, { kind: 'order', stepIds: ['removed'] }).correctPartCount).toBe(0);
   });
 
@@ -44,6 +47,32 @@ describe('scoring', () => {
       correctPartCount: 4,
       partCount: 6,
     });
+  });
+
+  test('one displaced step costs two parts, however far it moves', () => {
+    fc.assert(
+      fc.property(fc.nat(5), fc.nat(5), (fromIndex, toIndex) => {
+        fc.pre(fromIndex !== toIndex);
+        const answer = moveStep(orderTask.steps, fromIndex, toIndex);
+        expect(scorePbq(orderTask, answer).correctPartCount).toBe(4);
+      }),
+    );
+  });
+
+  test('a shifted step that earns its part says why', () => {
+    expect(scorePbq(orderTask, moveStep(orderTask.steps, 5, 0)).parts[1]).toMatchObject({
+      isCorrect: true,
+      answerLines: ['Position 3, just after the step it should follow'],
+    });
+  });
+
+  test('the initial order earns nothing, whatever the seed', () => {
+    fc.assert(
+      fc.property(fc.constantFrom(...listPbqTasks('order')), fc.nat(), (task, seed) => {
+        const stepIds = arrangeSteps(task, null, seed).map(({ id }) => id);
+        expect(scorePbq(task, { kind: 'order', stepIds }).correctPartCount).toBe(0);
+      }),
+    );
   });
 
   test('arbitrary text in any fields of a configuration is scored without throwing', () => {

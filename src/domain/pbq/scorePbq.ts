@@ -5,6 +5,7 @@ import { createConfigReader } from './checks/configReader';
 import { runCheck } from './checks/runCheck';
 import { getFieldValues } from './fields';
 import { findAssignedChoice } from './matching';
+import { isStepInOrder, listAnsweredSteps } from './ordering';
 import type { ConfigTask, MatchTask, OrderTask, PbqTask } from './task';
 
 /** Its texts may hold `RichText` markup. */
@@ -38,17 +39,20 @@ function scoreMatchParts(task: MatchTask, answer: PbqAnswer | null): PartResult[
   });
 }
 
-function scoreOrderParts({ steps }: OrderTask, answer: PbqAnswer | null): PartResult[] {
-  const stepIds = answer?.kind === 'order' ? answer.stepIds : [];
-  return steps.map(({ id, text, explanation }, index) => {
-    const answeredStep = steps.find((step) => step.id === stepIds[index]);
+function scoreOrderParts(task: OrderTask, answer: PbqAnswer | null): PartResult[] {
+  const answeredSteps = listAnsweredSteps(task, answer);
+  return task.steps.map((step, expectedIndex) => {
+    const index = answeredSteps.indexOf(step);
+    const isCorrect = isStepInOrder(task, answeredSteps, step);
+    const suffix =
+      isCorrect && index !== expectedIndex ? ', just after the step it should follow' : '';
     return {
-      id,
-      label: `Position ${index + 1}`,
-      isCorrect: answeredStep?.id === id,
-      answerLines: answeredStep ? [answeredStep.text] : [],
-      expectedLines: [text],
-      explanation,
+      id: step.id,
+      label: step.text,
+      isCorrect,
+      answerLines: index === -1 ? [] : [`Position ${index + 1}${suffix}`],
+      expectedLines: [`Position ${expectedIndex + 1}`],
+      explanation: step.explanation,
     };
   });
 }

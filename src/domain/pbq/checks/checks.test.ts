@@ -143,6 +143,20 @@ describe('static routes', () => {
     );
   });
 
+  test('a backup route with an equal distance shares traffic with the primary', () => {
+    expect(findFailedParts('config-add-floating-route', { 'backup:distance': '1' })).toMatchObject([
+      { label: 'Traffic normally uses Fiber', failureReason: expect.stringMatching(/share/) },
+      { label: 'Backup distance' },
+    ]);
+  });
+
+  test('a backup route with distance 255 is not installed', () => {
+    expect(findFailedLabels('config-add-floating-route', { 'backup:distance': '255' })).toEqual([
+      'Traffic fails over to LTE',
+      'Backup distance',
+    ]);
+  });
+
   test('a backup route with a longer prefix takes traffic from the primary', () => {
     expect(findFailedLabels('config-add-floating-route', { 'primary:mask': '/16' })).toEqual([
       'Traffic normally uses Fiber',

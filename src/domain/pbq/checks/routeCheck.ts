@@ -1,16 +1,14 @@
-import { formatAddress } from '../../ipv4/address';
+import { moveElement } from '../../collections/arrays';
+import { formatAddress, type Ipv4Address } from '../../ipv4/address';
 import { formatCidr, getSubnet, requireCidr } from '../../ipv4/subnet';
 import { sendPacket, type PacketTrace } from '../../network/forwarding';
-import type { Network, StaticRoute } from '../../network/network';
+import { staticRouteSchema, type Network, type StaticRoute } from '../../network/network';
 import { simulateNetwork } from '../../network/simulateNetwork';
 import { stripMarkup } from '../../text/format';
 import { getFieldId } from '../fields';
 import type { ConfigColumn } from '../task';
 import { createCheckResult, type CheckResult, type NamedCheck } from './check';
 import type { ConfigReader } from './configReader';
-
-/** A route with distance 255 is never installed. */
-const MAX_DISTANCE = 254;
 
 /** Returns null for a route that a router would reject, such as one with host bits set. */
 function readRoute(reader: ConfigReader, columnId: string): StaticRoute | null {
@@ -19,12 +17,17 @@ function readRoute(reader: ConfigReader, columnId: string): StaticRoute | null {
   const distanceId = getFieldId(columnId, 'distance');
   const distance = reader.getText(distanceId) === '' ? 1 : reader.getNumber(distanceId);
   if (!cidr || getSubnet(cidr).network !== cidr.address || nextHop === null) return null;
-  if (!distance || distance > MAX_DISTANCE) return null;
-  return { destination: formatCidr(cidr), nextHop: formatAddress(nextHop), distance };
+  const route = { destination: formatCidr(cidr), nextHop: formatAddress(nextHop), distance };
+  return staticRouteSchema.safeParse(route).data ?? null;
 }
 
-function buildNetwork(reader: ConfigReader, failedPort: string | undefined): Network {
-  const { id, network, columns } = reader.task;
+/** Adds the routes in the order of `columns`. */
+function buildNetwork(
+  reader: ConfigReader,
+  columns: readonly ConfigColumn[],
+  failedPort: string | undefined,
+): Network {
+  const { id, network } = reader.task;
   if (!network) throw new Error(`task "${id}" has a routesDeliver check but no network`);
   return {
     links: network.links.filter(({ from, to }) => from !== failedPort && to !== failedPort),
@@ -39,7 +42,7 @@ function buildNetwork(reader: ConfigReader, failedPort: string | undefined): Net
 }
 
 /** Forwarding changes only at the boundaries of a route, so these addresses cover `destination`. */
-function listProbeAddresses(reader: ConfigReader, destination: string): number[] {
+function listProbeAddresses(reader: ConfigReader, destination: string): Ipv4Address[] {
   const { firstHost, lastHost } = getSubnet(requireCidr(destination));
   const boundaries = reader.task.columns
     .flatMap(({ id }) => reader.getCidr(id) ?? [])
@@ -52,7 +55,7 @@ function listProbeAddresses(reader: ConfigReader, destination: string): number[]
   ];
 }
 
-function findTraceFault(
+function findTraceFailure(
   { packet, drop, path, lastDeviceId }: PacketTrace,
   viaId: string | undefined,
 ): string | undefined {
@@ -75,18 +78,44 @@ function describeRoute(reader: ConfigReader, { id, nodeId }: ConfigColumn): stri
   return texts.some(Boolean) ? [`${nodeId}: \`${network} ${mask}\` via \`${nextHop}\``] : [];
 }
 
-export function checkRoutesDeliver(
+function findDeliveryFailure(
   { sourceId, destinations, viaId, failedPort }: NamedCheck<'routesDeliver'>,
   reader: ConfigReader,
-): CheckResult {
-  const state = simulateNetwork(buildNetwork(reader, failedPort));
-  const traces = destinations
+  columns: readonly ConfigColumn[],
+): string | undefined {
+  const state = simulateNetwork(buildNetwork(reader, columns, failedPort));
+  return destinations
     .flatMap((destination) => listProbeAddresses(reader, destination))
-    .map((destination) => sendPacket(state, sourceId, { protocol: 'icmp', destination }));
+    .map((destination) => sendPacket(state, sourceId, { protocol: 'icmp', destination }))
+    .map((trace) => findTraceFailure(trace, viaId))
+    .find(Boolean);
+}
+
+/**
+ * A router balances traffic over equal-cost routes, whereas the simulator uses the first. Each
+ * route is therefore also tried as the first.
+ */
+function findEqualCostFailure(
+  check: NamedCheck<'routesDeliver'>,
+  reader: ConfigReader,
+): string | undefined {
+  const { columns } = reader.task;
+  for (let index = 1; index < columns.length; index += 1) {
+    const failure = findDeliveryFailure(check, reader, moveElement(columns, index, 0));
+    if (failure) return `Routes with the same prefix and distance share the traffic. ${failure}`;
+  }
+  return undefined;
+}
+
+export function checkRoutesDeliver(
+  check: NamedCheck<'routesDeliver'>,
+  reader: ConfigReader,
+): CheckResult {
+  const { columns } = reader.task;
   return createCheckResult(
-    reader.task.columns
-      .filter(({ nodeId }) => nodeId === sourceId)
+    columns
+      .filter(({ nodeId }) => nodeId === check.sourceId)
       .flatMap((column) => describeRoute(reader, column)),
-    traces.map((trace) => findTraceFault(trace, viaId)).find(Boolean),
+    findDeliveryFailure(check, reader, columns) ?? findEqualCostFailure(check, reader),
   );
 }
