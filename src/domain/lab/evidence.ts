@@ -14,9 +14,12 @@ export type EvidenceOutput = {
   highlightRange: [start: number, end: number];
 };
 
-/** Matches whole words only, so that `10` is not found in `100`. Returns -1 when absent. */
+/**
+ * Matches whole words only, so that `10` is not found in `100`. A comma before a space, and the `#`
+ * before a port number, also end a word. Returns -1 when `phrase` is absent.
+ */
 function findPhraseIndex(line: string, phrase: string): number {
-  return ` ${line} `.replace(/, /g, '  ').indexOf(` ${phrase} `);
+  return ` ${line} `.replace(/,(?= )|#/g, ' ').indexOf(` ${phrase} `);
 }
 
 /** Runs the command. Returns null when its output does not show the fault. */

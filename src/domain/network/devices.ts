@@ -1,4 +1,13 @@
-import type { Device, DhcpScope, Host, Network, Router, Switch, SwitchPort } from './network';
+import type {
+  Device,
+  DhcpScope,
+  Host,
+  Network,
+  Router,
+  RouterInterface,
+  Switch,
+  SwitchPort,
+} from './network';
 
 export const HOST_PORT_NAME = 'eth0';
 export const DEFAULT_VLAN = 1;
@@ -29,6 +38,11 @@ export function listDhcpScopes(device: Device): DhcpScope[] {
 
 export function listSwitchPorts(device: Device): SwitchPort[] {
   return device.kind === 'switch' ? device.ports : [];
+}
+
+/** Lists a switch's ports or a router's interfaces. */
+export function listPorts(device: Device): (SwitchPort | RouterInterface)[] {
+  return device.kind === 'router' ? device.interfaces : listSwitchPorts(device);
 }
 
 /** A switch's VLAN database, which always includes the default VLAN. */

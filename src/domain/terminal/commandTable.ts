@@ -6,9 +6,9 @@ import { ipAddress } from './commands/ipAddress';
 import { ipconfig } from './commands/ipconfig';
 import { ipNeighbor } from './commands/ipNeighbor';
 import { ipRoute } from './commands/ipRoute';
+import { linuxNslookup } from './commands/linuxNslookup';
 import { linuxPing } from './commands/linuxPing';
 import { netstat } from './commands/netstat';
-import { nslookup } from './commands/nslookup';
 import { routePrint } from './commands/routePrint';
 import { showAccessLists } from './commands/showAccessLists';
 import { showArp } from './commands/showArp';
@@ -27,6 +27,7 @@ import { showVlan } from './commands/showVlan';
 import { telnet } from './commands/telnet';
 import { traceroute } from './commands/traceroute';
 import { tracert } from './commands/tracert';
+import { windowsNslookup } from './commands/windowsNslookup';
 import { windowsPing } from './commands/windowsPing';
 
 /** In the order of suggestion chips and `help`. */
@@ -55,7 +56,8 @@ const COMMANDS: readonly Command[] = [
   tracert,
   traceroute,
   dig,
-  nslookup,
+  windowsNslookup,
+  linuxNslookup,
   arp,
   netstat,
   routePrint,

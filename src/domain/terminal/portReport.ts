@@ -1,6 +1,6 @@
-import { findPeerPort, getUntaggedVlan, parseInterfaceName } from '../network/devices';
+import { findPeerPort, getUntaggedVlan, listPorts, parseInterfaceName } from '../network/devices';
 import { deriveMacAddress } from '../network/deviceState';
-import type { RouterInterface, SwitchPort } from '../network/network';
+import type { Device, RouterInterface, SwitchPort } from '../network/network';
 import { findActiveLink, type ActiveLink } from '../network/ports';
 import type { TerminalContext } from './command';
 
@@ -69,4 +69,8 @@ export function listPortReports(context: TerminalContext): PortReport[] {
   return device.ports.map((port) =>
     createPortReport(context, port, port.trunkVlans ? 'trunk' : String(getUntaggedVlan(port))),
   );
+}
+
+export function isPortShutdown(device: Device, portName: string): boolean {
+  return listPorts(device).some(({ name, isShutdown }) => name === portName && isShutdown);
 }

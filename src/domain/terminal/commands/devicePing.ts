@@ -5,7 +5,11 @@ import { resolveTarget, sendEchoRequests } from '../probing';
 
 export const UNRECOGNIZED_HOST_MESSAGE = '% Unrecognized host or address.';
 
-const SYMBOLS: Record<ProbeResult['outcome'], { symbol: string; meaning: string }> = {
+type LegendEntry = { symbol: string; meaning: string };
+
+const NO_ARP_REPLY: LegendEntry = { symbol: '.', meaning: 'no ARP reply' };
+
+const LEGEND: Record<ProbeResult['outcome'], LegendEntry> = {
   reply: { symbol: '!', meaning: 'reply' },
   timeout: { symbol: '.', meaning: 'timed out' },
   sendFailed: { symbol: '.', meaning: 'no route to the network' },
@@ -16,6 +20,12 @@ const SYMBOLS: Record<ProbeResult['outcome'], { symbol: string; meaning: string 
   ttlExpired: { symbol: '&', meaning: 'TTL expired' },
 };
 
+/** `U` needs an ICMP error from another device. The sender's own ARP failure prints a dot. */
+function getLegendEntry(result: ProbeResult): LegendEntry {
+  const isLocalArpFailure = result.outcome === 'hostUnreachable' && result.linkCount === 0;
+  return isLocalArpFailure ? NO_ARP_REPLY : LEGEND[result.outcome];
+}
+
 export const devicePing: Command = {
   platforms: ['switch', 'router'],
   summary: 'Test whether a host answers',
@@ -24,14 +34,14 @@ export const devicePing: Command = {
     const target = resolveTarget(invocation);
     if (target.address === null) return [UNRECOGNIZED_HOST_MESSAGE];
     const results = sendEchoRequests(invocation, target.address, 5);
-    const symbols = results.map(({ outcome }) => SYMBOLS[outcome]);
+    const entries = results.map(getLegendEntry);
     const replyCount = countWhere(results, ({ outcome }) => outcome === 'reply');
     const successPercent = (100 * replyCount) / results.length;
     return [
       `Sending ${results.length} ICMP Echos to ${target.addressText}:`,
-      symbols.map(({ symbol }) => symbol).join(''),
+      entries.map(({ symbol }) => symbol).join(''),
       `Success rate is ${successPercent} percent (${replyCount}/${results.length})`,
-      ...[...new Set(symbols)].map(({ symbol, meaning }) => `  ${symbol} = ${meaning}`),
+      ...[...new Set(entries)].map(({ symbol, meaning }) => `  ${symbol} = ${meaning}`),
     ];
   },
 };

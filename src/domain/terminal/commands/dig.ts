@@ -1,8 +1,7 @@
 import { formatAddress, parseAddress } from '../../ipv4/address';
 import { queryDns } from '../../network/dns';
+import { findCommunicationsError, formatServerSocket, NO_SERVERS_LINE } from '../bindOutput';
 import type { Command } from '../command';
-
-const UNREACHABLE_LINE = ';; no servers could be reached';
 
 export const dig: Command = {
   platforms: ['linux'],
@@ -12,13 +11,10 @@ export const dig: Command = {
   run({ state, device, dnsServer, tokens }) {
     const name = `${(tokens.get('<name>') ?? '').replace(/\.$/, '')}.`;
     const server = parseAddress(tokens.get('<@server>')?.slice(1) ?? '') ?? dnsServer;
-    if (server === null) return [UNREACHABLE_LINE];
-    const serverText = `${formatAddress(server)}#53`;
+    if (server === null) return [NO_SERVERS_LINE];
     const result = queryDns(state, device.id, name, server);
-    if (result.outcome !== 'answer' && result.outcome !== 'nameError') {
-      const cause = result.outcome === 'refused' ? 'connection refused' : 'timed out';
-      return [`;; communications error to ${serverText}:`, `;;   ${cause}`, UNREACHABLE_LINE];
-    }
+    const errorLines = findCommunicationsError(server, result);
+    if (errorLines) return errorLines;
     const answers = result.outcome === 'answer' ? [formatAddress(result.address)] : [];
     if (tokens.has('+short')) return answers;
     return [
@@ -26,7 +22,7 @@ export const dig: Command = {
       ';; QUESTION SECTION:',
       `;${name} IN A`,
       ...answers.flatMap((answer) => [';; ANSWER SECTION:', `${name} 300 IN A ${answer}`]),
-      `;; SERVER: ${serverText} (UDP)`,
+      `;; SERVER: ${formatServerSocket(server)} (UDP)`,
     ];
   },
 };

@@ -34,13 +34,15 @@ export const linuxPing: Command = {
     const results = sendEchoRequests(invocation, target.address, 4);
     if (results[0]?.outcome === 'sendFailed') return ['ping: connect: Network is unreachable'];
     const receivedCount = countWhere(results, ({ outcome }) => outcome === 'reply');
+    const errorCount = countWhere(results, (result) => 'responder' in result) - receivedCount;
+    const lossPercent = Math.round(100 - (100 * receivedCount) / results.length);
     return [
       `PING ${target.name ?? target.addressText} (${target.addressText})`,
       ...results.flatMap(formatResult),
       '',
       `--- ${target.addressText} ping statistics ---`,
       `${results.length} packets transmitted, ${receivedCount} received,`,
-      `${Math.round(100 - (100 * receivedCount) / results.length)}% packet loss`,
+      `${errorCount > 0 ? `+${errorCount} errors, ` : ''}${lossPercent}% packet loss`,
     ];
   },
 };

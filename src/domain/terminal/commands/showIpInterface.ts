@@ -1,13 +1,16 @@
 import { formatAddress } from '../../ipv4/address';
 import { formatCidr } from '../../ipv4/subnet';
+import type { Device } from '../../network/network';
 import type { IpInterface } from '../../network/networkState';
 import type { Command } from '../command';
 import { formatUnknownInterface, matchesInterfaceName } from '../parameters';
+import { isPortShutdown } from '../portReport';
 
-function formatInterface(ipInterface: IpInterface): string[] {
+function formatInterface(device: Device, ipInterface: IpInterface): string[] {
   const { name, isUp, cidr, dhcpRelay, inboundAcl, outboundAcl } = ipInterface;
+  const downStatus = isPortShutdown(device, name) ? 'administratively down' : 'down';
   return [
-    `${name} is ${isUp ? 'up' : 'down'}`,
+    `${name} is ${isUp ? 'up' : downStatus}`,
     `  Internet address is ${cidr ? formatCidr(cidr) : 'not set'}`,
     `  Helper address is ${dhcpRelay === null ? 'not set' : formatAddress(dhcpRelay)}`,
     `  Inbound access list is ${inboundAcl?.name ?? 'not set'}`,
@@ -24,6 +27,7 @@ export const showIpInterface: Command = {
     const matches = interfaces.filter(
       ({ name }) => token === undefined || matchesInterfaceName(name, token),
     );
-    return matches.length > 0 ? matches.flatMap(formatInterface) : formatUnknownInterface(device);
+    if (matches.length === 0) return formatUnknownInterface(device);
+    return matches.flatMap((ipInterface) => formatInterface(device, ipInterface));
   },
 };

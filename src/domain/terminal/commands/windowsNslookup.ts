@@ -15,8 +15,8 @@ function formatResult(result: DnsResult, question: string): string[] {
   }
 }
 
-export const nslookup: Command = {
-  platforms: ['windows', 'linux'],
+export const windowsNslookup: Command = {
+  platforms: ['windows'],
   summary: 'Look up a name; add a server to ask it',
   syntaxes: ['nslookup <name>', 'nslookup <name> <address>'],
   run({ state, device, dnsServer, tokens }) {
