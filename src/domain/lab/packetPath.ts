@@ -18,7 +18,17 @@ export type PacketPath = {
   outcome: 'stopped' | 'lossy' | 'leaked';
 };
 
-type Exchange = { label: string; isAffected: boolean; path: string[]; actual: Connection };
+type Exchange = {
+  requestLabel: string;
+  replyName: string;
+  isAffected: boolean;
+  /** The path of the request when nothing stops it. */
+  path: string[];
+  actual: Connection;
+};
+
+/** `leased` is `faulted` after `assignHealthyLease`. */
+type NetworkStates = Record<'healthy' | 'faulted' | 'leased', NetworkState>;
 
 function formatOptionalAddress(address: Ipv4Address | null): string | undefined {
   return address === null ? undefined : formatAddress(address);
@@ -43,43 +53,74 @@ function assignHealthyLease(
   );
 }
 
-/** Lists the exchanges that using a service depends on: the service itself, DNS and DHCP. */
+function traceUdp(
+  { healthy, leased }: NetworkStates,
+  sourceId: string,
+  destination: Ipv4Address,
+  port: number,
+): Pick<Exchange, 'path' | 'actual'> {
+  const query = { sourceId, destination, protocol: 'udp', port } as const;
+  return {
+    path: testConnection(healthy, query).request.path,
+    actual: testConnection(leased, query),
+  };
+}
+
+function traceDhcp(states: NetworkStates, { hostId }: ServiceRequirement): Exchange | null {
+  const { addressOrigin } = getDeviceState(states.healthy, hostId);
+  if (addressOrigin.kind !== 'lease') return null;
+  return {
+    requestLabel: 'DHCP request',
+    replyName: 'DHCP reply',
+    isAffected: getDeviceState(states.faulted, hostId).addressOrigin.kind !== 'lease',
+    ...traceUdp(states, hostId, addressOrigin.serverAddress, DHCP_SERVER_PORT),
+  };
+}
+
+function traceDns(states: NetworkStates, reported: ServiceRequirement): Exchange | null {
+  const { healthy, leased } = states;
+  const { dnsServer } = getDeviceState(healthy, reported.hostId);
+  if (dnsServer === null || reported.service.name === undefined) return null;
+  return {
+    requestLabel: 'DNS query',
+    replyName: 'DNS reply',
+    isAffected:
+      resolveServiceAddress(leased, reported) !== resolveServiceAddress(healthy, reported),
+    ...traceUdp(states, reported.hostId, dnsServer, DNS_PORT),
+  };
+}
+
+function traceService(
+  { healthy, leased }: NetworkStates,
+  reported: ServiceRequirement,
+): Exchange | null {
+  const address = resolveServiceAddress(healthy, reported);
+  if (address === null) return null;
+  const actual = connectToService(leased, reported, address);
+  const isLeak = reported.kind === 'blocked';
+  const delivered = isLeak ? actual : connectToService(healthy, reported, address);
+  return {
+    requestLabel: `Request to ${reported.service.targetId}`,
+    replyName: 'Reply',
+    isAffected: isLeak || actual.failure !== null || actual.isLossy,
+    path: delivered.request.path,
+    actual,
+  };
+}
+
+/** Lists the exchanges that using a service depends on, in the order that a client makes them. */
 function listExchanges(
   faulted: NetworkState,
   healthy: NetworkState,
   reported: ServiceRequirement,
 ): Exchange[] {
-  const { hostId: sourceId, service } = reported;
-  const leased = assignHealthyLease(faulted, healthy, sourceId);
-  const { dnsServer, addressOrigin } = getDeviceState(healthy, sourceId);
-  const serviceAddress = resolveServiceAddress(healthy, reported);
-  if (serviceAddress === null || dnsServer === null) return [];
-
-  const actual = connectToService(leased, reported, serviceAddress);
-  const label = `Request to ${service.targetId}`;
-  if (reported.kind === 'blocked')
-    return [{ label, isAffected: true, path: actual.request.path, actual }];
-
-  const traceUdp = (destination: Ipv4Address, port: number) => {
-    const query = { sourceId, destination, protocol: 'udp', port } as const;
-    return {
-      path: testConnection(healthy, query).request.path,
-      actual: testConnection(leased, query),
-    };
-  };
-  const { path } = connectToService(healthy, reported, serviceAddress).request;
-  const exchanges = [
-    { label, isAffected: actual.failure !== null || actual.isLossy, path, actual },
-    {
-      label: 'DNS query',
-      isAffected: resolveServiceAddress(leased, reported) !== serviceAddress,
-      ...traceUdp(dnsServer, DNS_PORT),
-    },
-  ];
-  if (addressOrigin.kind !== 'lease') return exchanges;
-  const isAffected = getDeviceState(faulted, sourceId).addressOrigin.kind !== 'lease';
-  const dhcpTrace = traceUdp(addressOrigin.serverAddress, DHCP_SERVER_PORT);
-  return [...exchanges, { label: 'DHCP request', isAffected, ...dhcpTrace }];
+  const leased = assignHealthyLease(faulted, healthy, reported.hostId);
+  const states = { healthy, faulted, leased };
+  return [
+    traceDhcp(states, reported),
+    traceDns(states, reported),
+    traceService(states, reported),
+  ].filter((exchange) => exchange !== null);
 }
 
 /** A path through a router on a trunk crosses a switch twice; `actualPath` selects the crossing. */
@@ -88,7 +129,7 @@ function findStopIndex(deviceIds: string[], faultDeviceId: string, actualPath: s
   return laterIndex === -1 ? deviceIds.indexOf(faultDeviceId) : laterIndex;
 }
 
-/** Returns the first exchange that the fault breaks on its way through `faultDeviceId`. */
+/** Traces the first exchange that the fault breaks. `faulted` must have no other fault. */
 export function tracePacketPath(
   faulted: NetworkState,
   healthy: NetworkState,
@@ -104,7 +145,7 @@ export function tracePacketPath(
   const deviceIds = isReply ? [...exchange.path].reverse() : exchange.path;
   const outageOutcome = isLossy && !failure ? 'lossy' : 'stopped';
   return {
-    label: isReply ? `Reply from ${request.lastDeviceId}` : exchange.label,
+    label: isReply ? `${exchange.replyName} from ${request.lastDeviceId}` : exchange.requestLabel,
     deviceIds,
     stopIndex: findStopIndex(deviceIds, faultDeviceId, (isReply && reply ? reply : request).path),
     outcome: reported.kind === 'blocked' ? 'leaked' : outageOutcome,

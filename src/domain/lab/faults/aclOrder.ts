@@ -3,6 +3,7 @@ import { listRouters } from '../../network/devices';
 import type { Acl, Router } from '../../network/network';
 import type { FaultDefinition, FaultVariant } from '../faultDefinition';
 import { createEvidence } from '../faultTargets';
+import { SYMPTOMS } from '../symptoms';
 
 /** Moves each rule above each earlier rule that has the opposite action. */
 function listMoves(router: Router, { name: aclName, rules }: Acl): FaultVariant[] {
@@ -34,10 +35,7 @@ export const aclOrder: FaultDefinition = {
   objectiveId: '5.3',
   topic: 'VLAN and ACL faults',
   minLevel: 2,
-  symptoms: [
-    "After yesterday's security cleanup, {host} can't {action}.",
-    "Since last night's router maintenance, {host} can't {action}.",
-  ],
+  symptoms: [SYMPTOMS.securityCleanup, SYMPTOMS.routerMaintenance, SYMPTOMS.linkUp],
   leakSymptom: 'A security scan found that {host} can {action}, which policy forbids.',
   hints: [
     "Ping tests only ICMP. Test the name lookup and the service's own port as well.",

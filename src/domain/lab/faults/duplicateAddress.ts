@@ -3,16 +3,14 @@ import { removePrefixLength } from '../addressPlan';
 import type { FaultDefinition } from '../faultDefinition';
 import { changeAddressing, createEvidence, listStaticHosts } from '../faultTargets';
 import { isClient } from '../site';
+import { SYMPTOMS } from '../symptoms';
 
 export const duplicateAddress: FaultDefinition = {
   title: 'Duplicate IP address',
   objectiveId: '5.3',
   topic: 'Addressing faults',
   minLevel: 1,
-  symptoms: [
-    "{host} showed a network warning at startup, and now it can't {action}.",
-    "{host} was set up from another device's notes, and it can't {action}.",
-  ],
+  symptoms: [SYMPTOMS.hostSetup, SYMPTOMS.newDevices, SYMPTOMS.powerOutage],
   hints: [
     'Start with the address that {host} is really using.',
     "Compare {host}'s static address with the others in its VLAN.",

@@ -2,6 +2,7 @@ import { formatAddress, requireAddress } from '../../ipv4/address';
 import { listRouters } from '../../network/devices';
 import type { FaultDefinition, FaultVariant } from '../faultDefinition';
 import { createEvidence } from '../faultTargets';
+import { SYMPTOMS } from '../symptoms';
 
 /** How many of the drawn clients still get a lease. */
 const SERVED_CLIENT_COUNTS = [0, 1];
@@ -11,10 +12,7 @@ export const exhaustedScope: FaultDefinition = {
   objectiveId: '5.3',
   topic: 'Addressing faults',
   minLevel: 2,
-  symptoms: [
-    "Several new people started this week. {host} was switched on last today and can't {action}.",
-    "{host} can't {action} on busy days like today. On quiet days it has no trouble.",
-  ],
+  symptoms: [SYMPTOMS.newDevices, SYMPTOMS.routerMaintenance, SYMPTOMS.cableSwap],
   hints: [
     'Start with the address that {host} is really using.',
     'The DHCP server is reachable. Check whether it has anything left to offer.',

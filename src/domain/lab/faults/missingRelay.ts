@@ -1,16 +1,14 @@
 import { listRouters } from '../../network/devices';
 import type { FaultDefinition } from '../faultDefinition';
 import { changeRouterInterface, createEvidence } from '../faultTargets';
+import { SYMPTOMS } from '../symptoms';
 
 export const missingRelay: FaultDefinition = {
   title: 'Missing DHCP relay',
   objectiveId: '3.4',
   topic: 'DHCP and SLAAC',
   minLevel: 2,
-  symptoms: [
-    "Since the router was replaced over the weekend, {host} can't {action}.",
-    "{host} was restarted this morning. Now it shows limited connectivity and can't {action}.",
-  ],
+  symptoms: [SYMPTOMS.routerMaintenance, SYMPTOMS.powerOutage, SYMPTOMS.cableSwap],
   hints: [
     'Start with the address that {host} is really using.',
     'DHCP requests are broadcasts, and the DHCP server is in another subnet.',

@@ -2,16 +2,14 @@ import { listRouters } from '../../network/devices';
 import type { FaultDefinition, FaultVariant } from '../faultDefinition';
 import { createEvidence } from '../faultTargets';
 import { isClient } from '../site';
+import { SYMPTOMS } from '../symptoms';
 
 export const missingReturnRoute: FaultDefinition = {
   title: 'Missing return route',
   objectiveId: '5.3',
   topic: 'Routing faults',
   minLevel: 2,
-  symptoms: [
-    "A router restarted after a power cut. Since then {host} can't {action}.",
-    "Since last night's router maintenance, {host} can't {action}.",
-  ],
+  symptoms: [SYMPTOMS.routerMaintenance, SYMPTOMS.powerOutage, SYMPTOMS.backupRestore],
   hints: [
     'Ping outward one router at a time, from both ends.',
     'A request can arrive and still get no answer. Does every router know the way back to {host}?',

@@ -1,15 +1,13 @@
 import type { FaultDefinition } from '../faultDefinition';
 import { changeSwitchPort, createEvidence, listCabledPorts } from '../faultTargets';
+import { SYMPTOMS } from '../symptoms';
 
 export const missingTrunkVlan: FaultDefinition = {
   title: 'VLAN missing from a trunk',
   objectiveId: '2.2',
   topic: 'Trunks and tagging',
   minLevel: 2,
-  symptoms: [
-    "Since last night's switch maintenance, {host} can't {action}.",
-    "{host} can't {action}. Every light in the wiring closet is green.",
-  ],
+  symptoms: [SYMPTOMS.switchMaintenance, SYMPTOMS.securityCleanup, SYMPTOMS.linkUp],
   hints: [
     'Work out which VLANs are affected and which still work.',
     'Follow the affected VLAN across every link between its devices and their gateway.',

@@ -2,16 +2,14 @@ import { listSwitches } from '../../network/devices';
 import { STATIC_RESERVATION_WATTS } from '../../network/power';
 import type { FaultDefinition } from '../faultDefinition';
 import { changeSwitchPort, createEvidence } from '../faultTargets';
+import { SYMPTOMS } from '../symptoms';
 
 export const poeBudgetExceeded: FaultDefinition = {
   title: 'PoE budget exceeded',
   objectiveId: '5.2',
   topic: 'PoE faults',
   minLevel: 2,
-  symptoms: [
-    "A spare switch port was prepared for new equipment yesterday. Now {host} can't {action}.",
-    "{host} can't {action}. The unit on the ceiling shows no lights at all.",
-  ],
+  symptoms: [SYMPTOMS.switchMaintenance, SYMPTOMS.powerOutage, SYMPTOMS.cableSwap],
   hints: [
     "Start at the physical layer: is the device that you can't reach even on?",
     'Add up the watts that the switch has handed out, and see which ports hold them.',

@@ -8,6 +8,7 @@ import {
   listCabledPorts,
 } from '../faultTargets';
 import type { Site } from '../site';
+import { SYMPTOMS } from '../symptoms';
 
 function describeShutdown(deviceId: string, portName: string) {
   return {
@@ -39,10 +40,7 @@ export const shutdownPort: FaultDefinition = {
   objectiveId: '5.2',
   topic: 'Counters and port status',
   minLevel: 1,
-  symptoms: [
-    "After yesterday's security cleanup, {host} can't {action}.",
-    "{host} can't {action}. Swapping cables made no difference.",
-  ],
+  symptoms: [SYMPTOMS.securityCleanup, SYMPTOMS.powerOutage, SYMPTOMS.cableSwap],
   hints: [
     'Start at the physical layer: is every link on the path up?',
     'A port that is down by accident and one that was turned off show different statuses.',

@@ -7,6 +7,7 @@ import {
   listCabledPorts,
   type CabledPort,
 } from '../faultTargets';
+import { SYMPTOMS } from '../symptoms';
 
 function setPeerSpeed({ peer, peerPortName }: CabledPort, speed: 100 | 1000): NetworkEdit[] {
   if (peer.kind === 'host') return [{ type: 'setHostLink', deviceId: peer.id, link: { speed } }];
@@ -27,10 +28,7 @@ export const speedMismatch: FaultDefinition = {
   objectiveId: '2.2',
   topic: 'Aggregation, speed, duplex',
   minLevel: 1,
-  symptoms: [
-    "A switch was replaced with a spare last night. Now {host} can't {action}.",
-    "{host} can't {action}. Swapping cables made no difference.",
-  ],
+  symptoms: [SYMPTOMS.switchMaintenance, SYMPTOMS.backupRestore, SYMPTOMS.cableSwap],
   hints: [
     'Start at the physical layer: is every link on the path up?',
     'One enabled port has a cable but no link. Compare the settings at its two ends.',

@@ -1,6 +1,7 @@
 import { listVlans } from '../../network/devices';
 import type { FaultDefinition } from '../faultDefinition';
 import { changeSwitchPort, createEvidence, listCabledPorts } from '../faultTargets';
+import { SYMPTOMS } from '../symptoms';
 
 export const wrongAccessVlan: FaultDefinition = {
   title: 'Wrong access VLAN',
@@ -8,8 +9,10 @@ export const wrongAccessVlan: FaultDefinition = {
   topic: 'VLAN and ACL faults',
   minLevel: 1,
   symptoms: [
-    "Some cables were moved to new switch ports this morning. Now {host} can't {action}.",
-    "{host} can't {action}. The cable is plugged in and the light is on.",
+    SYMPTOMS.switchMaintenance,
+    SYMPTOMS.securityCleanup,
+    SYMPTOMS.newDevices,
+    SYMPTOMS.linkUp,
   ],
   hints: [
     "A link can be up while the gateway stays out of reach. Find which device can't reach its gateway.",

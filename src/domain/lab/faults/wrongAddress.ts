@@ -3,6 +3,7 @@ import { removePrefixLength } from '../addressPlan';
 import type { FaultDefinition } from '../faultDefinition';
 import { changeAddressing, createEvidence, listStaticHosts } from '../faultTargets';
 import { getSegment } from '../site';
+import { SYMPTOMS } from '../symptoms';
 
 const THIRD_OCTET_STEP = 256;
 
@@ -11,10 +12,7 @@ export const wrongAddress: FaultDefinition = {
   objectiveId: '5.3',
   topic: 'Addressing faults',
   minLevel: 1,
-  symptoms: [
-    "Some machines were set up again by hand yesterday. Now {host} can't {action}.",
-    "{host} can't {action}. The cable is plugged in and the light is on.",
-  ],
+  symptoms: [SYMPTOMS.hostSetup, SYMPTOMS.readdressing, SYMPTOMS.linkUp],
   hints: [
     'Find out whether each end can reach its own gateway.',
     'Compare each static address with the documented subnet, octet by octet.',

@@ -4,6 +4,7 @@ import type { Router, StaticRoute } from '../../network/network';
 import { DEFAULT_DESTINATION } from '../../network/routing';
 import type { FaultDefinition } from '../faultDefinition';
 import { createEvidence } from '../faultTargets';
+import { SYMPTOMS } from '../symptoms';
 
 /** The two routers of a transit subnet are hosts 1 and 2. */
 const UNUSED_HOST_OFFSET = 4;
@@ -29,10 +30,7 @@ export const wrongDefaultRoute: FaultDefinition = {
   objectiveId: '5.3',
   topic: 'Routing faults',
   minLevel: 2,
-  symptoms: [
-    "A new circuit was installed yesterday. Now {host} can't {action}.",
-    "Since last night's router maintenance, {host} can't {action}.",
-  ],
+  symptoms: [SYMPTOMS.routerMaintenance, SYMPTOMS.readdressing, SYMPTOMS.backupRestore],
   hints: [
     'Trace the route, from the gateway if need be, and note the last router that behaves.',
     "Compare each router's gateway of last resort with its neighbors' documented addresses.",

@@ -3,16 +3,14 @@ import { getHostAddress, STALE_HOST_NUMBER } from '../addressPlan';
 import type { FaultDefinition } from '../faultDefinition';
 import { createEvidence } from '../faultTargets';
 import { getStaticAddress, isClient } from '../site';
+import { SYMPTOMS } from '../symptoms';
 
 export const wrongDnsRecord: FaultDefinition = {
   title: 'Wrong DNS record',
   objectiveId: '3.4',
   topic: 'DNS records',
   minLevel: 2,
-  symptoms: [
-    "Some equipment got new addresses over the weekend. Now {host} can't {action}.",
-    "A server was restored from an old backup last night. Now {host} can't {action}.",
-  ],
+  symptoms: [SYMPTOMS.readdressing, SYMPTOMS.backupRestore, SYMPTOMS.linkUp],
   hints: [
     'Try the destination by its address, then by its name.',
     'Compare the address that the name resolves to with the documentation.',

@@ -1,16 +1,14 @@
 import type { FaultDefinition } from '../faultDefinition';
 import { changeAddressing, createEvidence, listStaticHosts } from '../faultTargets';
 import { getSegment, isClient } from '../site';
+import { SYMPTOMS } from '../symptoms';
 
 export const wrongDnsServer: FaultDefinition = {
   title: 'Wrong DNS server',
   objectiveId: '5.5',
   topic: 'Path and DNS commands',
   minLevel: 1,
-  symptoms: [
-    "An old server was retired on Friday. Since then {host} can't {action}.",
-    "{host} can't {action}. After a long wait it says the address can't be found.",
-  ],
+  symptoms: [SYMPTOMS.hostSetup, SYMPTOMS.readdressing, SYMPTOMS.backupRestore],
   hints: [
     'Try the destination by its address, then by its name.',
     'Check which server {host} asks when it looks up a name.',

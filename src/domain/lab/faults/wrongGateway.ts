@@ -1,16 +1,14 @@
 import type { FaultDefinition } from '../faultDefinition';
 import { changeAddressing, createEvidence, listStaticHosts } from '../faultTargets';
 import { getSegment } from '../site';
+import { SYMPTOMS } from '../symptoms';
 
 export const wrongGateway: FaultDefinition = {
   title: 'Wrong default gateway',
   objectiveId: '5.3',
   topic: 'Gateway and mask faults',
   minLevel: 1,
-  symptoms: [
-    "Since the router was replaced over the weekend, {host} can't {action}.",
-    "Some machines were set up again by hand yesterday. Now {host} can't {action}.",
-  ],
+  symptoms: [SYMPTOMS.hostSetup, SYMPTOMS.readdressing, SYMPTOMS.backupRestore],
   hints: [
     'Test a device in the same subnet, then one in another subnet.',
     'Both ends need a working gateway: one for the request and one for the reply.',

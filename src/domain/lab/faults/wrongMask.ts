@@ -3,6 +3,7 @@ import { getMask, requireCidr } from '../../ipv4/subnet';
 import { removePrefixLength, SITE_PREFIX_LENGTH, STATIC_BLOCK_PREFIX_LENGTH } from '../addressPlan';
 import type { FaultDefinition } from '../faultDefinition';
 import { changeAddressing, createEvidence, listStaticHosts } from '../faultTargets';
+import { SYMPTOMS } from '../symptoms';
 
 const WRONG_MASKS = [
   {
@@ -18,10 +19,7 @@ export const wrongMask: FaultDefinition = {
   objectiveId: '5.3',
   topic: 'Gateway and mask faults',
   minLevel: 1,
-  symptoms: [
-    "A contractor retyped some network settings last night. Now {host} can't {action}.",
-    "{host} can't {action}, although it shows as connected.",
-  ],
+  symptoms: [SYMPTOMS.hostSetup, SYMPTOMS.readdressing, SYMPTOMS.linkUp],
   hints: [
     'Test a device in the same subnet, then one in another subnet.',
     'A host uses its mask to decide what is local. Compare each mask with the documentation.',
