@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { createRange, getElement, groupBy } from '../../src/domain/collections/arrays';
-import { applyEdits } from '../../src/domain/lab/edits';
 import { generateTicketOfKind } from '../../src/domain/lab/generateTicket';
+import { getHealthyNetwork } from '../../src/domain/lab/healthyNetwork';
 import type { FaultKind } from '../../src/domain/lab/ticket';
 import { createSeededRandom } from '../../src/domain/random/random';
 import { compareNetwork, isDisagreement, type Comparison } from './compareNetwork';
@@ -35,11 +35,10 @@ function formatDisagreement({
 
 async function compareSeed(seed: number): Promise<Comparison[]> {
   const kind = getElement(COMPARED_KINDS, seed % COMPARED_KINDS.length);
-  const { network, faults, siteName } = generateTicketOfKind(kind, createSeededRandom(seed));
+  const ticket = generateTicketOfKind(kind, createSeededRandom(seed));
   const isRepaired = seed % REPAIRED_INTERVAL === 0;
-  const edits = isRepaired ? faults.flatMap(({ fixEdits }) => fixEdits) : [];
-  const comparisons = await compareNetwork(applyEdits(network, edits));
-  const label = `seed ${seed} (${siteName}, ${isRepaired ? 'repaired' : kind})`;
+  const comparisons = await compareNetwork(isRepaired ? getHealthyNetwork(ticket) : ticket.network);
+  const label = `seed ${seed} (${ticket.siteName}, ${isRepaired ? 'repaired' : kind})`;
   const disagreements = comparisons.filter(isDisagreement).map(formatDisagreement);
   if (disagreements.length > 0)
     throw new Error([`${label} disagrees:`, ...disagreements].join('\n'));

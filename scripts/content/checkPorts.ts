@@ -8,11 +8,19 @@ export function checkPorts(): Violation[] {
   const repeatedProtocols = findDuplicates(entries.map(({ protocol }) => protocol));
   const rules: Rules<PortFact> = {
     'unique-id': ({ id }) => repeatedIds.includes(id) && 'another entry has this id',
-    'unique-protocol': ({ protocol }) => repeatedProtocols.includes(protocol) && `another entry has protocol "${protocol}"`,
+    'unique-protocol': ({ protocol }) =>
+      repeatedProtocols.includes(protocol) && `another entry has protocol "${protocol}"`,
     'unique-port': ({ ports, alternatePorts = [], relatedPorts = [] }) =>
-      findDuplicates([...ports, ...alternatePorts, ...relatedPorts].map(String)).map((port) => `port ${port} is listed twice`),
+      findDuplicates([...ports, ...alternatePorts, ...relatedPorts].map(String)).map(
+        (port) => `port ${port} is listed twice`,
+      ),
     'alternate-explained': ({ alternatePorts = [], note }) =>
-      alternatePorts.filter((port) => !note.includes(String(port))).map((port) => `note does not mention alternate port ${port}`),
+      alternatePorts
+        .filter((port) => !note.includes(String(port)))
+        .map((port) => `note does not mention alternate port ${port}`),
   };
-  return [...violations, ...entries.flatMap((fact) => applyRules(rules, fact, { file, id: fact.id }))];
+  return [
+    ...violations,
+    ...entries.flatMap((fact) => applyRules(rules, fact, { file, id: fact.id })),
+  ];
 }

@@ -12,9 +12,16 @@ const REGULAR_CANVAS_WIDTH = 356;
 
 export function checkTopology(topology: Topology): string[] {
   const nodeIds = topology.nodes.map(({ id }) => id);
-  const referencedIds = [...topology.links.flatMap(({ from, to }) => [from, to]), ...(topology.zones ?? []).flatMap((zone) => zone.nodeIds)];
-  const invalidIds = [...findDuplicates(nodeIds), ...referencedIds.filter((id) => !nodeIds.includes(id))];
-  if (invalidIds.length > 0) return invalidIds.map((id) => `node id "${id}" is unknown or repeated`);
+  const referencedIds = [
+    ...topology.links.flatMap(({ from, to }) => [from, to]),
+    ...(topology.zones ?? []).flatMap((zone) => zone.nodeIds),
+  ];
+  const invalidIds = [
+    ...findDuplicates(nodeIds),
+    ...referencedIds.filter((id) => !nodeIds.includes(id)),
+  ];
+  if (invalidIds.length > 0)
+    return invalidIds.map((id) => `node id "${id}" is unknown or repeated`);
   return [NARROW_CANVAS_WIDTH, REGULAR_CANVAS_WIDTH].flatMap((width) =>
     findLayoutFaults(layoutTopology(topology, width)).map((fault) => `at width ${width}, ${fault}`),
   );
@@ -25,6 +32,7 @@ export function checkExhibit(exhibit: Exhibit): string | string[] | false {
   if (exhibit.kind === 'topology') return checkTopology(exhibit);
   if (exhibit.kind === 'terminal') return false;
   const minColumnWidths = getColumnWidths([exhibit.columns, ...exhibit.rows], 0, NARROW_FONT_SIZE);
-  const width = sumBy(minColumnWidths, (columnWidth) => columnWidth) + getTableInset(exhibit.columns.length);
+  const width =
+    sumBy(minColumnWidths, (columnWidth) => columnWidth) + getTableInset(exhibit.columns.length);
   return checkRange('table width', width, 0, NARROW_CANVAS_WIDTH + 2);
 }

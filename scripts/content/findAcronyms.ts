@@ -12,8 +12,28 @@ const IGNORED_PATTERNS = {
 
 const NON_ACRONYMS = {
   units: ['GB', 'GHz', 'KB', 'MB', 'MHz', 'TB'],
-  properNames: ['DomainKeys', 'IBM', 'JavaScript', 'macOS', 'MySQL', 'NetFlow', 'PortFast', 'SQLnet', 'US', 'WiFi'],
-  protocolKeywords: ['authNoPriv', 'GET', 'GetBulk', 'GetNext', 'noAuthNoPriv', 'NOTIFY', 'STARTTLS', 'StartTLS'],
+  properNames: [
+    'DomainKeys',
+    'IBM',
+    'JavaScript',
+    'macOS',
+    'MySQL',
+    'NetFlow',
+    'PortFast',
+    'SQLnet',
+    'US',
+    'WiFi',
+  ],
+  protocolKeywords: [
+    'authNoPriv',
+    'GET',
+    'GetBulk',
+    'GetNext',
+    'noAuthNoPriv',
+    'NOTIFY',
+    'STARTTLS',
+    'StartTLS',
+  ],
   vlanNames: ['DESIGN', 'FINANCE', 'SALES', 'SUPPORT'],
 };
 
@@ -34,9 +54,18 @@ function listStrings(value: unknown, key = ''): JsonString[] {
  */
 export function findUndefinedAcronyms(json: unknown, termPattern: RegExp): string[] {
   const strings = listStrings(json);
-  const identifiers = strings.flatMap(({ key, text }) => (IDENTIFIER_KEY_PATTERN.test(key) ? text : []));
-  const passages = strings.flatMap(({ key, text }) => (IDENTIFIER_KEY_PATTERN.test(key) ? [] : text));
+  const identifiers = strings.flatMap(({ key, text }) =>
+    IDENTIFIER_KEY_PATTERN.test(key) ? text : [],
+  );
+  const passages = strings.flatMap(({ key, text }) =>
+    IDENTIFIER_KEY_PATTERN.test(key) ? [] : text,
+  );
   const ignoredWords = new Set([...identifiers, ...Object.values(NON_ACRONYMS).flat()]);
-  const remainingText = [...Object.values(IGNORED_PATTERNS), termPattern].reduce((text, pattern) => text.replace(pattern, ' '), passages.join('\n'));
-  return [...new Set(remainingText.match(ACRONYM_PATTERN))].filter((word) => !ignoredWords.has(word));
+  const remainingText = [...Object.values(IGNORED_PATTERNS), termPattern].reduce(
+    (text, pattern) => text.replace(pattern, ' '),
+    passages.join('\n'),
+  );
+  return [...new Set(remainingText.match(ACRONYM_PATTERN))].filter(
+    (word) => !ignoredWords.has(word),
+  );
 }

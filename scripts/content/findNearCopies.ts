@@ -8,7 +8,7 @@ function getWordTrigrams({ scenario, prompt }: Question): Set<string> {
   return new Set(words.slice(2).map((_, index) => words.slice(index, index + 3).join(' ')));
 }
 
-/** Finds the pairs whose scenario and prompt have a word-trigram Jaccard similarity of 0.4 or more. */
+/** Finds the pairs whose scenario and prompt are similar by the Jaccard index of word trigrams. */
 export function findNearCopies(questions: readonly Question[]): [Question, Question][] {
   const entries = questions.map((question) => ({ question, trigrams: getWordTrigrams(question) }));
   return entries.flatMap((first, index) => {
@@ -17,7 +17,9 @@ export function findNearCopies(questions: readonly Question[]): [Question, Quest
       .slice(index + 1)
       .filter(({ trigrams }) => {
         const sharedCount = countWhere(firstTrigrams, (trigram) => trigrams.has(trigram));
-        return sharedCount / (firstTrigrams.length + trigrams.size - sharedCount) >= MIN_COPY_SIMILARITY;
+        return (
+          sharedCount / (firstTrigrams.length + trigrams.size - sharedCount) >= MIN_COPY_SIMILARITY
+        );
       })
       .map((second): [Question, Question] => [first.question, second.question]);
   });

@@ -5,9 +5,16 @@ import { z } from 'zod';
 export type Violation = { file: string; id: string; rule: string; message: string };
 
 /** Maps a rule's name to a check, which returns a message for each failure or a falsy value. */
-export type Rules<Subject> = Record<string, (subject: Subject) => string | string[] | false | undefined>;
+export type Rules<Subject> = Record<
+  string,
+  (subject: Subject) => string | string[] | false | undefined
+>;
 
-export function applyRules<Subject>(rules: Rules<Subject>, subject: Subject, location: Pick<Violation, 'file' | 'id'>): Violation[] {
+export function applyRules<Subject>(
+  rules: Rules<Subject>,
+  subject: Subject,
+  location: Pick<Violation, 'file' | 'id'>,
+): Violation[] {
   return Object.entries(rules).flatMap(([rule, checkRule]) =>
     [checkRule(subject) || []].flat().map((message) => ({ ...location, rule, message })),
   );
@@ -32,7 +39,13 @@ export function readEntries<Entry>(file: string, schema: z.ZodType<Entry>, idFie
   for (const value of z.array(z.record(z.string(), z.unknown())).parse(readJsonFile(file))) {
     const result = schema.safeParse(value);
     if (result.success) entries.push(result.data);
-    else violations.push({ file, id: String(value[idField]), rule: 'schema', message: z.prettifyError(result.error) });
+    else
+      violations.push({
+        file,
+        id: String(value[idField]),
+        rule: 'schema',
+        message: z.prettifyError(result.error),
+      });
   }
   return { entries, violations };
 }
@@ -41,10 +54,13 @@ export function findDuplicates(values: readonly string[]): string[] {
   return values.filter((value, index) => values.indexOf(value) !== index);
 }
 
-export function countWords(text: string): number {
-  return text.trim().split(/\s+/).length;
+export function checkUnique(name: string, values: readonly string[]): string[] {
+  return findDuplicates(values).map((value) => `${name} "${value}" is repeated`);
 }
 
 export function checkRange(name: string, value: number, min: number, max: number): string | false {
-  return (value < min || value > max) && `${name} is ${Number(value.toFixed(1))}, expected ${min} to ${max}`;
+  return (
+    (value < min || value > max) &&
+    `${name} is ${Number(value.toFixed(1))}, expected ${min} to ${max}`
+  );
 }

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { domains } from '../../src/catalog/blueprint';
 import { countWhere, createRange, getElement, sumBy } from '../../src/domain/collections/arrays';
 import { allocateByWeight } from '../../src/domain/exam/allocation';
@@ -15,7 +16,6 @@ import {
   type Candidate,
 } from './candidateModel';
 
-const DAY_MS = 86_400_000;
 /** The share of repeats that go to a question that was once missed. */
 const MISSED_REPEAT_SHARE = 0.75;
 
@@ -32,7 +32,10 @@ function removeFocusedItem(candidate: Candidate, unseenBank: Bank, random: Rando
     getElement(unseenBank, index).length > 0 ? focus : 0,
   );
   let remainingWeight = random() * sumBy(weights, (weight) => weight);
-  const domainIndex = weights.findIndex((weight) => (remainingWeight -= weight) < 0);
+  const domainIndex = weights.findIndex((weight) => {
+    remainingWeight -= weight;
+    return remainingWeight < 0;
+  });
   return removeRandomItem(getElement(unseenBank, domainIndex), random);
 }
 
@@ -91,7 +94,7 @@ function toQuestionItem({ item, isCorrect, day }: Answer): QuestionItem {
     objectiveId: item.objectiveId,
     wasShown: true,
     durationMs: 0,
-    response: { selectedIds: ['a'], answeredAt: toTimestamp(day * DAY_MS) },
+    response: { selectedIds: ['a'], answeredAt: toTimestamp(day * millisecondsInDay) },
     confidence: null,
     isFlagged: false,
     struckIds: [],
@@ -114,7 +117,7 @@ export function simulateCandidate(
   };
   return {
     sessions: [session],
-    nowMs: (answerCount / candidate.dailyAnswerCount) * DAY_MS,
+    nowMs: (answerCount / candidate.dailyAnswerCount) * millisecondsInDay,
     rawAccuracyPercent: (100 * countWhere(answers, ({ isCorrect }) => isCorrect)) / answerCount,
     trueAbilityPercent: getTrueAbilityPercent(candidate, bank),
     examPercent: simulateExamPercent(candidate, bank, random),

@@ -4,7 +4,15 @@ import { exhibitSchema } from './exhibit';
 const CONNECTOR_IDS = ['lc', 'sc', 'st', 'mpo', 'rj45', 'rj11', 'fType', 'bnc'] as const;
 
 export const SHEET_IDS = [
-  'ports', 'prefixes', 'osi-layers', 'cables-and-optics', 'connectors', 'wifi-standards', 'poe', 'dns-records', 'troubleshooting-steps',
+  'ports',
+  'prefixes',
+  'osi-layers',
+  'cables-and-optics',
+  'connectors',
+  'wifi-standards',
+  'poe',
+  'dns-records',
+  'troubleshooting-steps',
 ] as const;
 
 const textSchema = z.string().min(1);
@@ -18,7 +26,12 @@ const noteBlockSchema = z.discriminatedUnion('kind', [
 const sheetBlockSchema = z.discriminatedUnion('kind', [
   ...noteBlockSchema.options,
   z.strictObject({ kind: z.literal('ports'), isInObjectives: z.boolean() }),
-  z.strictObject({ kind: z.literal('connector'), connector: z.enum(CONNECTOR_IDS), name: textSchema, text: textSchema }),
+  z.strictObject({
+    kind: z.literal('connector'),
+    connector: z.enum(CONNECTOR_IDS),
+    name: textSchema,
+    text: textSchema,
+  }),
 ]);
 
 export const noteSchema = z.strictObject({

@@ -1,8 +1,7 @@
 import { z } from 'zod';
+import { portNumberSchema } from '../network/portNumber';
 
-export const MAX_PORT = 65_535;
-
-const portsSchema = z.array(z.int().min(1).max(MAX_PORT)).min(1);
+const portsSchema = z.array(portNumberSchema).min(1);
 
 export const portFactSchema = z.strictObject({
   id: z.string().regex(/^[a-z\d-]+$/),

@@ -12,7 +12,7 @@ const UNICAST_FIRST_OCTETS = createRange(FIRST_MULTICAST_OCTET).filter(
 );
 const PRIVATE_PROBABILITY = 0.7;
 
-export function drawHostOf(cidr: Cidr, random: Random): Ipv4Address {
+export function drawHostAddress(cidr: Cidr, random: Random): Ipv4Address {
   const { firstHost, lastHost } = getSubnet(cidr);
   return drawInteger(firstHost, lastHost, random);
 }
@@ -25,7 +25,7 @@ function drawUnicastBlock(random: Random): Cidr {
 
 /** Draws a private or public unicast address that is a usable host at `prefixLength`. */
 export function drawHostCidr(prefixLength: number, random: Random): Cidr {
-  const address = drawHostOf(drawUnicastBlock(random), random);
+  const address = drawHostAddress(drawUnicastBlock(random), random);
   const { firstHost, lastHost } = getSubnet({ address, prefixLength });
   return { address: Math.min(Math.max(address, firstHost), lastHost), prefixLength };
 }

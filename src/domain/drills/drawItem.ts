@@ -17,13 +17,12 @@ export function drawItem<Item>(
   attempts: readonly DrillResult[],
   random: Random,
 ): Item {
+  const recentAttempts = attempts.slice(-LOOKBACK_ATTEMPT_COUNT);
   const latestByKey = new Map(
-    attempts
-      .slice(-LOOKBACK_ATTEMPT_COUNT)
-      .map((attempt, index, { length }) => [
-        attempt.itemKey,
-        { age: length - 1 - index, isMissed: !isFullyCorrect(attempt) },
-      ]),
+    recentAttempts.map((attempt, index) => [
+      attempt.itemKey,
+      { age: recentAttempts.length - 1 - index, isMissed: !isFullyCorrect(attempt) },
+    ]),
   );
   const getAge = (item: Item) => latestByKey.get(getKey(item))?.age ?? Infinity;
   const dueItems = items.filter(

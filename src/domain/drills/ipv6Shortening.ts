@@ -42,7 +42,10 @@ function drawAddress(layout: string, random: Random): ipaddr.IPv6 {
 function listIncorrectForms(address: ipaddr.IPv6): OptionContent[] {
   const canonical = address.toRFC5952String();
   const uncompressed = address.toNormalizedString();
-  const zeroRuns = [...uncompressed.matchAll(ZERO_RUN_PATTERN)];
+  const zeroRuns = Array.from(uncompressed.matchAll(ZERO_RUN_PATTERN), (match) => ({
+    run: match[0],
+    index: match.index,
+  }));
   const forms = [
     {
       text: canonical.replace(/0+$/, ''),
@@ -53,7 +56,7 @@ function listIncorrectForms(address: ipaddr.IPv6): OptionContent[] {
       text: uncompressed.replace(ZERO_RUN_PATTERN, ':'),
       rationale: 'Without `::`, an address needs all eight groups.',
     },
-    ...zeroRuns.map(({ 0: run, index }) => ({
+    ...zeroRuns.map(({ run, index }) => ({
       text: `${uncompressed.slice(0, index)}::${uncompressed.slice(index + run.length)}`,
       rationale:
         run === ':0:'

@@ -1,5 +1,6 @@
-import { formatPorts, MAX_PORT, type PortFact } from '../content/port';
+import { formatPorts, type PortFact } from '../content/port';
 import type { DrillResult } from '../history/drillAttempt';
+import { isPortText, MAX_PORT } from '../network/portNumber';
 import { drawElement, type Random } from '../random/random';
 import type { Settings } from '../settings/settings';
 import { normalizeTypedText } from '../text/typedInput';
@@ -60,9 +61,7 @@ function parsePorts(text: string): number[] | null {
   const parts = normalizeTypedText(text)
     .split(/[\s/,&\u2010-\u2015-]|and|or/i)
     .filter(Boolean);
-  const isPort = (part: string) =>
-    /^\d+$/.test(part) && Number(part) >= 1 && Number(part) <= MAX_PORT;
-  return parts.length > 0 && parts.every(isPort) ? parts.map(Number) : null;
+  return parts.length > 0 && parts.every(isPortText) ? parts.map(Number) : null;
 }
 
 /** An answer is correct when every port in `text` is listed. `alternate` also counts as correct. */

@@ -36,41 +36,50 @@ function resizeBlock(cidr: Cidr, prefixOffset: number): Cidr {
 }
 
 /** A shorter match, and a block that is adjacent to the destination's. */
-function drawDecoys(target: Cidr, random: Random): Route[] {
+function drawDistractorRoutes(target: Cidr, random: Random): Route[] {
   const shorterBlock = resizeBlock(target, -drawInteger(1, 8, random));
   const adjacentBlock = getSiblingBlock(resizeBlock(target, drawInteger(-1, 2, random)));
   return [shorterBlock, adjacentBlock].map((block) => drawRoute(block, SOURCES, random));
 }
 
 function drawPrefixTable(target: Cidr, random: Random): RouteTable {
-  const decoys = drawDecoys(target, random);
-  // A decoy is repeated, so that a repeated block does not reveal the key in the other tables.
-  const { block, source } = drawElement(decoys, random);
-  const repeatedDecoy = drawRoute(
+  const distractorRoutes = drawDistractorRoutes(target, random);
+  // A distractor is repeated, so that a repeated block does not reveal the key in the other tables.
+  const { block, source } = drawElement(distractorRoutes, random);
+  const repeatedRoute = drawRoute(
     block,
     SOURCES.filter((other) => other !== source),
     random,
   );
   return {
     best: drawRoute(target, INTERIOR_SOURCES, random),
-    others: [...decoys, repeatedDecoy, DEFAULT_ROUTE],
+    others: [...distractorRoutes, repeatedRoute, DEFAULT_ROUTE],
   };
 }
 
 function drawDistanceTable(target: Cidr, random: Random): RouteTable {
   const best = drawRoute(target, [STATIC, EBGP, EIGRP, OSPF], random);
-  const rival = drawRoute(
+  const samePrefixRoute = drawRoute(
     target,
     SOURCES.filter(({ distance }) => distance > best.source.distance),
     random,
   );
-  return { best, others: [rival, ...drawDecoys(target, random), DEFAULT_ROUTE] };
+  return {
+    best,
+    others: [samePrefixRoute, ...drawDistractorRoutes(target, random), DEFAULT_ROUTE],
+  };
 }
 
 function drawMetricTable(target: Cidr, random: Random): RouteTable {
   const best = drawRoute(target, INTERIOR_SOURCES, random);
-  const rival = { ...best, metric: best.metric + drawInteger(1, best.source.maxMetric, random) };
-  return { best, others: [rival, ...drawDecoys(target, random), DEFAULT_ROUTE] };
+  const samePrefixRoute = {
+    ...best,
+    metric: best.metric + drawInteger(1, best.source.maxMetric, random),
+  };
+  return {
+    best,
+    others: [samePrefixRoute, ...drawDistractorRoutes(target, random), DEFAULT_ROUTE],
+  };
 }
 
 function drawDefaultTable(target: Cidr, random: Random): RouteTable {
@@ -106,19 +115,22 @@ function listSelectionSteps({ best, others }: RouteTable, destination: Ipv4Addre
   if (matches.length === 0) return [matchStep, 'Only the **default route** is left.'];
 
   const steps = [matchStep, `The longest prefix that matches is **/${best.block.prefixLength}**.`];
-  const rival = matches.find(({ block }) => block.prefixLength === best.block.prefixLength);
+  const samePrefixRoute = matches.find(
+    ({ block }) => block.prefixLength === best.block.prefixLength,
+  );
   const { name, distance } = best.source;
-  if (!rival) return [...steps, 'One route has it, so distance and metric do not matter.'];
-  if (rival.source !== best.source) {
+  if (!samePrefixRoute)
+    return [...steps, 'One route has it, so distance and metric do not matter.'];
+  if (samePrefixRoute.source !== best.source) {
     return [
       ...steps,
-      `Two routes have it. The lower administrative distance wins: **${name} ${distance}** beats ${rival.source.name} ${rival.source.distance}.`,
+      `Two routes have it. The lower administrative distance wins: **${name} ${distance}** beats ${samePrefixRoute.source.name} ${samePrefixRoute.source.distance}.`,
     ];
   }
   return [
     ...steps,
     `Two ${name} routes have it, both with distance ${distance}.`,
-    `The lower metric wins: **${best.metric}** beats ${rival.metric}.`,
+    `The lower metric wins: **${best.metric}** beats ${samePrefixRoute.metric}.`,
   ];
 }
 

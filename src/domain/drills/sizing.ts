@@ -1,15 +1,14 @@
 import { createRange, getElement } from '../collections/arrays';
-import { formatAddress, splitOctets } from '../ipv4/address';
+import { splitOctets } from '../ipv4/address';
 import { clearHostBits, getBoundaryOctet, getSiblingBlock } from '../ipv4/blocks';
-import { formatCidr, getHostCount, getMask, type Cidr } from '../ipv4/subnet';
+import { formatCidr, formatMask, getHostCount, getMask, type Cidr } from '../ipv4/subnet';
 import { drawElement, drawInteger, type Random } from '../random/random';
 import { formatCount, formatInteger } from '../text/format';
 import { DISTRACTOR_COUNT, type ChoiceProblem, type DrillOption } from './choiceProblem';
-import { drawHostCidr, drawHostOf } from './drawAddress';
+import { drawHostCidr, drawHostAddress } from './drawAddress';
 import { formatCode, formatPowerOfTwo, OCTET_NAMES } from './notation';
 
 const formatPrefix = (prefixLength: number) => `/${prefixLength}`;
-const formatMask = (prefixLength: number) => formatAddress(getMask(prefixLength));
 const describeMask = (prefixLength: number) => `/${prefixLength} is ${formatMask(prefixLength)}.`;
 const describeCapacity = (prefixLength: number) =>
   `Holds ${formatCount(getHostCount(prefixLength), 'host')}.`;
@@ -123,7 +122,7 @@ function generateSharedSubnetProblem(random: Random): ChoiceProblem {
     ...first,
     prefixLength: prefixLength + (isShared ? 1 : 0),
   });
-  const hosts = [first, { address: drawHostOf(secondBlock, random), prefixLength }];
+  const hosts = [first, { address: drawHostAddress(secondBlock, random), prefixLength }];
   const { index, blockSize } = getBoundaryOctet(first);
   const steps = [
     `A /${prefixLength} makes blocks of **${blockSize}** in the ${getElement(OCTET_NAMES, index)}.`,

@@ -40,3 +40,9 @@ export function requireAddress(text: string): Ipv4Address {
 export function formatAddress(address: Ipv4Address): string {
   return splitOctets(address).join('.');
 }
+
+/** Returns the dotted-decimal form of an address as typed, or null when `text` is malformed. */
+export function normalizeAddress(text: string): string | null {
+  const address = parseAddress(text);
+  return address === null ? null : formatAddress(address);
+}

@@ -23,6 +23,10 @@ export function getMask(prefixLength: number): Ipv4Address {
   return 2 ** 32 - getBlockSize(prefixLength);
 }
 
+export function formatMask(prefixLength: number): string {
+  return formatAddress(getMask(prefixLength));
+}
+
 /** False for /31 (RFC 3021) and /32, in which every address is usable. */
 export function hasBroadcastAddress(prefixLength: number): boolean {
   return prefixLength <= 30;

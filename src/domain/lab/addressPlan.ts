@@ -1,5 +1,5 @@
 import { getElement } from '../collections/arrays';
-import { formatAddress } from '../ipv4/address';
+import { formatAddress, requireAddress } from '../ipv4/address';
 import { getHostCount, getSubnet, requireCidr } from '../ipv4/subnet';
 import type { DhcpScope } from '../network/network';
 import { drawElement, drawInteger, shuffleElements, type Random } from '../random/random';
@@ -39,6 +39,10 @@ export type AddressPlan = {
 
 export function getHostAddress(subnet: string, hostNumber: number): string {
   return formatAddress(getSubnet(requireCidr(subnet)).network + hostNumber);
+}
+
+export function offsetAddress(address: string, offset: number): string {
+  return formatAddress(requireAddress(address) + offset);
 }
 
 export function appendPrefixLength(address: string, subnet: string): string {

@@ -43,7 +43,7 @@ function documentZone(
   };
 }
 
-function formatTransport({ kind }: Service): string {
+function formatProtocolAndPort({ kind }: Service): string {
   const { protocol, port } = SERVICE_PROFILES[kind];
   return `${protocol.toUpperCase()} ${port ?? ''}`.trim();
 }
@@ -54,7 +54,7 @@ function documentServices({ network, services, dnsServerId }: Site): Row[] {
     ...services.flatMap((service) => {
       const { name, targetId } = service;
       if (name === undefined) return [];
-      const note = `${targetId}, ${formatTransport(service)}`;
+      const note = `${targetId}, ${formatProtocolAndPort(service)}`;
       return [{ label: name, value: getStaticAddress(network, targetId), note }];
     }),
   ];
@@ -82,7 +82,7 @@ function documentPolicy({ blocked }: Site): Row[] {
   if (!blocked) return [];
   return blocked.services.map((service) => ({
     label: `${blocked.segment.name} must not ${formatServiceAction(service)}`,
-    value: formatTransport(service),
+    value: formatProtocolAndPort(service),
   }));
 }
 

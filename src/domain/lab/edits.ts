@@ -41,14 +41,6 @@ function replaceByKey<T>(elements: readonly T[], key: keyof T, replacement: T): 
 }
 
 function editRouter(router: Router, edit: NetworkEdit): Router {
-  if (edit.type === 'moveAclRule') {
-    const acls = router.acls?.map((acl) =>
-      acl.name === edit.aclName
-        ? { ...acl, rules: moveElement(acl.rules, edit.index, edit.toIndex) }
-        : acl,
-    );
-    return { ...router, acls };
-  }
   const { routes = [], interfaces } = router;
   switch (edit.type) {
     case 'setRouterInterface':
@@ -59,6 +51,14 @@ function editRouter(router: Router, edit: NetworkEdit): Router {
       return { ...router, routes: replaceElement(routes, edit.index, edit.route) };
     case 'removeRoute':
       return { ...router, routes: removeElement(routes, edit.index) };
+    case 'moveAclRule': {
+      const acls = router.acls?.map((acl) =>
+        acl.name === edit.aclName
+          ? { ...acl, rules: moveElement(acl.rules, edit.index, edit.toIndex) }
+          : acl,
+      );
+      return { ...router, acls };
+    }
     default:
       return router;
   }

@@ -114,11 +114,17 @@ describe('over 1,000 seeds', () => {
     expect(failingSeeds).toEqual([]);
   });
 
-  test('a ticket is valid after JSON serialization and has no unfilled placeholder', () => {
-    const failingSeeds = listFailingSeeds((ticket) => {
-      const json = JSON.stringify(ticket);
-      return ticketSchema.safeParse(JSON.parse(json)).success && !/\{\w+\}|undefined/.test(json);
-    });
+  test('a ticket is valid after JSON serialization', () => {
+    const failingSeeds = listFailingSeeds(
+      (ticket) => ticketSchema.safeParse(JSON.parse(JSON.stringify(ticket))).success,
+    );
+    expect(failingSeeds).toEqual([]);
+  });
+
+  test('a ticket has no unfilled placeholder', () => {
+    const failingSeeds = listFailingSeeds(
+      (ticket) => !/\{\w+\}|undefined/.test(JSON.stringify(ticket)),
+    );
     expect(failingSeeds).toEqual([]);
   });
 
@@ -139,16 +145,19 @@ describe('over 1,000 seeds', () => {
   });
 
   test.each([286, 356])(
-    'the drawings of the first 100 have no overlap at a width of %i pt',
+    'the diagrams of the first 100 tickets have no overlap at a width of %i pt',
     (width) => {
       const layouts = tickets.slice(0, 100).map(({ topology }) => layoutTopology(topology, width));
       expect(layouts.flatMap(findLayoutFaults)).toEqual([]);
     },
   );
 
-  test('every fault kind and topology occurs', () => {
+  test('every fault kind occurs', () => {
     const kinds = tickets.flatMap(({ faults }) => faults.map(({ kind }) => kind));
     expect(new Set(kinds)).toEqual(new Set(faultKindSchema.options));
+  });
+
+  test('every topology occurs', () => {
     expect(new Set(tickets.map(({ siteName }) => siteName)).size).toBe(SITE_FACTORIES.length);
   });
 });

@@ -1,15 +1,15 @@
 import { getElement } from '../collections/arrays';
 import { drawElement, shuffleElements, type Random } from '../random/random';
 import { drawAddressPlan } from './addressPlan';
+import { createTopology } from './createTopology';
 import { documentSite } from './documentation';
-import { createTopology } from './drawing';
 import { FAULT_DEFINITIONS } from './faultTable';
 import { injectFaults, type DrawnFault, type Injection, type ReportedFault } from './injectFaults';
-import { drawSymptom, formatHints, formatTicketTitle } from './report';
 import { INTERNET_SERVICE } from './services';
 import { assembleSite, isClient, type Site } from './site';
 import { SITE_FACTORIES } from './siteTable';
 import { faultKindSchema, type Fault, type FaultKind, type LabLevel, type Ticket } from './ticket';
+import { drawSymptom, formatHints, formatTicketTitle } from './ticketText';
 
 /** Reached only when a fault kind fits no topology, which is a programming error. */
 const MAX_ATTEMPT_COUNT = 1000;

@@ -12,18 +12,22 @@ const REQUIREMENTS: Requirement[] = [
 ];
 const REPORTED_LABEL = `PC1 can open ${NAME}`;
 
-function gradeRepair(network: Network, repairedNetwork: Network, extra: Requirement[]) {
+function listIncorrectParts(
+  network: Network,
+  repairedNetwork: Network,
+  extraRequirements: Requirement[],
+) {
   const faults = [{ kind: 'wrongAddress' as const, requirementIndex: 0 }];
-  const ticket = { network, faults, requirements: [...REQUIREMENTS, ...extra] };
-  return {
-    incorrectParts: gradeTicket(ticket, repairedNetwork).parts.filter(
-      ({ isCorrect }) => !isCorrect,
-    ),
-  };
+  const ticket = { network, faults, requirements: [...REQUIREMENTS, ...extraRequirements] };
+  return gradeTicket(ticket, repairedNetwork).parts.filter(({ isCorrect }) => !isCorrect);
 }
 
-function listIncorrectParts(network: Network, edits: NetworkEdit[], extra: Requirement[] = []) {
-  return gradeRepair(network, applyEdits(network, edits), extra).incorrectParts;
+function listIncorrectPartsAfter(
+  network: Network,
+  edits: NetworkEdit[],
+  extraRequirements: Requirement[] = [],
+) {
+  return listIncorrectParts(network, applyEdits(network, edits), extraRequirements);
 }
 
 describe('a duplex mismatch', () => {
@@ -37,18 +41,18 @@ describe('a duplex mismatch', () => {
   };
 
   test.each([hostFix, switchFix])('earns every part when fixed on $deviceId', (fix) => {
-    expect(listIncorrectParts(network, [fix])).toEqual([]);
+    expect(listIncorrectPartsAfter(network, [fix])).toEqual([]);
   });
 
   test('loses one part when the fix breaks another host', () => {
     const regression = { ...switchFix, port: { name: 'Gi0/3', vlan: 30 } };
-    expect(listIncorrectParts(network, [switchFix, regression])).toMatchObject([
+    expect(listIncorrectPartsAfter(network, [switchFix, regression])).toMatchObject([
       { label: 'Everything else still works', details: [`PC2 can't open ${NAME}`] },
     ]);
   });
 
   test('earns no regression part while nothing is fixed', () => {
-    expect(listIncorrectParts(network, [])).toMatchObject([
+    expect(listIncorrectPartsAfter(network, [])).toMatchObject([
       { label: REPORTED_LABEL },
       { label: 'Everything else still works', details: ['Counts once something is fixed'] },
     ]);
@@ -61,14 +65,16 @@ test('pointing a name at another web server earns no credit', () => {
     server: { dnsRecords: [{ name: NAME, address: '10.0.20.6' }] },
   });
   const record = { name: NAME, address: '10.0.10.12' };
-  const parts = listIncorrectParts(network, [{ type: 'setDnsRecord', deviceId: 'SRV1', record }]);
+  const parts = listIncorrectPartsAfter(network, [
+    { type: 'setDnsRecord', deviceId: 'SRV1', record },
+  ]);
   expect(parts.map(({ label }) => label)).toContain(REPORTED_LABEL);
 });
 
 test('a static address on a DHCP client loses the address part', () => {
   const network = buildNetwork({ pc1: { address: 'dhcp' } });
   const addressing = { address: '10.0.10.11/24', gateway: '10.0.10.1', dnsServer: '10.0.20.5' };
-  const parts = listIncorrectParts(
+  const parts = listIncorrectPartsAfter(
     network,
     [{ type: 'setHostAddressing', deviceId: 'PC1', addressing }],
     [{ kind: 'address', hostId: 'PC1', vlan: 10, subnet: '10.0.10.0/24', assignment: 'dhcp' }],
@@ -87,8 +93,8 @@ describe('an ACL with its deny rule first', () => {
   const denyTcp: AclRule = { ...permitAll, action: 'deny', protocol: 'tcp' };
   const buildAclNetwork = (rules: AclRule[]) =>
     buildNetwork({ r1: { acls: [{ name: 'LAN', rules }] }, r1Lan: { inboundAcl: 'LAN' } });
-  const gradeRules = (rules: AclRule[]) =>
-    gradeRepair(buildAclNetwork([denyTcp, permitHttps, permitAll]), buildAclNetwork(rules), [
+  const listIncorrectPartsWith = (rules: AclRule[]) =>
+    listIncorrectParts(buildAclNetwork([denyTcp, permitHttps, permitAll]), buildAclNetwork(rules), [
       { kind: 'blocked', hostId: 'PC1', service: { kind: 'ssh', targetId: 'SRV1' } },
     ]);
 
@@ -97,11 +103,11 @@ describe('an ACL with its deny rule first', () => {
     ['adding', [permitHttps, denyTcp, permitHttps, permitAll]],
     ['narrowing', [{ ...denyTcp, port: 22 }, permitHttps, permitAll]],
   ])('earns every part when fixed by %s a rule', (_, rules) => {
-    expect(gradeRules(rules).incorrectParts).toEqual([]);
+    expect(listIncorrectPartsWith(rules)).toEqual([]);
   });
 
   test('loses one part when the deny rule is removed', () => {
-    expect(gradeRules([permitHttps, permitAll]).incorrectParts).toMatchObject([
+    expect(listIncorrectPartsWith([permitHttps, permitAll])).toMatchObject([
       { label: 'Blocked traffic stays blocked', details: ['PC1 can SSH to SRV1'] },
     ]);
   });

@@ -12,18 +12,23 @@ export function isClient({ nodes }: SiteDesign, deviceId: string | undefined): b
   return nodes.some(({ id, kind }) => id === deviceId && (kind === 'desktop' || kind === 'laptop'));
 }
 
-export function getSegment({ zones }: SiteDesign, hostId: string): Segment {
-  const zone = zones.find(({ hostIds }) => hostIds.includes(hostId));
-  if (!zone) throw new Error(`hostId "${hostId}" is in no zone`);
-  return zone.segment;
+export function findSegment({ zones }: SiteDesign, deviceId: string): Segment | undefined {
+  return zones.find(({ hostIds }) => hostIds.includes(deviceId))?.segment;
+}
+
+export function getSegment(design: SiteDesign, hostId: string): Segment {
+  const segment = findSegment(design, hostId);
+  if (!segment) throw new Error(`hostId "${hostId}" is in no zone`);
+  return segment;
+}
+
+function findStaticCidr(device: Device): string | undefined {
+  if (device.kind === 'router') return device.interfaces[0]?.address;
+  return device.kind === 'host' && device.address !== 'dhcp' ? device.address : undefined;
 }
 
 export function getStaticAddress(network: Network, deviceId: string): string {
-  const device = getDevice(network, deviceId);
-  const cidr =
-    device.kind === 'router'
-      ? device.interfaces[0]?.address
-      : device.kind === 'host' && device.address;
+  const cidr = findStaticCidr(getDevice(network, deviceId));
   if (!cidr) throw new Error(`deviceId "${deviceId}" has no static address`);
   return removePrefixLength(cidr);
 }
@@ -50,7 +55,7 @@ function listHostRequirements(design: SiteDesign, { id: hostId, address }: Host)
   ];
 }
 
-function listDnsRecords({ network, services, dnsServerId }: SiteDesign): Host['dnsRecords'] {
+function createDnsRecords({ network, services, dnsServerId }: SiteDesign): Host['dnsRecords'] {
   const ownName = { name: `${dnsServerId.toLowerCase()}.${SITE_DOMAIN}`, targetId: dnsServerId };
   return [ownName, ...services].flatMap(({ name, targetId }) =>
     name === undefined ? [] : [{ name, address: getStaticAddress(network, targetId) }],
@@ -79,7 +84,7 @@ function configureServices(design: SiteDesign, device: Device): Device {
     ...device,
     ...serverSettings,
     dnsServer: device.address === 'dhcp' ? undefined : dnsServer,
-    dnsRecords: device.id === design.dnsServerId ? listDnsRecords(design) : undefined,
+    dnsRecords: device.id === design.dnsServerId ? createDnsRecords(design) : undefined,
     tcpSessions: listTcpSessions(design, device.id),
   };
 }

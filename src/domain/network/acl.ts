@@ -54,3 +54,7 @@ export function formatAclRule({ action, protocol, source, destination, port }: A
   const portSuffix = port === undefined ? '' : ` eq ${port}`;
   return `${action} ${protocol} ${formatOperand(source)} ${formatOperand(destination)}${portSuffix}`;
 }
+
+export function formatNumberedAclRule(rule: AclRule, ruleIndex: number): string {
+  return `${getSequenceNumber(ruleIndex)} ${formatAclRule(rule)}`;
+}

@@ -1,7 +1,7 @@
 import { requireAddress, type Ipv4Address } from '../ipv4/address';
 import { requireCidr } from '../ipv4/subnet';
 import { compileAcl, type CompiledAcl } from './acl';
-import { HOST_PORT_NAME, isLoopbackName, parseInterfaceName } from './devices';
+import { HOST_PORT_NAME, isLoopbackName, listAcls, parseInterfaceName } from './devices';
 import type { Device, RouterInterface, StaticRoute } from './network';
 import type { AddressOrigin, DeviceState, IpInterface } from './networkState';
 import { findActiveLink, type PortStates } from './ports';
@@ -38,7 +38,7 @@ function listInterfaceSettings(device: Device): RouterInterface[] {
 
 /** An interface that names an undefined ACL filters nothing. */
 function findAcl(device: Device, aclName: string | undefined): CompiledAcl | null {
-  const acl = device.kind === 'router' && device.acls?.find(({ name }) => name === aclName);
+  const acl = listAcls(device).find(({ name }) => name === aclName);
   return acl ? compileAcl(acl) : null;
 }
 

@@ -1,6 +1,8 @@
 import type {
+  Acl,
   Device,
   DhcpScope,
+  DnsRecord,
   Host,
   Network,
   Router,
@@ -34,6 +36,14 @@ export function listRouters(network: Network): Router[] {
 
 export function listDhcpScopes(device: Device): DhcpScope[] {
   return device.kind === 'switch' ? [] : (device.dhcpScopes ?? []);
+}
+
+export function listDnsRecords(device: Device): DnsRecord[] {
+  return device.kind === 'host' ? (device.dnsRecords ?? []) : [];
+}
+
+export function listAcls(device: Device): Acl[] {
+  return device.kind === 'router' ? (device.acls ?? []) : [];
 }
 
 export function listSwitchPorts(device: Device): SwitchPort[] {

@@ -1,5 +1,6 @@
 import { requireAddress, type Ipv4Address } from '../ipv4/address';
 import { testConnection } from './connection';
+import { listDnsRecords } from './devices';
 import type { DnsRecord } from './network';
 import { getDeviceState, type NetworkState } from './networkState';
 import { DNS_PORT } from './packet';
@@ -31,8 +32,7 @@ export function queryDns(
   });
   if (failure) return { outcome: failure.reason === 'portClosed' ? 'refused' : 'timeout' };
   const { device } = getDeviceState(state, request.lastDeviceId);
-  const records = device.kind === 'host' ? device.dnsRecords : undefined;
-  const record = records?.find((candidate) => matchesQuestion(candidate, question));
+  const record = listDnsRecords(device).find((candidate) => matchesQuestion(candidate, question));
   if (!record) return { outcome: 'nameError' };
   return { outcome: 'answer', name: record.name, address: requireAddress(record.address) };
 }

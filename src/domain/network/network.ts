@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { portNumberSchema } from './portNumber';
 
 const addressSchema = z.ipv4();
 const cidrSchema = z.cidrv4();
 const vlanIdSchema = z.int().min(1).max(4094);
-const portNumberSchema = z.int().min(1).max(65535);
 
 /** An absent `speed` (Mb/s) or `duplex` is negotiated. */
 export const linkSettingsSchema = z.strictObject({

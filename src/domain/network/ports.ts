@@ -1,4 +1,4 @@
-import { getDevice, formatPortKey, parseInterfaceName, parsePortKey } from './devices';
+import { formatPortKey, getDevice, listPorts, parseInterfaceName, parsePortKey } from './devices';
 import type { Device, LinkSettings, Network } from './network';
 import { hasPower } from './power';
 
@@ -22,7 +22,7 @@ const MAX_SPEED = 1000;
 
 function getPortSettings(device: Device, portName: string): PortSettings {
   if (device.kind === 'host') return device;
-  const ports = device.kind === 'switch' ? device.ports : device.interfaces;
+  const ports = listPorts(device);
   const port = ports.find(({ name }) => name === portName);
   if (port) return port;
   // A router may list subinterfaces without their physical port.

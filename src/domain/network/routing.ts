@@ -1,5 +1,6 @@
 import { requireAddress, type Ipv4Address } from '../ipv4/address';
-import { containsAddress, getSubnet, requireCidr, type Cidr } from '../ipv4/subnet';
+import { clearHostBits } from '../ipv4/blocks';
+import { containsAddress, requireCidr, type Cidr } from '../ipv4/subnet';
 import type { StaticRoute } from './network';
 
 export const DEFAULT_DESTINATION = '0.0.0.0/0';
@@ -28,10 +29,6 @@ export function selectRoute<T extends RouteCandidate>(
     if (!bestRoute || compareRoutes(route, bestRoute) < 0) bestRoute = route;
   }
   return bestRoute;
-}
-
-export function clearHostBits(cidr: Cidr): Cidr {
-  return { address: getSubnet(cidr).network, prefixLength: cidr.prefixLength };
 }
 
 /** A static route is installed only while its next hop is in a connected subnet. */

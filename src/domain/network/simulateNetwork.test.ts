@@ -54,7 +54,7 @@ describe('DHCP', () => {
   });
 });
 
-test('the later of two hosts gives up a duplicate address', () => {
+test('the later of two hosts with one address falls back to APIPA', () => {
   const network = buildNetwork({ pc1: { address: '10.0.10.12/24' } });
   expect(getAddressText(network, 'PC2')).toBe('10.0.10.12/24');
   expect(getAddressText(network, 'PC1')).toMatch(APIPA_PATTERN);
@@ -67,7 +67,7 @@ describe('PoE', () => {
     expect(hasLink(buildNetwork(POWERED), 'PC2')).toBe(true);
   });
 
-  test('a static reservation on an empty port displaces the highest powered port', () => {
+  test('a static reservation on an empty port denies power to the last device', () => {
     const network = buildNetwork({ ...POWERED, sw1Ports: { 'Gi0/4': { poe: 'static' } } });
     expect([hasLink(network, 'PC1'), hasLink(network, 'PC2')]).toEqual([true, false]);
   });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { countWhere } from '../collections/arrays';
 import { findFieldErrors, getFieldValues, listEmptyFields, listFields } from './fields';
+import { getChoiceIds } from './matching';
 import type { PbqTask } from './task';
 
 /** Wherever an answer is expected, null stands for an untouched task. */
@@ -32,7 +33,7 @@ type PbqProgress = { filledCount: number; inputCount: number };
 export function getPbqProgress(task: PbqTask, answer: PbqAnswer | null): PbqProgress {
   switch (task.kind) {
     case 'match': {
-      const choiceIds = answer?.kind === 'match' ? answer.choiceIdsBySlotId : {};
+      const choiceIds = getChoiceIds(answer);
       return {
         filledCount: countWhere(task.slots, ({ id }) => id in choiceIds),
         inputCount: task.slots.length,

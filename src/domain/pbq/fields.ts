@@ -1,5 +1,5 @@
 import { toggleElement } from '../collections/arrays';
-import { formatAddress, INVALID_ADDRESS_MESSAGE, parseAddress } from '../ipv4/address';
+import { INVALID_ADDRESS_MESSAGE, normalizeAddress } from '../ipv4/address';
 import { INVALID_MASK_MESSAGE, parsePrefixLength } from '../ipv4/subnet';
 import { normalizeTypedText, parseWholeNumber } from '../text/typedInput';
 import type { PbqAnswer } from './answer';
@@ -67,10 +67,8 @@ export function toggleOption(options: readonly string[], text: string, option: s
 /** Maps every notation of a value to one string. Empty and malformed text give null. */
 export function normalizeFieldText(row: ConfigRow, text: string): string | null {
   switch (row.type) {
-    case 'address': {
-      const address = parseAddress(text);
-      return address === null ? null : formatAddress(address);
-    }
+    case 'address':
+      return normalizeAddress(text);
     case 'mask':
       return parsePrefixLength(text)?.toString() ?? null;
     case 'number':

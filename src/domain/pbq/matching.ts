@@ -1,7 +1,7 @@
 import type { PbqAnswer } from './answer';
 import type { MatchChoice, MatchTask } from './task';
 
-function getChoiceIds(answer: PbqAnswer | null): Record<string, string> {
+export function getChoiceIds(answer: PbqAnswer | null): Record<string, string> {
   return answer?.kind === 'match' ? answer.choiceIdsBySlotId : {};
 }
 

@@ -1,6 +1,6 @@
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
-import { getElement } from '../collections/arrays';
+import { getElement, sortBy } from '../collections/arrays';
 
 /** Returns a uniformly distributed number in [0, 1). */
 export type Random = () => number;
@@ -28,8 +28,6 @@ export function drawElement<T>(elements: readonly T[], random: Random): T {
 }
 
 export function shuffleElements<T>(elements: readonly T[], random: Random): T[] {
-  return elements
-    .map((element) => ({ element, sortKey: random() }))
-    .sort((a, b) => a.sortKey - b.sortKey)
-    .map(({ element }) => element);
+  // `sortBy` computes each key once.
+  return sortBy(elements, random);
 }

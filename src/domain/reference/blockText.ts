@@ -31,12 +31,14 @@ export function listNotePassages({ blocks, confusion }: Note): string[] {
   return [...listPassages(blocks), stripMarkup(confusion)];
 }
 
+export function countWords(text: string): number {
+  return text.trim().split(/\s+/).length;
+}
+
 /** Counts prose and tables. Terminal output and diagrams are excluded. */
 export function countNoteWords(note: Note): number {
   const blocks = note.blocks.filter(({ kind }) => kind !== 'terminal');
-  return listNotePassages({ ...note, blocks })
-    .join(' ')
-    .split(/\s+/).length;
+  return countWords(listNotePassages({ ...note, blocks }).join(' '));
 }
 
 export function getReadingMinutes(note: Note): number {

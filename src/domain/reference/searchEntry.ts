@@ -39,13 +39,17 @@ export function listSearchEntries(content: SearchContent): SearchEntry[] {
   ];
 }
 
+function listBoldSpans(text: string): string[] {
+  return text.match(/\*\*[^*]+\*\*/g) ?? [];
+}
+
 /** Headings, row headers and bold spans name what a block defines. */
 function listBlockKeywords(block: Block): string[] {
   if (block.kind === 'heading') return [block.text];
   if (block.kind === 'connector') return [block.name];
   if (block.kind === 'table') return block.rows.flatMap((cells) => cells.slice(0, 1));
-  const texts = 'items' in block ? block.items : block.kind === 'paragraph' ? [block.text] : [];
-  return texts.flatMap((text) => text.match(/\*\*[^*]+\*\*/g) ?? []);
+  if (block.kind === 'paragraph') return listBoldSpans(block.text);
+  return 'items' in block ? block.items.flatMap(listBoldSpans) : [];
 }
 
 export function getSearchText(entry: SearchEntry): SearchText {

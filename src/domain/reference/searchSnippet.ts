@@ -1,4 +1,4 @@
-import { countWhere, getElement, sortBy } from '../collections/arrays';
+import { countWhere, getElement } from '../collections/arrays';
 import { tokenizeContent } from './searchTerms';
 
 /** A match within this many words of the start is visible without truncating the passage. */
@@ -11,12 +11,15 @@ const WORD_PATTERN = /[A-Z][\w-]* \d\w?\b\S*|\S+/g;
 
 /** Prefers more distinct matches, then a sentence to a heading, then the earlier passage. */
 function selectPassage(passages: readonly string[], terms: readonly string[]): string {
-  const rankedPassages = sortBy(passages, (passage) => {
+  const candidates = passages.map((passage) => {
     const tokens = tokenizeContent(passage);
     const matchCount = countWhere(terms, (term) => tokens.includes(term));
-    return -2 * matchCount + Number(tokens.length <= MAX_HEADING_WORD_COUNT);
+    return { passage, matchCount, isHeading: tokens.length <= MAX_HEADING_WORD_COUNT };
   });
-  return getElement(rankedPassages, 0);
+  candidates.sort(
+    (a, b) => b.matchCount - a.matchCount || Number(a.isHeading) - Number(b.isHeading),
+  );
+  return getElement(candidates, 0).passage;
 }
 
 /** Returns the passage that best matches `terms`, with the matching words in `**` bold markup. */

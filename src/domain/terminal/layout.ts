@@ -1,4 +1,6 @@
 import { TERMINAL_COLUMN_COUNT } from '../content/exhibit';
+import { formatNumberedAclRule } from '../network/acl';
+import type { Acl } from '../network/network';
 
 const CONTINUATION_INDENT = '    ';
 
@@ -36,4 +38,12 @@ const MAC_FORMATS = {
 export function formatMacAddress(macAddress: string, format: keyof typeof MAC_FORMATS): string {
   const { groupPattern, separator } = MAC_FORMATS[format];
   return (macAddress.match(groupPattern) ?? []).join(separator);
+}
+
+export function formatVlanList(vlans: readonly number[]): string {
+  return vlans.join(',') || 'none';
+}
+
+export function formatAclRules({ rules }: Acl): string[] {
+  return rules.map((rule, index) => ` ${formatNumberedAclRule(rule, index)}`);
 }

@@ -1,9 +1,10 @@
 import { sortBy } from '../collections/arrays';
 import { formatAddress, parseAddress, type Ipv4Address } from '../ipv4/address';
 import { listListeningPorts } from '../network/connection';
-import { getDevice, listHosts } from '../network/devices';
-import type { Device, DnsRecord, Network } from '../network/network';
+import { getDevice, listDnsRecords, listPorts } from '../network/devices';
+import type { Device } from '../network/network';
 import { listInterfaces } from '../network/networkState';
+import { isPortText } from '../network/portNumber';
 import type { TerminalContext } from './command';
 
 /** `label` says what an address belongs to. */
@@ -16,10 +17,6 @@ type Parameter = {
 
 /** The most frequent ping targets come first. */
 const SUGGESTION_ORDER: Device['kind'][] = ['host', 'router', 'switch'];
-
-function listDnsRecords(network: Network): DnsRecord[] {
-  return listHosts(network).flatMap(({ dnsRecords }) => dnsRecords ?? []);
-}
 
 function suggestAddress(address: Ipv4Address | null | undefined, label: string): Suggestion[] {
   return typeof address === 'number' ? [{ token: formatAddress(address), label }] : [];
@@ -34,14 +31,14 @@ function suggestAddresses({ state, gateway, dnsServer, routes }: TerminalContext
     ...suggestAddress(dnsServer, 'DNS'),
     ...routes.flatMap(({ nextHop }) => suggestAddress(nextHop, 'next hop')),
     ...interfaces.flatMap(({ cidr, deviceId }) => suggestAddress(cidr?.address, deviceId)),
-    ...listDnsRecords(state.network).map(({ address }) => ({ token: address })),
+    ...state.network.devices.flatMap(listDnsRecords).map(({ address }) => ({ token: address })),
     { token: '127.0.0.1', label: 'loopback' },
   ];
 }
 
 function suggestNames({ state, device }: TerminalContext): Suggestion[] {
   if (device.kind !== 'host') return [];
-  return listDnsRecords(state.network).map(({ name }) => ({ token: name }));
+  return state.network.devices.flatMap(listDnsRecords).map(({ name }) => ({ token: name }));
 }
 
 function suggestTcpPorts({ state }: TerminalContext): Suggestion[] {
@@ -50,8 +47,7 @@ function suggestTcpPorts({ state }: TerminalContext): Suggestion[] {
 }
 
 function listPortNames(device: Device): string[] {
-  if (device.kind === 'host') return [];
-  return (device.kind === 'switch' ? device.ports : device.interfaces).map(({ name }) => name);
+  return listPorts(device).map(({ name }) => name);
 }
 
 export function formatUnknownInterface(device: Device): string[] {
@@ -87,7 +83,7 @@ export const PARAMETERS: ReadonlyMap<string, Parameter> = new Map(
       listSuggestions: ({ device }) => listPortNames(device).map((token) => ({ token })),
     },
     '<port>': {
-      acceptsToken: (token) => /^[1-9]\d*$/.test(token) && Number(token) <= 65535,
+      acceptsToken: isPortText,
       listSuggestions: suggestTcpPorts,
     },
     '<count>': {

@@ -1,7 +1,7 @@
 import { createRange } from '../collections/arrays';
 import { formatAddress, parseAddress, type Ipv4Address } from '../ipv4/address';
 import { queryDns } from '../network/dns';
-import { sendProbe, traceRoute, type ProbeResult } from '../network/probes';
+import { sendProbe, traceRoute, type ProbeError, type ProbeResult } from '../network/probes';
 import type { Invocation } from './command';
 
 /** Real tools try 30 hops; a lab path has at most 4, and 8 shows a loop on one screen. */
@@ -9,6 +9,17 @@ export const MAX_HOP_COUNT = 8;
 
 const ROUND_TRIP_MS_PER_LINK = 0.35;
 const LOCAL_ROUND_TRIP_MS = 0.1;
+
+export const UNRECOGNIZED_HOST_MESSAGE = '% Unrecognized host or address.';
+
+/** Windows reports an ACL denial (ICMP type 3, code 13) as an unreachable network. */
+export const WINDOWS_ERROR_TEXTS: Record<ProbeError, string> = {
+  networkUnreachable: 'Destination net unreachable.',
+  prohibited: 'Destination net unreachable.',
+  hostUnreachable: 'Destination host unreachable.',
+  portUnreachable: 'Destination port unreachable.',
+  ttlExpired: 'TTL expired in transit.',
+};
 
 /** `name` is null when an address was typed. */
 type ResolvedTarget = { address: Ipv4Address; addressText: string; name: string | null };

@@ -152,5 +152,5 @@ test('random text never throws and never exceeds the column count', () => {
       return lines.every((line) => line.length <= TERMINAL_COLUMN_COUNT);
     }),
   );
-  expect(() => fc.assert(property, { numRuns: 2000 })).not.toThrow();
+  fc.assert(property, { numRuns: 2000 });
 });

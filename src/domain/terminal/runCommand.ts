@@ -16,11 +16,11 @@ import {
 export const MAX_INPUT_LENGTH = 200;
 const CONFIGURATION_COMMAND_PATTERN = /^(conf\w*|en|enable|int|interface|no|netsh)$/;
 
-const PLATFORM_DESCRIPTIONS: readonly [Platform, string][] = [
-  ['windows', 'Windows'],
-  ['linux', 'Linux'],
-  ['switch', 'a switch'],
-  ['router', 'a router'],
+const PLATFORM_DESCRIPTIONS: readonly { platform: Platform; description: string }[] = [
+  { platform: 'windows', description: 'Windows' },
+  { platform: 'linux', description: 'Linux' },
+  { platform: 'switch', description: 'a switch' },
+  { platform: 'router', description: 'a router' },
 ];
 
 function formatHelp(platform: Platform): string[] {
@@ -38,11 +38,11 @@ function explainInvalidToken(tokens: string[], tokenIndex: number, options: stri
   if (tokenIndex === 0 && CONFIGURATION_COMMAND_PATTERN.test(token)) {
     return ['Change settings in the Configure tab.'];
   }
-  const [, description] =
-    PLATFORM_DESCRIPTIONS.find(
-      ([platform]) => filterSyntaxes(listSyntaxes(listCommands(platform)), tokens).length > 0,
-    ) ?? [];
-  if (description) return [`That works on ${description}, but not here.`, 'Try: help'];
+  const otherPlatform = PLATFORM_DESCRIPTIONS.find(
+    ({ platform }) => filterSyntaxes(listSyntaxes(platform), tokens).length > 0,
+  );
+  if (otherPlatform)
+    return [`That works on ${otherPlatform.description}, but not here.`, 'Try: help'];
   return [`This lab has no ${tokenIndex === 0 ? 'command' : 'option'} "${token}".`, options];
 }
 
@@ -52,7 +52,7 @@ function executeTokens(state: NetworkState, deviceId: string, tokens: string[]):
   if (!platform) return [`${deviceId} has no terminal.`];
   if (tokens[0] === 'help' || tokens[0] === '?') return formatHelp(platform);
 
-  const result = parseTokens(listSyntaxes(listCommands(platform)), tokens);
+  const result = parseTokens(listSyntaxes(platform), tokens);
   switch (result.kind) {
     case 'match': {
       const { command, elements } = result.syntax;

@@ -15,8 +15,7 @@ function listChipInputs(deviceId: string, platform: Platform, input = ''): strin
   const longerInputs = suggestions.flatMap(({ token }) =>
     listChipInputs(deviceId, platform, `${input} ${token}`),
   );
-  const isComplete =
-    parseTokens(listSyntaxes(listCommands(platform)), splitTokens(input)).kind === 'match';
+  const isComplete = parseTokens(listSyntaxes(platform), splitTokens(input)).kind === 'match';
   return isComplete || suggestions.length === 0 ? [input, ...longerInputs] : longerInputs;
 }
 
@@ -29,10 +28,9 @@ describe.each([
   const inputs = listChipInputs(deviceId, platform);
 
   test('chips build every command and nothing else', () => {
-    const commands = listCommands(platform);
-    const results = inputs.map((input) => parseTokens(listSyntaxes(commands), splitTokens(input)));
+    const results = inputs.map((input) => parseTokens(listSyntaxes(platform), splitTokens(input)));
     const builtCommands = results.map((result) => result.kind === 'match' && result.syntax.command);
-    expect(new Set(builtCommands)).toEqual(new Set(commands));
+    expect(new Set(builtCommands)).toEqual(new Set(listCommands(platform)));
   });
 
   test('every output line fits the column count', () => {

@@ -1,6 +1,5 @@
 import { getDeviceState, type NetworkState } from '../network/networkState';
 import { getPlatform } from './command';
-import { listCommands } from './commandTable';
 import { PARAMETERS, type Suggestion } from './parameters';
 import {
   filterSyntaxes,
@@ -24,7 +23,7 @@ export function suggestNextTokens(
 ): Suggestion[] {
   const context = { ...getDeviceState(state, deviceId), state };
   const platform = getPlatform(context.device);
-  const syntaxes = platform ? listSyntaxes(listCommands(platform)) : [];
+  const syntaxes = platform ? listSyntaxes(platform) : [];
   const tokens = splitTokens(input);
   const candidates = preferPrimarySyntaxes(filterSyntaxes(syntaxes, tokens));
   const suggestions = listElementsAt(candidates, tokens.length).flatMap(

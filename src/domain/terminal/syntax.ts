@@ -1,5 +1,6 @@
 import { normalizeTypedText } from '../text/typedInput';
-import type { Command } from './command';
+import type { Command, Platform } from './command';
+import { listCommands } from './commandTable';
 import { PARAMETERS } from './parameters';
 
 export type Syntax = { command: Command; elements: string[]; isAlias: boolean };
@@ -10,8 +11,8 @@ type ParseResult =
   | { kind: 'ambiguous'; token: string; keywords: string[] }
   | { kind: 'invalid'; tokenIndex: number; syntaxes: Syntax[] };
 
-export function listSyntaxes(commands: readonly Command[]): Syntax[] {
-  return commands.flatMap((command) => [
+export function listSyntaxes(platform: Platform): Syntax[] {
+  return listCommands(platform).flatMap((command) => [
     ...command.syntaxes.map((text) => ({ command, elements: text.split(' '), isAlias: false })),
     ...(command.aliases ?? []).map((text) => ({
       command,

@@ -1,6 +1,6 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { secondsToMinutes } from 'date-fns/secondsToMinutes';
+import { getDayNumber } from './calendarDate';
 import type { Timestamp } from './timestamp';
 
 /** Formats as `m:ss`. Rounds up, so a countdown reads 0:00 only when no time is left. */
@@ -16,6 +16,6 @@ export function formatShortDate(date: Timestamp | Date): string {
 const DAY_NAME_BY_OFFSET: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 export function formatRelativeDay(timestamp: Timestamp, nowMs: number): string {
-  const dayOffset = differenceInCalendarDays(timestamp, nowMs);
+  const dayOffset = getDayNumber(timestamp) - getDayNumber(nowMs);
   return DAY_NAME_BY_OFFSET[dayOffset] ?? formatShortDate(timestamp);
 }

@@ -1,5 +1,5 @@
-import { formatAclRule, getSequenceNumber } from '../../network/acl';
-import { listRouters } from '../../network/devices';
+import { formatAclRule, formatNumberedAclRule } from '../../network/acl';
+import { listAcls, listRouters } from '../../network/devices';
 import type { Acl, Router } from '../../network/network';
 import type { FaultDefinition, FaultVariant } from '../faultDefinition';
 import { createEvidence } from '../faultTargets';
@@ -19,11 +19,7 @@ function listMoves(router: Router, { name: aclName, rules }: Acl): FaultVariant[
         cause: `In ${router.id}'s ACL ${aclName}, ${ruleText} came before a more specific ${shadowedRule.action} rule. The first match wins, so that rule was never reached.`,
         fixSummary: `Move ${ruleText} down to position ${index + 1}.`,
         evidence: [
-          createEvidence(
-            router,
-            'show access-lists',
-            `${getSequenceNumber(toIndex)} ${formatAclRule(rule)}`,
-          ),
+          createEvidence(router, 'show access-lists', formatNumberedAclRule(rule, toIndex)),
         ],
       };
     }),
@@ -43,6 +39,6 @@ export const aclOrder: FaultDefinition = {
   ],
   listVariants: (site) =>
     listRouters(site.network).flatMap((router) =>
-      (router.acls ?? []).flatMap((acl) => listMoves(router, acl)),
+      listAcls(router).flatMap((acl) => listMoves(router, acl)),
     ),
 };

@@ -1,10 +1,10 @@
-import { formatAddress, requireAddress } from '../../ipv4/address';
-import { listRouters } from '../../network/devices';
+import { listDhcpScopes, listRouters } from '../../network/devices';
+import { offsetAddress } from '../addressPlan';
 import type { FaultDefinition, FaultVariant } from '../faultDefinition';
 import { createEvidence } from '../faultTargets';
 import { SYMPTOMS } from '../symptoms';
 
-/** How many of the drawn clients still get a lease. */
+/** How many of the site's own DHCP clients still get a lease. */
 const SERVED_CLIENT_COUNTS = [0, 1];
 
 export const exhaustedScope: FaultDefinition = {
@@ -19,10 +19,10 @@ export const exhaustedScope: FaultDefinition = {
   ],
   listVariants: (site) =>
     listRouters(site.network).flatMap((router) =>
-      (router.dhcpScopes ?? []).flatMap((scope) =>
+      listDhcpScopes(router).flatMap((scope) =>
         SERVED_CLIENT_COUNTS.map((servedCount): FaultVariant => {
           const addressCount = (scope.otherClientCount ?? 0) + servedCount;
-          const lastAddress = formatAddress(requireAddress(scope.firstAddress) + addressCount - 1);
+          const lastAddress = offsetAddress(scope.firstAddress, addressCount - 1);
           const fix = { type: 'setDhcpScope', deviceId: router.id, scope } as const;
           return {
             deviceId: router.id,

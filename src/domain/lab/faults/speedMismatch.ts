@@ -9,7 +9,7 @@ import {
 } from '../faultTargets';
 import { SYMPTOMS } from '../symptoms';
 
-function setPeerSpeed({ peer, peerPortName }: CabledPort, speed: 100 | 1000): NetworkEdit[] {
+function listPeerSpeedEdits({ peer, peerPortName }: CabledPort, speed: 100 | 1000): NetworkEdit[] {
   if (peer.kind === 'host') return [{ type: 'setHostLink', deviceId: peer.id, link: { speed } }];
   const isPeerPort = ({ name }: { name: string }) => name === peerPortName;
   const changes =
@@ -39,7 +39,7 @@ export const speedMismatch: FaultDefinition = {
       const change = changeSwitchPort(target, { speed: 100 });
       return {
         ...change,
-        injectionEdits: [...change.injectionEdits, ...setPeerSpeed(target, 1000)],
+        injectionEdits: [...change.injectionEdits, ...listPeerSpeedEdits(target, 1000)],
         cause: `${device.id} ${port.name} was fixed at 100 Mb/s and ${peer.id} at 1000 Mb/s, so the link never came up.`,
         fixSummary: `Set the speed of ${device.id} ${port.name} to Auto or 1000.`,
         evidence: [

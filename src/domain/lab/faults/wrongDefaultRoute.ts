@@ -1,7 +1,7 @@
-import { formatAddress, requireAddress } from '../../ipv4/address';
 import { listRouters } from '../../network/devices';
 import type { Router, StaticRoute } from '../../network/network';
 import { DEFAULT_DESTINATION } from '../../network/routing';
+import { offsetAddress } from '../addressPlan';
 import type { FaultDefinition } from '../faultDefinition';
 import { createEvidence } from '../faultTargets';
 import { SYMPTOMS } from '../symptoms';
@@ -10,7 +10,7 @@ import { SYMPTOMS } from '../symptoms';
 const UNUSED_HOST_OFFSET = 4;
 
 function listWrongNextHops({ routes = [] }: Router, defaultRoute: StaticRoute) {
-  const unusedAddress = formatAddress(requireAddress(defaultRoute.nextHop) + UNUSED_HOST_OFFSET);
+  const unusedAddress = offsetAddress(defaultRoute.nextHop, UNUSED_HOST_OFFSET);
   return [
     {
       nextHop: unusedAddress,

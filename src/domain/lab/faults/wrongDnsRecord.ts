@@ -2,7 +2,7 @@ import { listHosts } from '../../network/devices';
 import { getHostAddress, STALE_HOST_NUMBER } from '../addressPlan';
 import type { FaultDefinition } from '../faultDefinition';
 import { createEvidence } from '../faultTargets';
-import { getStaticAddress, isClient } from '../site';
+import { findSegment, getStaticAddress, isClient } from '../site';
 import { SYMPTOMS } from '../symptoms';
 
 export const wrongDnsRecord: FaultDefinition = {
@@ -17,10 +17,10 @@ export const wrongDnsRecord: FaultDefinition = {
   ],
   listVariants: (site) =>
     site.services.flatMap(({ name, targetId }) => {
-      const zone = site.zones.find(({ hostIds }) => hostIds.includes(targetId));
+      const segment = findSegment(site, targetId);
       const client = listHosts(site.network).find(({ id }) => isClient(site, id));
-      if (name === undefined || !zone || !client) return [];
-      const staleAddress = getHostAddress(zone.segment.subnet, STALE_HOST_NUMBER);
+      if (name === undefined || !segment || !client) return [];
+      const staleAddress = getHostAddress(segment.subnet, STALE_HOST_NUMBER);
       const record = { name, address: getStaticAddress(site.network, targetId) };
       const fix = { type: 'setDnsRecord', deviceId: site.dnsServerId, record } as const;
       return {

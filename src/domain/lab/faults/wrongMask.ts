@@ -1,5 +1,4 @@
-import { formatAddress } from '../../ipv4/address';
-import { getMask, requireCidr } from '../../ipv4/subnet';
+import { formatMask, requireCidr } from '../../ipv4/subnet';
 import { removePrefixLength, SITE_PREFIX_LENGTH, STATIC_BLOCK_PREFIX_LENGTH } from '../addressPlan';
 import type { FaultDefinition } from '../faultDefinition';
 import { changeAddressing, createEvidence, listStaticHosts } from '../faultTargets';
@@ -32,10 +31,10 @@ export const wrongMask: FaultDefinition = {
         return {
           ...changeAddressing(host, { address }),
           cause: `${host.id} had a /${prefixLength} mask instead of /${expectedLength}, so ${effect}.`,
-          fixSummary: `Set ${host.id}'s mask to \`${formatAddress(getMask(expectedLength))}\`.`,
+          fixSummary: `Set ${host.id}'s mask to \`${formatMask(expectedLength)}\`.`,
           evidence: [
             host.os === 'windows'
-              ? createEvidence(host, 'ipconfig', formatAddress(getMask(prefixLength)))
+              ? createEvidence(host, 'ipconfig', formatMask(prefixLength))
               : createEvidence(host, 'ip addr', address),
           ],
         };

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { formatAddress, parseAddress } from '../../ipv4/address';
+import { clearHostBits } from '../../ipv4/blocks';
 import { formatCidr, parseCidr, type Cidr } from '../../ipv4/subnet';
 import { aclRuleSchema, type AclRule } from '../../network/network';
-import { clearHostBits } from '../../network/routing';
+import { isPortNumber, MAX_PORT } from '../../network/portNumber';
 import { normalizeTypedText, parseWholeNumber } from '../../text/typedInput';
 import {
   acceptValue,
@@ -12,8 +13,6 @@ import {
   rejectField,
   type FormResult,
 } from './fields';
-
-const MAX_PORT = 65535;
 
 /** Reads an address, CIDR notation, or an address with a subnet mask or a wildcard mask. */
 function parseBlock(text: string): Cidr | null {
@@ -36,7 +35,7 @@ function parseOperand(text: string): string | null {
 function parsePort(text: string): number | undefined | null {
   if (isBlank(text)) return undefined;
   const port = parseWholeNumber(text);
-  return port !== null && port >= 1 && port <= MAX_PORT ? port : null;
+  return port !== null && isPortNumber(port) ? port : null;
 }
 
 const operandField = defineField(
@@ -71,9 +70,9 @@ export function hasPorts(protocol: AclRule['protocol']): boolean {
 }
 
 export function parseAclRuleForm(values: AclRuleFormValues): FormResult<AclRule> {
-  return parseFields(fieldsSchema, values, (rule) => {
-    return hasPorts(rule.protocol) || rule.port === undefined
+  return parseFields(fieldsSchema, values, (rule) =>
+    hasPorts(rule.protocol) || rule.port === undefined
       ? acceptValue(rule)
-      : rejectField('port', 'Only TCP and UDP rules have a port');
-  });
+      : rejectField('port', 'Only TCP and UDP rules have a port'),
+  );
 }

@@ -1,5 +1,5 @@
 import { getElement } from '../../collections/arrays';
-import { listDhcpScopes, listSwitchPorts } from '../../network/devices';
+import { listAcls, listDhcpScopes, listDnsRecords, listSwitchPorts } from '../../network/devices';
 import type { Device, DnsRecord, Host, Router, RouterInterface } from '../../network/network';
 import { formatAclRuleForm, parseAclRuleForm, type AclRuleFormValues } from './aclRuleForm';
 import { formatDhcpScopeForm, parseDhcpScopeForm, type DhcpScopeFormValues } from './dhcpScopeForm';
@@ -70,18 +70,21 @@ function parseInterfaceForm(values: InterfaceFormValues): FormResult<RouterInter
 
 export function formatDeviceForm(device: Device): DeviceFormValues {
   const hosts = device.kind === 'host' ? [device] : [];
-  const { interfaces = [], routes = [], acls = [] } = device.kind === 'router' ? device : {};
+  const { interfaces = [], routes = [] } = device.kind === 'router' ? device : {};
   return {
     adapters: hosts.map((host) => ({ ...formatHostForm(host), ...formatLinkForm(host) })),
     ports: listSwitchPorts(device).map(formatPortForm),
     interfaces: interfaces.map(formatInterfaceForm),
     routes: routes.map(formatRouteForm),
-    acls: acls.map(({ name, rules }) => ({ name, rules: rules.map(formatAclRuleForm) })),
+    acls: listAcls(device).map(({ name, rules }) => ({
+      name,
+      rules: rules.map(formatAclRuleForm),
+    })),
     scopes: listDhcpScopes(device).map((scope) => ({
       ...formatDhcpScopeForm(scope),
       subnet: scope.subnet,
     })),
-    records: hosts.flatMap(({ dnsRecords }) => dnsRecords ?? []),
+    records: listDnsRecords(device),
   };
 }
 

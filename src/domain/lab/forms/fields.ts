@@ -2,16 +2,15 @@ import { z } from 'zod';
 import {
   formatAddress,
   INVALID_ADDRESS_MESSAGE,
-  parseAddress,
+  normalizeAddress,
   splitOctets,
 } from '../../ipv4/address';
 import {
-  getMask,
+  formatMask,
   INVALID_MASK_MESSAGE,
   isUsableHost,
   parsePrefixLength,
   requireCidr,
-  type Cidr,
 } from '../../ipv4/subnet';
 import { normalizeTypedText } from '../../text/typedInput';
 
@@ -31,11 +30,6 @@ export function defineField<Value>(parseText: (text: string) => Value | null, me
     context.issues.push({ code: 'custom', message, input: text });
     return z.NEVER;
   });
-}
-
-function normalizeAddress(text: string): string | null {
-  const address = parseAddress(text);
-  return address === null ? null : formatAddress(address);
 }
 
 export const addressField = defineField(normalizeAddress, INVALID_ADDRESS_MESSAGE);
@@ -65,15 +59,18 @@ export function parseFields<Fields, Value>(
   return { isValid: false, errors: Object.fromEntries(entries) };
 }
 
-/** Returns why an interface cannot have this address, or null when it can. */
-export function findAssignmentError(cidr: Cidr): string | null {
+/** Rejects a `settings.address`, in CIDR notation, that no interface can have. */
+export function validateAssignment<Settings extends { address: string }>(
+  settings: Settings,
+): FormResult<Settings> {
+  const cidr = requireCidr(settings.address);
   const [firstOctet] = splitOctets(cidr.address);
   if (firstOctet === 0 || firstOctet === 127 || firstOctet >= 224) {
-    return "That address is reserved and can't be assigned";
+    return rejectField('address', "That address is reserved and can't be assigned");
   }
   return isUsableHost(cidr, cidr.address)
-    ? null
-    : "That is the subnet's network or broadcast address";
+    ? acceptValue(settings)
+    : rejectField('address', "That is the subnet's network or broadcast address");
 }
 
 export function formatAddressAndMask(cidrText: string | undefined): {
@@ -82,5 +79,5 @@ export function formatAddressAndMask(cidrText: string | undefined): {
 } {
   if (cidrText === undefined) return { address: '', mask: '' };
   const { address, prefixLength } = requireCidr(cidrText);
-  return { address: formatAddress(address), mask: formatAddress(getMask(prefixLength)) };
+  return { address: formatAddress(address), mask: formatMask(prefixLength) };
 }

@@ -32,7 +32,7 @@ test.each([
   ['route', parseRouteForm(formatRouteForm(ROUTE)), ROUTE],
   ['ACL rule', parseAclRuleForm(formatAclRuleForm(RULE)), RULE],
   ['scope', parseDhcpScopeForm(formatDhcpScopeForm(SCOPE), SCOPE), SCOPE],
-])('an unedited %s form gives back its value', (_title, result, value) => {
+])('an unedited %s form parses to its original value', (_title, result, value) => {
   expect(result).toEqual({ isValid: true, value });
 });
 

@@ -1,15 +1,13 @@
 import { z } from 'zod';
-import { requireCidr } from '../../ipv4/subnet';
 import type { HostAddressing } from '../../network/network';
 import {
   acceptValue,
   addressField,
-  findAssignmentError,
   formatAddressAndMask,
   maskField,
   optionalAddressField,
   parseFields,
-  rejectField,
+  validateAssignment,
   type FormResult,
 } from './fields';
 
@@ -34,11 +32,7 @@ export function formatHostForm({
 /** Accepts settings that are well formed but wrong, such as an off-link gateway. */
 export function parseHostForm(values: HostFormValues): FormResult<HostAddressing> {
   if (values.isDhcp) return acceptValue({ address: 'dhcp' });
-  return parseFields(fieldsSchema, values, ({ address, mask, gateway, dnsServer }) => {
-    const cidr = `${address}/${mask}`;
-    const error = findAssignmentError(requireCidr(cidr));
-    return error
-      ? rejectField('address', error)
-      : acceptValue({ address: cidr, gateway, dnsServer });
-  });
+  return parseFields(fieldsSchema, values, ({ address, mask, gateway, dnsServer }) =>
+    validateAssignment({ address: `${address}/${mask}`, gateway, dnsServer }),
+  );
 }

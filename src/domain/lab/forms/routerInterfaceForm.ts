@@ -1,16 +1,14 @@
 import { z } from 'zod';
-import { requireCidr } from '../../ipv4/subnet';
 import type { RouterInterface } from '../../network/network';
 import {
   acceptValue,
   addressField,
-  findAssignmentError,
   formatAddressAndMask,
   isBlank,
   maskField,
   optionalAddressField,
   parseFields,
-  rejectField,
+  validateAssignment,
   type FormResult,
 } from './fields';
 
@@ -36,11 +34,7 @@ export function parseRouterInterfaceForm(
       acceptValue({ ...current, address: undefined, dhcpRelay }),
     );
   }
-  return parseFields(fieldsSchema, values, ({ address, mask, dhcpRelay }) => {
-    const cidr = `${address}/${mask}`;
-    const error = findAssignmentError(requireCidr(cidr));
-    return error
-      ? rejectField('address', error)
-      : acceptValue({ ...current, address: cidr, dhcpRelay });
-  });
+  return parseFields(fieldsSchema, values, ({ address, mask, dhcpRelay }) =>
+    validateAssignment({ ...current, address: `${address}/${mask}`, dhcpRelay }),
+  );
 }

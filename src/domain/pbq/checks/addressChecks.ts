@@ -29,7 +29,7 @@ function overlapsSubnet(cidr: Cidr, other: Cidr | null): boolean {
   );
 }
 
-function findHostFault(
+function findHostFailure(
   { fieldId, subnet, reservedRanges }: NamedCheck<'freeHost'>,
   reader: ConfigReader,
 ): string | undefined {
@@ -51,10 +51,10 @@ function findHostFault(
 }
 
 export function checkFreeHost(check: NamedCheck<'freeHost'>, reader: ConfigReader): CheckResult {
-  return createCheckResult(reader.describeFields(check.fieldId), findHostFault(check, reader));
+  return createCheckResult(reader.describeFields(check.fieldId), findHostFailure(check, reader));
 }
 
-function findSubnetFault(
+function findSubnetFailure(
   { columnId, block, hostCount }: NamedCheck<'subnetFits'>,
   reader: ConfigReader,
 ): string | undefined {
@@ -63,13 +63,10 @@ function findSubnetFault(
   const subnet = getSubnet(cidr);
   if (subnet.network !== cidr.address)
     return `A /${cidr.prefixLength} can't start at that address.`;
-  if (
-    ![subnet.network, subnet.broadcast].every((address) =>
-      containsAddress(requireCidr(block), address),
-    )
-  ) {
-    return `That subnet is not inside \`${block}\`.`;
-  }
+  const isInsideBlock = [subnet.network, subnet.broadcast].every((address) =>
+    containsAddress(requireCidr(block), address),
+  );
+  if (!isInsideBlock) return `That subnet is not inside \`${block}\`.`;
   if (subnet.hostCount < hostCount)
     return `That subnet holds only ${formatCount(subnet.hostCount, 'host')}.`;
   const overlappingColumn = reader.task.columns.find(
@@ -84,7 +81,7 @@ export function checkSubnetFits(
 ): CheckResult {
   return createCheckResult(
     reader.describeColumn(check.columnId, ['network', 'mask']),
-    findSubnetFault(check, reader),
+    findSubnetFailure(check, reader),
   );
 }
 
@@ -100,7 +97,7 @@ export function checkFirstHost(
   };
 }
 
-function findPoolFault(
+function findPoolFailure(
   { columnId, subnet, minSize, reservedRanges }: NamedCheck<'addressPool'>,
   reader: ConfigReader,
 ): string | undefined {
@@ -125,6 +122,6 @@ export function checkAddressPool(
 ): CheckResult {
   return createCheckResult(
     reader.describeColumn(check.columnId, ['first', 'last']),
-    findPoolFault(check, reader),
+    findPoolFailure(check, reader),
   );
 }

@@ -170,7 +170,7 @@ describe('ACLs', () => {
   const denySmtp = 'deny tcp any any 25';
   const permitAll = 'permit ip any any';
 
-  function gradeRules(...rules: string[]): string[] {
+  function findFailedAclLabels(...rules: string[]): string[] {
     const entries = [0, 1, 2, 3].flatMap((ruleIndex) =>
       ['action', 'protocol', 'source', 'destination', 'port'].map((rowId, index) => [
         `rule${ruleIndex + 1}:${rowId}`,
@@ -181,11 +181,11 @@ describe('ACLs', () => {
   }
 
   test('equivalent rules in another order pass', () => {
-    expect(gradeRules(denySmtp, permitDns, denyInternal, permitAll)).toEqual([]);
+    expect(findFailedAclLabels(denySmtp, permitDns, denyInternal, permitAll)).toEqual([]);
   });
 
   test('a shadowed rule fails only its own part', () => {
-    expect(gradeRules(denyInternal, permitDns, denySmtp, permitAll)).toEqual([
+    expect(findFailedAclLabels(denyInternal, permitDns, denySmtp, permitAll)).toEqual([
       'NS1 answers DNS and nothing else',
     ]);
   });
@@ -193,7 +193,7 @@ describe('ACLs', () => {
   test.each([permitAll, 'deny ip any any'])(
     '"%s" alone earns no part that restricts traffic',
     (rule) => {
-      expect(gradeRules(rule).slice(0, 3)).toEqual([
+      expect(findFailedAclLabels(rule).slice(0, 3)).toEqual([
         'NS1 answers DNS and nothing else',
         'Guests browse, but not internally',
         'Outbound TCP works, except SMTP',
@@ -202,7 +202,7 @@ describe('ACLs', () => {
   );
 
   test('a rule with protocol ip and a port is ignored', () => {
-    expect(gradeRules(permitDns, denyInternal, 'deny ip any any 25', permitAll)).toEqual([
+    expect(findFailedAclLabels(permitDns, denyInternal, 'deny ip any any 25', permitAll)).toEqual([
       'Outbound TCP works, except SMTP',
     ]);
   });

@@ -1,9 +1,7 @@
 import { countWhere } from '../../collections/arrays';
 import type { ProbeResult } from '../../network/probes';
 import type { Command } from '../command';
-import { resolveTarget, sendEchoRequests } from '../probing';
-
-export const UNRECOGNIZED_HOST_MESSAGE = '% Unrecognized host or address.';
+import { resolveTarget, sendEchoRequests, UNRECOGNIZED_HOST_MESSAGE } from '../probing';
 
 type LegendEntry = { symbol: string; meaning: string };
 

@@ -62,9 +62,10 @@ function findRenewError(invocation: Invocation, adapter: IpInterface): string[] 
 }
 
 function formatAdapter(invocation: Invocation, adapter: IpInterface): string[] {
-  const renewError = invocation.tokens.has('/renew') && findRenewError(invocation, adapter);
+  const renewError = invocation.tokens.has('/renew') ? findRenewError(invocation, adapter) : null;
+  if (renewError) return renewError;
   const formatFields = invocation.tokens.has('/all') ? formatAllFields : formatAddressing;
-  return renewError || ['Ethernet adapter Ethernet:', ...formatFields(invocation, adapter)];
+  return ['Ethernet adapter Ethernet:', ...formatFields(invocation, adapter)];
 }
 
 export const ipconfig: Command = {

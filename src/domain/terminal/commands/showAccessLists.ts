@@ -1,10 +1,6 @@
-import { formatAclRule, getSequenceNumber } from '../../network/acl';
-import type { Acl } from '../../network/network';
+import { listAcls } from '../../network/devices';
 import type { Command } from '../command';
-
-export function formatAclRules({ rules }: Acl): string[] {
-  return rules.map((rule, index) => ` ${getSequenceNumber(index)} ${formatAclRule(rule)}`);
-}
+import { formatAclRules } from '../layout';
 
 export const showAccessLists: Command = {
   platforms: ['router'],
@@ -12,7 +8,7 @@ export const showAccessLists: Command = {
   syntaxes: ['show access-lists'],
   aliases: ['show ip access-lists'],
   run({ device }) {
-    const acls = device.kind === 'router' ? (device.acls ?? []) : [];
+    const acls = listAcls(device);
     if (acls.length === 0) return ['No access lists.'];
     return acls.flatMap((acl) => [`Extended IP access list ${acl.name}`, ...formatAclRules(acl)]);
   },

@@ -1,15 +1,14 @@
 import { formatAddress } from '../../ipv4/address';
-import { getMask, requireCidr } from '../../ipv4/subnet';
-import { DEFAULT_VLAN } from '../../network/devices';
+import { formatMask, requireCidr } from '../../ipv4/subnet';
+import { DEFAULT_VLAN, parseInterfaceName } from '../../network/devices';
 import type { DhcpScope, Router, RouterInterface, Switch, SwitchPort } from '../../network/network';
 import { formatSviName } from '../../network/switching';
 import type { Command } from '../command';
-import { formatAclRules } from './showAccessLists';
-import { formatVlanList } from './showInterfacesTrunk';
+import { formatAclRules, formatVlanList } from '../layout';
 
 function formatAddressAndMask(cidrText: string): string {
   const { address, prefixLength } = requireCidr(cidrText);
-  return `${formatAddress(address)} ${formatAddress(getMask(prefixLength))}`;
+  return `${formatAddress(address)} ${formatMask(prefixLength)}`;
 }
 
 /** A setting that has its default value gets no line. */
@@ -57,7 +56,7 @@ function formatSwitch({ vlans = [], ports, management }: Switch): string[] {
 function formatRouterInterface(settings: RouterInterface): string[] {
   const { name, address, dhcpRelay, inboundAcl, outboundAcl } = settings;
   return formatInterface(settings, [
-    ...formatSetting('encapsulation dot1Q', name.split('.')[1]),
+    ...formatSetting('encapsulation dot1Q', parseInterfaceName(name).tag ?? undefined),
     ...formatSetting('ip address', address && formatAddressAndMask(address)),
     ...formatSetting('ip helper-address', dhcpRelay),
     ...formatSetting('ip access-group', inboundAcl && `${inboundAcl} in`),

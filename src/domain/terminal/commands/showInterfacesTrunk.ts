@@ -1,11 +1,7 @@
 import { getUntaggedVlan, listSwitchPorts } from '../../network/devices';
 import { findActiveLink } from '../../network/ports';
 import type { Command } from '../command';
-import { formatTable } from '../layout';
-
-export function formatVlanList(vlans: readonly number[]): string {
-  return vlans.join(',') || 'none';
-}
+import { formatTable, formatVlanList } from '../layout';
 
 export const showInterfacesTrunk: Command = {
   platforms: ['switch'],

@@ -7,8 +7,8 @@ import {
   MAX_HOP_COUNT,
   resolveTarget,
   traceHops,
+  UNRECOGNIZED_HOST_MESSAGE,
 } from '../probing';
-import { UNRECOGNIZED_HOST_MESSAGE } from './devicePing';
 
 const ANNOTATIONS: Partial<Record<ProbeResult['outcome'], string>> = {
   networkUnreachable: '!N (no route)',

@@ -7,8 +7,8 @@ import {
   MAX_HOP_COUNT,
   resolveTarget,
   traceHops,
+  WINDOWS_ERROR_TEXTS,
 } from '../probing';
-import { WINDOWS_ERROR_TEXTS } from './windowsPing';
 
 function formatHop(hop: ProbeResult, index: number): string[] {
   const hopNumber = String(index + 1).padStart(2);

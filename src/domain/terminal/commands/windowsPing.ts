@@ -1,17 +1,14 @@
 import { countWhere } from '../../collections/arrays';
 import { formatAddress } from '../../ipv4/address';
-import type { ProbeError, ProbeResult } from '../../network/probes';
+import type { ProbeResult } from '../../network/probes';
 import type { Command } from '../command';
-import { formatWindowsTarget, getRoundTripMs, resolveTarget, sendEchoRequests } from '../probing';
-
-/** Windows reports an ACL denial (ICMP type 3, code 13) as an unreachable network. */
-export const WINDOWS_ERROR_TEXTS: Record<ProbeError, string> = {
-  networkUnreachable: 'Destination net unreachable.',
-  prohibited: 'Destination net unreachable.',
-  hostUnreachable: 'Destination host unreachable.',
-  portUnreachable: 'Destination port unreachable.',
-  ttlExpired: 'TTL expired in transit.',
-};
+import {
+  formatWindowsTarget,
+  getRoundTripMs,
+  resolveTarget,
+  sendEchoRequests,
+  WINDOWS_ERROR_TEXTS,
+} from '../probing';
 
 function formatResult(result: ProbeResult): string[] {
   if (result.outcome === 'timeout') return ['Request timed out.'];
