@@ -1,3 +1,5 @@
+import { domains } from '../../src/catalog/blueprint';
+import { getElement } from '../../src/domain/collections/arrays';
 import {
   buildMultiQuestion,
   buildQuestion,
@@ -6,11 +8,11 @@ import {
 import { BANK_RULES, DOMAIN_RULES } from './bankRules';
 import { findNearCopies } from './findNearCopies';
 import { QUESTION_RULES } from './questionRules';
-import { applyRules } from './violation';
+import { applyRules, type Rules } from './violation';
 
 const LOCATION = { file: 'questions.json', id: 'question-1' };
 
-function getFailedRuleNames(rules, subject) {
+function getFailedRuleNames<Subject>(rules: Rules<Subject>, subject: Subject): string[] {
   return [...new Set(applyRules(rules, subject, LOCATION).map(({ rule }) => rule))];
 }
 
@@ -51,7 +53,7 @@ test('a domain whose keys are always the longest option breaks longest-key-share
     option.id === 'a' ? { ...option, text: 'The longest option' } : option,
   );
   const subject = {
-    domain: { id: '1', weightPercent: 100 },
+    domain: { ...getElement(domains, 0), weightPercent: 100 },
     questions: buildQuestions(10, 'question', { options }),
     bankSize: 10,
   };

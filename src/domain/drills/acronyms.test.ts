@@ -1,13 +1,18 @@
 import { assertForAllSeeds, expectUniqueKey } from '../../../testing/drillProblems';
 import { examAcronymEntries } from '../../catalog/examAcronyms';
 import { glossaryEntries } from '../../catalog/glossary';
+import type { GlossaryEntry } from '../content/glossary';
 import { generateAcronymProblem, listUnrelatedEntries } from './acronyms';
 import { DISTRACTOR_COUNT } from './choiceProblem';
 
-const ENTRIES = Object.fromEntries(glossaryEntries.map((entry) => [entry.term, entry]));
+function getEntry(term: string): GlossaryEntry {
+  const entry = glossaryEntries.find((other) => other.term === term);
+  if (!entry) throw new Error(`term "${term}" is not in the glossary`);
+  return entry;
+}
 
 function hasMeaning(term: string, text: string): boolean {
-  return ENTRIES[term].senses.some(({ meaning }) => meaning === text.replaceAll('___', term));
+  return getEntry(term).senses.some(({ meaning }) => meaning === text.replaceAll('___', term));
 }
 
 test('exactly one option is a meaning of the term, in any of its senses', () => {
@@ -46,7 +51,7 @@ test.each([
   ['OT', 'SCADA'],
   ['IPsec', 'VPN'],
 ])('%s and %s are never options of one problem', (first, second) => {
-  expect(listUnrelatedEntries(ENTRIES[first], [ENTRIES[second]])).toEqual([]);
+  expect(listUnrelatedEntries(getEntry(first), [getEntry(second)])).toEqual([]);
 });
 
 test('a meaning does not contain its own term', () => {

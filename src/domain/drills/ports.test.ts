@@ -1,6 +1,7 @@
 import { assertForAllSeeds, expectUniqueKey } from '../../../testing/drillProblems';
 import { portFacts } from '../../catalog/ports';
 import { createRange } from '../collections/arrays';
+import type { PortFact } from '../content/port';
 import { createSeededRandom } from '../random/random';
 import { generatePortProblem, gradePorts } from './ports';
 
@@ -16,7 +17,11 @@ const DEFENSIBLE_PROTOCOLS: Record<string, string[]> = {
   587: ['SMTP'],
 };
 
-const FACTS = Object.fromEntries(portFacts.map((fact) => [fact.protocol, fact]));
+function getFact(protocol: string): PortFact {
+  const fact = portFacts.find((other) => other.protocol === protocol);
+  if (!fact) throw new Error(`protocol "${protocol}" has no port fact`);
+  return fact;
+}
 
 function generateProblems(hasExtraPorts: boolean) {
   const random = createSeededRandom(1);
@@ -28,20 +33,20 @@ function generateProblems(hasExtraPorts: boolean) {
 test.each(['21', '20/21', '21 / 20', ' 021 ', '20, 21', '20-21', '20 and 21', '２１', '21/'])(
   'FTP: %j is correct',
   (text) => {
-    expect(gradePorts(FACTS.FTP, text)).toBe('correct');
+    expect(gradePorts(getFact('FTP'), text)).toBe('correct');
   },
 );
 
 test.each(['21/22', '22', '2021'])('FTP: %j is incorrect', (text) => {
-  expect(gradePorts(FACTS.FTP, text)).toBe('incorrect');
+  expect(gradePorts(getFact('FTP'), text)).toBe('incorrect');
 });
 
 test.each(['', '/', 'ftp', '0', '65536', '2.1'])('%j is malformed', (text) => {
-  expect(gradePorts(FACTS.FTP, text)).toBe('malformed');
+  expect(gradePorts(getFact('FTP'), text)).toBe('malformed');
 });
 
 test('SMTPS accepts 465 as an alternate to 587', () => {
-  expect(gradePorts(FACTS.SMTPS, '465')).toBe('alternate');
+  expect(gradePorts(getFact('SMTPS'), '465')).toBe('alternate');
 });
 
 test.each([
@@ -83,7 +88,7 @@ test.each([
     expectUniqueKey(
       problem,
       (protocol) =>
-        FACTS[protocol].ports.includes(port) ||
+        getFact(protocol).ports.includes(port) ||
         (DEFENSIBLE_PROTOCOLS[port] ?? []).includes(protocol),
     );
   });

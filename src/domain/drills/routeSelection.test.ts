@@ -8,7 +8,7 @@ import { generateRouteProblem } from './routeSelection';
 function rankRoute({ text, detail = '' }: DrillOption, destination: string): number {
   const cidr = ipaddr.IPv4.parseCIDR(stripMarkup(text));
   if (!ipaddr.IPv4.parse(destination).match(cidr)) return Infinity;
-  const [distance, metric] = [...detail.matchAll(/\d+/g)].map(Number);
+  const [distance = NaN, metric = NaN] = [...detail.matchAll(/\d+/g)].map(Number);
   return -cidr[1] * 1e9 + distance * 1e6 + metric;
 }
 

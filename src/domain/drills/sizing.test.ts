@@ -22,7 +22,8 @@ const ORACLES: Record<string, (subject: string, option: string) => boolean> = {
 test('a sizing problem has exactly one correct option', () => {
   assertForAllSeeds((random) => {
     const problem = generateSizingProblem(random);
-    const [variant] = problem.itemKey.split(':');
-    expectUniqueKey(problem, (option) => ORACLES[variant](problem.subject.text, option));
+    const isCorrect = ORACLES[problem.itemKey.replace(/:.*/, '')];
+    if (!isCorrect) throw new Error(`itemKey "${problem.itemKey}" has no oracle`);
+    expectUniqueKey(problem, (option) => isCorrect(problem.subject.text, option));
   });
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { portFacts } from '../../catalog/ports';
-import { parseAddress } from '../ipv4/address';
+import { parseAddress, requireAddress } from '../ipv4/address';
 import { parseAddressRange } from '../ipv4/range';
 import { parseCidr, parsePrefixLength } from '../ipv4/subnet';
 import { createSeededRandom } from '../random/random';
@@ -51,7 +51,7 @@ test.each<[string, (text: string) => unknown]>([
   ['parseAddress', parseAddress],
   ['parsePrefixLength', parsePrefixLength],
   ['parseCidr', parseCidr],
-  ['parseAddressRange', (text) => parseAddressRange(text, parseAddress('192.168.10.77'))],
+  ['parseAddressRange', (text) => parseAddressRange(text, requireAddress('192.168.10.77'))],
 ])('%s never throws, and returns null or whole numbers', (_, parseText) => {
   fc.assert(
     fc.property(textArbitrary, (text) => {
@@ -63,7 +63,7 @@ test.each<[string, (text: string) => unknown]>([
   );
 });
 
-function isDisplayable(grade: object): boolean {
+function isDisplayable(grade: unknown): boolean {
   return !/undefined|NaN|Infinity/.test(JSON.stringify(grade));
 }
 
