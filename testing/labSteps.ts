@@ -13,7 +13,6 @@ export type LabStep =
   | { role: 'button' | 'radio' | 'checkbox' | 'switch'; name: string | RegExp; groupLabel?: string }
   | { fieldLabel: string; text: string };
 
-const KEY_LABELS: Partial<Record<string, string>> = { '.': 'Dot', '/': 'Slash' };
 const ENABLE_STEP: LabStep = { role: 'switch', name: 'Enabled' };
 
 const HOST_FIELDS = [
@@ -29,13 +28,6 @@ const PORT_CHOICES = [
   ['duplex', 'Duplex'],
   ['poe', 'PoE'],
 ] as const;
-
-/** The keypad keys that turn `currentText` into `text`, with the caret at the end. */
-export function listKeyLabels(currentText: string, text: string): string[] {
-  if (!text.startsWith(currentText))
-    return ['Delete', ...listKeyLabels(currentText.slice(0, -1), text)];
-  return [...text.slice(currentText.length)].map((key) => KEY_LABELS[key] ?? key);
-}
 
 /** Matches a topology node or a form entry, whose accessible name starts with its title. */
 export function createTitlePattern(title: string): RegExp {

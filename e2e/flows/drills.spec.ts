@@ -7,12 +7,12 @@ import {
   getSubject,
   listOptionLabels,
   openDrill,
-  tapKeys,
 } from '../support/drills';
 import { test } from '../support/fixtures';
+import { tapKeys } from '../support/keypad';
 
 test('ports: a streak spans both directions, and a miss ends it', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await openDrill(app, 'Ports');
   const port = Number(await getSubject(app).innerText());
   const labels = await listOptionLabels(app);
@@ -38,7 +38,7 @@ test('ports: a streak spans both directions, and a miss ends it', async ({ app }
 });
 
 test('subnetting: the keypad and its shortcuts fill all four fields', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await openDrill(app, 'Subnetting');
   await fillSubnetForm(app);
   await app.tapButton('Check');
@@ -51,7 +51,7 @@ test('subnetting: the keypad edits at a caret that a hardware keyboard moved', a
   app,
   page,
 }) => {
-  await app.launch();
+  await app.launchPreview();
   await openDrill(app, 'Subnetting');
   await page.keyboard.type('10.9.0');
   await page.keyboard.press('ArrowLeft');
@@ -64,7 +64,7 @@ test('subnetting: the keypad edits at a caret that a hardware keyboard moved', a
 
 for (const title of ['Route selection', 'Subnet sizing', 'IPv6']) {
   test(`${title}: each answer shows its solution steps, and Stats counts it`, async ({ app }) => {
-    await app.launch();
+    await app.launchPreview();
     await openDrill(app, title);
     for (let roundIndex = 0; roundIndex < 3; roundIndex += 1) {
       await answerUntilVerdict(app);
@@ -82,7 +82,7 @@ test('acronyms: a streak spans both directions', async ({ app }) => {
   const definitions = glossaryEntries.flatMap(({ term, senses }) =>
     senses.map(({ meaning }) => ({ term, meaning })),
   );
-  await app.launch();
+  await app.launchPreview();
   await openDrill(app, 'Acronyms');
   const shownTerm = await getSubject(app).innerText();
   const labels = await listOptionLabels(app);

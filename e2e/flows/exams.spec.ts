@@ -6,7 +6,7 @@ import { performSteps } from '../support/lab';
 import { fillSlots, LAB_ITEM, MATCH_TASK, startPbqSimulation } from '../support/pbqSimulation';
 
 test('a 90-question simulation keeps its answers across a reload', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Exams');
   await app.tapButton('Start simulation');
   for (let number = 1; number <= 90; number += 1) {
@@ -27,7 +27,7 @@ test('exam review scrolled to item 90, then filtered to 3, shows those 3', async
   app,
   page,
 }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Exams');
   await app.tapButton('Start simulation');
   for (let index = 0; index < 3; index += 1) {

@@ -19,7 +19,7 @@ const CASES: { level: LabLevel; kinds: FaultKind[] }[] = [
 for (const { level, kinds } of CASES) {
   test(`a level ${level} ticket is solved by touch alone, across a reload`, async ({ app }) => {
     const { seed, ticket } = findTicket(level, kinds);
-    await app.launch({ seed });
+    await app.launchPreview({ seed });
     await openTicket(app, level);
     for (const { deviceId, command, phrases } of ticket.faults.flatMap(
       ({ evidence }) => evidence,
@@ -41,7 +41,7 @@ for (const { level, kinds } of CASES) {
 }
 
 test('the command line keeps the focus from one typed command to the next', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await openTicket(app, 1);
   await openDevice(app, 'SW1', 'Terminal');
   await app.tapRole('button', 'Show keyboard');

@@ -5,9 +5,10 @@ import type { PbqTask } from '../../src/domain/pbq/task';
 import { requirePbqTask } from '../../testing/pbqTasks';
 import type { AppDriver } from '../support/AppDriver';
 import { test } from '../support/fixtures';
+import { waitForIdleScreen } from '../support/idle';
+import { tapKeys } from '../support/keypad';
 import { openPbqList, openPbqTask } from '../support/pbq';
 
-const KEY_LABELS: Record<string, string> = { '.': 'Dot', '/': 'Slash' };
 const LONG_PRESS_MS = 800;
 
 const matchTask = requirePbqTask('match', 'match-sort-faults-by-layer');
@@ -19,6 +20,7 @@ const pairs = matchTask.slots.map(({ text, choiceId }) => ({
 
 /** Returns a point near the right edge, where a step has its grip and a slot its choice. */
 async function getDragPoint(locator: Locator) {
+  await waitForIdleScreen(locator.page());
   const box = await locator.boundingBox();
   if (!box) throw new Error(`locator ${locator} has no bounding box`);
   return { x: box.x + box.width - 22, y: box.y + box.height / 2 };
@@ -105,7 +107,7 @@ for (const taskId of [
       if (row.type === 'multiChoice') {
         for (const option of splitOptions(text)) await app.tapRole('checkbox', option);
       } else {
-        for (const key of text) await app.tapRole('button', KEY_LABELS[key] ?? key);
+        await tapKeys(app, text);
       }
       await app.tapButton('Next field');
     }

@@ -5,7 +5,7 @@ import { test } from '../support/fixtures';
 test('a missed question leads to its note, and the note to practice on its topic', async ({
   app,
 }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.tapButton('Start a guided session');
   await submitGuidedAnswer(app, { isCorrect: false });
   const noteLink = app.getByRole('button', /^Read the note/);
@@ -23,7 +23,7 @@ test('a missed question leads to its note, and the note to practice on its topic
 });
 
 test('search tolerates a typo, and keeps its query after Back', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Study');
   await app.tapButton('Search');
   await expect(app.getByRole('searchbox')).toBeFocused();
@@ -36,7 +36,7 @@ test('search tolerates a typo, and keeps its query after Back', async ({ app }) 
 });
 
 test('a new query shows its first result after the list was scrolled', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Study');
   await app.tapButton('Search');
   await app.getByRole('searchbox').fill('switch');
@@ -49,7 +49,7 @@ test('a new query shows its first result after the list was scrolled', async ({ 
 });
 
 test('results can be filtered by type and paginated', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Study');
   await app.tapButton('Search');
   await app.getByRole('searchbox').fill('switch');

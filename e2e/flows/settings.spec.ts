@@ -4,7 +4,7 @@ import { test } from '../support/fixtures';
 const TAB_NAMES = ['Study', 'Drills', 'Exams', 'Stats', 'Home'];
 
 test.beforeEach(async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   for (const tabName of TAB_NAMES) await app.openTab(tabName);
 });
 

@@ -3,7 +3,7 @@ import { submitGuidedAnswer } from '../support/answers';
 import { test } from '../support/fixtures';
 
 test('a guided session ends at its summary', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.tapButton('Start a guided session');
   for (let index = 0; index < 10; index += 1) {
     await submitGuidedAnswer(app, { isCorrect: index >= 3 });
@@ -13,7 +13,7 @@ test('a guided session ends at its summary', async ({ app }) => {
 });
 
 test('flashcards are skipped by swipe, revealed by tap and graded', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Study');
   await app.tapRole('radio', 'Flashcards');
   await app.tapButton('Start 10 cards');
@@ -30,7 +30,7 @@ test('flashcards are skipped by swipe, revealed by tap and graded', async ({ app
 
 test('at 320 pt with the largest text, Submit is reachable', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await app.launch();
+  await app.launchPreview();
   await app.selectSetting('Largest');
   await app.tapButton('Start a guided session');
   await expect(app.getByRole('button', 'Submit')).toBeInViewport({ ratio: 1 });

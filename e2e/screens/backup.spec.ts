@@ -2,12 +2,12 @@ import { chooseBackupFile, downloadBackup } from '../support/backupFiles';
 import { test } from '../support/fixtures';
 
 test('restore dialogs', async ({ app }) => {
-  await app.launch({ scenario: 'sample-history' });
+  await app.launchPreview({ scenario: 'sample-history' });
   await app.tapButton('Settings');
   const text = await downloadBackup(app);
   await app.captureScreen('backup-rows');
 
-  await app.launch();
+  await app.launchPreview();
   await app.tapButton('Settings');
   await chooseBackupFile(app, text.slice(0, 5000));
   await app.getByText('This backup is incomplete').waitFor();
@@ -19,7 +19,7 @@ test('restore dialogs', async ({ app }) => {
   await app.getByText('Backup restored').waitFor();
   await app.captureScreen('backup-restored');
 
-  await app.launch({ scenario: 'write-failure' });
+  await app.launchPreview({ scenario: 'write-failure' });
   await app.tapButton('Settings');
   await chooseBackupFile(app, text);
   await app.tapButton('Restore');
@@ -28,7 +28,7 @@ test('restore dialogs', async ({ app }) => {
 });
 
 test('warning before an incomplete backup', async ({ app }) => {
-  await app.launch({ scenario: 'read-failure' });
+  await app.launchPreview({ scenario: 'read-failure' });
   await app.tapButton('Settings');
   await app.tapButton('Save a backup');
   await app.captureScreen('backup-incomplete');

@@ -1,15 +1,10 @@
 import { expect } from '@playwright/test';
-import {
-  answerUntilVerdict,
-  fillSubnetForm,
-  getSubject,
-  openDrill,
-  tapKeys,
-} from '../support/drills';
+import { answerUntilVerdict, fillSubnetForm, getSubject, openDrill } from '../support/drills';
 import { test } from '../support/fixtures';
+import { tapKeys } from '../support/keypad';
 
 test('drills hub and drill statistics', async ({ app }) => {
-  await app.launch({ scenario: 'sample-history' });
+  await app.launchPreview({ scenario: 'sample-history' });
   await app.openTab('Drills');
   await app.captureScreen('drills');
   await app.openTab('Stats');
@@ -18,7 +13,7 @@ test('drills hub and drill statistics', async ({ app }) => {
 });
 
 test('ports drill', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await openDrill(app, 'Ports');
   await app.captureScreen('drill-ports-choice');
   await answerUntilVerdict(app);
@@ -34,7 +29,7 @@ test('ports drill', async ({ app }) => {
 });
 
 test('subnetting lab', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await openDrill(app, 'Subnetting');
   await app.tapButton('Check');
   await app.captureScreen('drill-subnet-malformed');
@@ -60,7 +55,7 @@ const CHOICE_DRILL_TITLES = {
 
 for (const [name, title] of Object.entries(CHOICE_DRILL_TITLES)) {
   test(`${name} drill`, async ({ app }) => {
-    await app.launch({ seed: 3 });
+    await app.launchPreview({ seed: 3 });
     await openDrill(app, title);
     await app.captureScreen(`drill-${name}`);
     await answerUntilVerdict(app);

@@ -4,7 +4,7 @@ import { openDevice } from '../support/lab';
 import { fillSlots, LAB_ITEM, MATCH_TASK, startPbqSimulation } from '../support/pbqSimulation';
 
 test('an exam from start to item review', async ({ app }) => {
-  await app.launch({ scenario: 'sample-history' });
+  await app.launchPreview({ scenario: 'sample-history' });
   await app.tapButton('Start checkpoint');
   for (let index = 0; index < 5; index += 1) {
     await selectAnswer(app, { isCorrect: index !== 1 });
@@ -44,11 +44,13 @@ test('an exam from start to item review', async ({ app }) => {
   await app.captureScreen('exam-item-review');
 });
 
-test('the last seconds of an exam with a shortfall, and its expiry', async ({ app }) => {
-  await app.launch({ scenario: 'exam-ending' });
+test('the last seconds of an exam with a shortfall, and its expiry', async ({ app, page }) => {
+  await page.clock.install();
+  await app.launchPreview({ scenario: 'exam-ending' });
   await app.tapButton('Resume');
   await app.captureScreen('exam-last-minutes');
-  await app.getByText('Time expired').waitFor({ timeout: 30_000 });
+  await page.clock.fastForward('00:15');
+  await app.getByText('Time expired').waitFor();
   await app.captureScreen('exam-expired');
   await app.tapButton('Discard this result');
   await app.captureScreen('exam-discard-result-dialog');

@@ -1,7 +1,7 @@
 import { test } from '../support/fixtures';
 
 test('tabs without history', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.getByText('Readiness by domain').waitFor();
   await app.captureScreen('home-empty');
   await app.tapButton('Review weak areas');
@@ -13,7 +13,7 @@ test('tabs without history', async ({ app }) => {
 });
 
 test('home, review and settings with history', async ({ app }) => {
-  await app.launch({ scenario: 'sample-history' });
+  await app.launchPreview({ scenario: 'sample-history' });
   await app.getByText('Readiness by domain').waitFor();
   await app.captureScreen('home');
   await app.tapButton('Review weak areas');
@@ -26,7 +26,7 @@ test('home, review and settings with history', async ({ app }) => {
 });
 
 test('stats with history', async ({ app }) => {
-  await app.launch({ scenario: 'sample-history' });
+  await app.launchPreview({ scenario: 'sample-history' });
   await app.openTab('Stats');
   await app.captureScreen('stats');
   await app.tapRole('button', 'Expand Network Implementation');
@@ -38,7 +38,7 @@ test('stats with history', async ({ app }) => {
 
 for (const scenario of ['read-failure', 'corrupt-storage', 'write-failure']) {
   test(`notice for ${scenario}`, async ({ app }) => {
-    await app.launch({ scenario });
+    await app.launchPreview({ scenario });
     await app.tapButton('Start a guided session');
     await app.getByRole('alert').waitFor();
     await app.captureScreen(`notice-${scenario}`);

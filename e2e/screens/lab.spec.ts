@@ -12,7 +12,7 @@ import {
 
 test('a ticket from its level to its debrief', async ({ app }) => {
   const { seed, ticket } = findTicket(1, ['wrongAccessVlan']);
-  await app.launch({ seed });
+  await app.launchPreview({ seed });
   await openTicket(app, 1);
   await app.captureScreen('lab-ticket');
   await openDevice(app, 'SW1', 'Terminal');
@@ -57,7 +57,7 @@ test('a ticket with two faults that stays unfixed', async ({ app }) => {
     ticket.faults.filter(({ kind }) => kind === 'aclOrder'),
     0,
   );
-  await app.launch({ seed });
+  await app.launchPreview({ seed });
   await openTicket(app, 3);
   await app.tapButton('Hints');
   await app.tapButton('Show hint 1 of 3');

@@ -1,10 +1,14 @@
 import { addDays } from 'date-fns/addDays';
+import { TEST_NOW_MS } from '../../testing/builders/sessions';
 import { submitGuidedAnswer } from '../support/answers';
 import { setExamDate } from '../support/examDate';
 import { test } from '../support/fixtures';
 
+// The plan depends on the date.
+test.beforeEach(({ page }) => page.clock.install({ time: TEST_NOW_MS }));
+
 test('predicted score and plan settings', async ({ app }) => {
-  await app.launch({ scenario: 'sample-history' });
+  await app.launchPreview({ scenario: 'sample-history' });
   await app.tapButton(/Predicted score/);
   await app.captureScreen('forecast-sheet');
   await app.tapButton('Close');
@@ -18,7 +22,7 @@ test('predicted score and plan settings', async ({ app }) => {
 });
 
 test('plan on the exam day', async ({ app }) => {
-  await app.launch({ scenario: 'sample-history' });
+  await app.launchPreview({ scenario: 'sample-history' });
   await setExamDate(app, 0);
   await app.tapButton(/flashcards due/);
   await app.tapButton('Show answer');
@@ -32,12 +36,12 @@ test('plan with a completed row and an extra exam, before there is a prediction'
   app,
   page,
 }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.tapButton('Start a guided session');
   await submitGuidedAnswer(app, { isCorrect: false });
   await app.tapButton('Close session');
   await setExamDate(app, 10);
-  await page.clock.setSystemTime(addDays(Date.now(), 1));
+  await page.clock.setSystemTime(addDays(TEST_NOW_MS, 1));
   await app.reloadPage();
   await app.tapButton(/^1 earlier miss/);
   await submitGuidedAnswer(app, { isCorrect: true });

@@ -2,7 +2,7 @@ import { submitGuidedAnswer } from '../support/answers';
 import { test } from '../support/fixtures';
 
 test('reference index, note, sheets and glossary', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Study');
   await app.tapButton('Reference');
   await app.captureScreen('reference-index');
@@ -22,7 +22,7 @@ test('reference index, note, sheets and glossary', async ({ app }) => {
 });
 
 test('search', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Study');
   await app.tapButton('Search');
   await app.captureScreen('search-start');
@@ -37,7 +37,7 @@ test('search', async ({ app }) => {
 });
 
 test('references under an explanation', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Study');
   await app.tapButton('Search');
   await app.tapRole('button', 'DHCP relay');

@@ -4,7 +4,7 @@ import { selectAnswer, submitGuidedAnswer } from '../support/answers';
 import { test } from '../support/fixtures';
 
 test('picker and guided session', async ({ app }) => {
-  await app.launch({ scenario: 'sample-history' });
+  await app.launchPreview({ scenario: 'sample-history' });
   await app.openTab('Study');
   await app.tapRole('button', 'Expand Network Implementation');
   await app.tapRole('button', 'Expand 2.2 Switching');
@@ -28,7 +28,7 @@ test('picker and guided session', async ({ app }) => {
 });
 
 test('flashcards', async ({ app }) => {
-  await app.launch({ scenario: 'sample-history' });
+  await app.launchPreview({ scenario: 'sample-history' });
   await app.openTab('Study');
   await app.tapRole('radio', /^Flashcards/);
   await app.tapButton('Start 10 cards');
@@ -43,7 +43,7 @@ test('flashcards', async ({ app }) => {
 });
 
 test('the longest scenario, option and exhibits', async ({ app }) => {
-  await app.launch({ scenario: 'longest-content' });
+  await app.launchPreview({ scenario: 'longest-content' });
   await app.tapButton(/^Continue session/);
   for (const [partName, { exhibit, prompt }] of Object.entries(findLongestQuestions())) {
     if (exhibit)

@@ -1,12 +1,11 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import { DOUBLE_PRESS_WINDOW_MS } from '../../src/ui/pressGuard';
+import { waitForIdleScreen, waitForIdleStorage, waitForPageTimer } from './idle';
 import { findAccessibilityFaults, findLayoutFaults } from './screenAudit';
 
 type Role = Parameters<Page['getByRole']>[0];
 type Point = { x: number; y: number };
 
-const ANIMATION_DURATION_MS = 350;
-const WRITE_DURATION_MS = 500;
 const FLING_TIMEOUT_MS = 150;
 const DRAG_STEP_COUNT = 10;
 
@@ -19,13 +18,13 @@ export class AppDriver {
     private readonly hasLargestText: boolean,
   ) {}
 
-  async launch({ scenario = 'default', seed = 1 } = {}) {
+  async launchPreview({ scenario = 'default', seed = 1 } = {}) {
     await this.page.goto(`/?scenario=${scenario}&seed=${seed}`);
     if (this.hasLargestText) await this.selectSetting('Largest');
   }
 
   async reloadPage() {
-    await this.page.waitForTimeout(WRITE_DURATION_MS);
+    await waitForIdleStorage(this.page);
     await this.page.reload();
   }
 
@@ -53,12 +52,7 @@ export class AppDriver {
 
   /** For actions: waits until the press cannot count as the second half of a double press. */
   async tapButton(name: string | RegExp) {
-    const waitMs = this.lastButtonTapMs + DOUBLE_PRESS_WINDOW_MS - Date.now();
-    // A timer in the page fires after the app's own, however busy the machine is.
-    await this.page.evaluate(
-      (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
-      Math.max(waitMs, 0),
-    );
+    await waitForPageTimer(this.page, this.lastButtonTapMs + DOUBLE_PRESS_WINDOW_MS - Date.now());
     await this.getByRole('button', name).last().tap();
     this.lastButtonTapMs = Date.now();
   }
@@ -70,7 +64,7 @@ export class AppDriver {
   async dragByTouch(start: Point, end: Point, holdMs = 0) {
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
-    await this.page.waitForTimeout(holdMs);
+    await waitForPageTimer(this.page, holdMs);
     for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
       const x = start.x + ((end.x - start.x) * step) / DRAG_STEP_COUNT;
       const y = start.y + ((end.y - start.y) * step) / DRAG_STEP_COUNT;
@@ -80,14 +74,14 @@ export class AppDriver {
       });
     }
     // A finger that lifts while moving starts a fling, and Chromium drops the tap that stops one.
-    await this.page.waitForTimeout(FLING_TIMEOUT_MS);
+    await waitForPageTimer(this.page, FLING_TIMEOUT_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
   }
 
   /** Saves `screenshots/<project>/<name>.png`, and audits the screen's layout and accessibility. */
   async captureScreen(name: string) {
-    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    await waitForIdleScreen(this.page);
     await this.page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
     const faults = [
       ...(await findLayoutFaults(this.page)),

@@ -3,8 +3,7 @@ import { formatAddress } from '../../src/domain/ipv4/address';
 import { formatShortRange } from '../../src/domain/ipv4/range';
 import { getSubnet, requireCidr } from '../../src/domain/ipv4/subnet';
 import type { AppDriver } from './AppDriver';
-
-const KEY_LABELS: Record<string, string> = { '.': 'Dot', '/': 'Slash', '–': 'Dash' };
+import { tapKeys } from './keypad';
 
 export async function openDrill(app: AppDriver, title: string) {
   await app.openTab('Drills');
@@ -30,10 +29,6 @@ export async function answerUntilVerdict(app: AppDriver) {
     const [label = ''] = await listOptionLabels(app);
     await app.tapButton(label);
   }
-}
-
-export async function tapKeys(app: AppDriver, text: string) {
-  for (const character of text) await app.tapRole('button', KEY_LABELS[character] ?? character);
 }
 
 /** Fills the form of a /24 to /30 problem. A nonzero `broadcastOffset` makes that field incorrect. */

@@ -1,8 +1,9 @@
 import { generateTicket } from '../../src/domain/lab/generateTicket';
 import type { FaultKind, LabLevel, Ticket } from '../../src/domain/lab/ticket';
 import { createSeededRandom } from '../../src/domain/random/random';
-import { createTitlePattern, listKeyLabels, type LabStep } from '../../testing/labSteps';
+import { createTitlePattern, type LabStep } from '../../testing/labSteps';
 import type { AppDriver } from './AppDriver';
+import { tapKeys } from './keypad';
 
 const MAX_SEED = 5000;
 
@@ -37,7 +38,7 @@ export async function enterByKeypad(app: AppDriver, fieldLabel: string, text: st
   const width = await field.evaluate((input) => input.clientWidth);
   // A tap after the text puts the caret at its end.
   await field.tap({ position: { x: width - 2, y: 20 } });
-  for (const key of listKeyLabels(await field.inputValue(), text)) await app.tapRole('button', key);
+  await tapKeys(app, text, await field.inputValue());
   await app.tapButton('Done');
 }
 

@@ -5,7 +5,7 @@ import type { AppDriver } from './AppDriver';
 const KIND_LABELS = { match: 'Matching', order: 'Ordering', config: 'Configuration' };
 
 export async function openPbqList(app: AppDriver) {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Drills');
   await app.tapButton(/^PBQ activities/);
 }

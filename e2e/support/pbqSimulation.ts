@@ -18,7 +18,7 @@ const simulation = findSimulation();
 export const { labItem: LAB_ITEM, task: MATCH_TASK } = simulation;
 
 export async function startPbqSimulation(app: AppDriver, onPbqsEnabled = async () => {}) {
-  await app.launch({ seed: simulation.seed });
+  await app.launchPreview({ seed: simulation.seed });
   await app.openTab('Exams');
   await app.tapRole('switch', /^Include PBQs/);
   await onPbqsEnabled();
