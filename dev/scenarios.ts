@@ -9,6 +9,7 @@ import { buildActiveExam, buildOpenGuidedSession } from '../testing/builders/ses
 import { writeRecords } from '../testing/builders/writeRecords';
 import { createFakeServices } from '../testing/fakes/createFakeServices';
 import { createMemoryStorage } from '../testing/fakes/createMemoryStorage';
+import { rejectCall } from '../testing/fakes/rejectCall';
 
 type Entries = [string, string][];
 
@@ -25,7 +26,6 @@ async function encodeRecords(records: RecordChanges): Promise<Entries> {
 }
 
 const encodeHistory = (size: HistorySize) => encodeRecords(buildHistory(size, Date.now()));
-const rejectCall = () => Promise.reject(new Error('simulated storage failure'));
 
 const SCENARIOS: Record<string, Scenario> = {
   default: {},

@@ -14,21 +14,27 @@ import { App } from './App';
 
 const HISTORY = buildHistory(HISTORY_SIZES.sample, TEST_NOW_MS);
 
+const baselineCounts = new Map();
+
 /**
- * Counts the React commits that `interact` adds to `openScreen`. Durations vary too much between
- * runs to gate on, so reassure only records them.
+ * Launches the app, runs `steps` and counts React's commits. Durations vary too much between runs
+ * to gate on, so reassure only records them.
  */
-async function countCommits(openScreen, interact) {
-  async function measureScenario(steps) {
-    const services = await prepareServices({ records: HISTORY });
-    const scenario = async () => {
-      await advanceTime(0);
-      for (const runStep of steps) await runStep();
-    };
-    const options = { scenario, runs: 1, warmupRuns: 0, writeFile: steps.includes(interact) };
-    return (await measureRenders(<App services={services} />, options)).meanCount;
-  }
-  return (await measureScenario([openScreen, interact])) - (await measureScenario([openScreen]));
+async function countCommits(steps, { writeFile = true } = {}) {
+  const services = await prepareServices({ records: HISTORY });
+  const scenario = async () => {
+    await advanceTime(0);
+    for (const runStep of steps) await runStep();
+  };
+  const options = { scenario, runs: 1, warmupRuns: 0, writeFile };
+  return (await measureRenders(<App services={services} />, options)).meanCount;
+}
+
+/** Counts the commits that `interact` adds to those of `openScreen`. */
+async function countAddedCommits(openScreen, interact) {
+  if (!baselineCounts.has(openScreen))
+    baselineCounts.set(openScreen, await countCommits([openScreen], { writeFile: false }));
+  return (await countCommits([openScreen, interact])) - baselineCounts.get(openScreen);
 }
 
 /** Returns the native elements that `interact` renders again: those that get a new props object. */
@@ -55,40 +61,47 @@ async function waitTwentySeconds() {
 }
 
 test('exam runner: each timer tick is one commit', async () => {
-  expect(await countCommits(startSimulation, waitTwentySeconds)).toBe(20);
+  expect(await countAddedCommits(startSimulation, waitTwentySeconds)).toBe(20);
 });
 
 test('exam runner: ticks and periodic saves render only the timer and its row', async () => {
   let roles;
-  await countCommits(startSimulation, async () => {
-    roles = (await findRenderedElements(waitTwentySeconds)).map(({ props }) => props.role);
-  });
+  await countCommits([
+    startSimulation,
+    async () => {
+      roles = (await findRenderedElements(waitTwentySeconds)).map(({ props }) => props.role);
+    },
+  ]);
   expect(roles).toEqual([undefined, 'timer']);
 });
 
 test('exam runner: selecting an option is one commit', async () => {
-  expect(await countCommits(startSimulation, () => selectAnswer({ isCorrect: false }))).toBe(1);
+  expect(await countAddedCommits(startSimulation, () => selectAnswer({ isCorrect: false }))).toBe(
+    1,
+  );
 });
 
 test('exam runner: Next is one commit', async () => {
-  expect(await countCommits(startSimulation, () => pressButton('Next'))).toBe(1);
+  expect(await countAddedCommits(startSimulation, () => pressButton('Next'))).toBe(1);
 });
 
 test('study tree: checking a row takes at most 2 commits', async () => {
   const openTree = () => openList('Study', 'Expand Networking Concepts');
-  expect(await countCommits(openTree, () => pressRole('checkbox', /^1\.1/))).toBeLessThanOrEqual(2);
+  expect(
+    await countAddedCommits(openTree, () => pressRole('checkbox', /^1\.1/)),
+  ).toBeLessThanOrEqual(2);
 });
 
 test('exam review: changing the filter takes at most 4 commits', async () => {
   const openResults = () => openList('Exams', /^Simulation, /);
   expect(
-    await countCommits(openResults, () => pressRole('radio', /^Incorrect/)),
+    await countAddedCommits(openResults, () => pressRole('radio', /^Incorrect/)),
   ).toBeLessThanOrEqual(4);
 });
 
 test('exam history: opening the list takes at most 8 commits', async () => {
   expect(
-    await countCommits(
+    await countAddedCommits(
       () => openTab('Exams'),
       () => openList('Exams', 'All'),
     ),

@@ -11,10 +11,12 @@ export function getOptionElement(question: Question, optionId: string) {
   });
 }
 
+export function listOptionLabels(): string[] {
+  return screen.getAllByRole(/radio$|checkbox/).map(({ props }) => props.accessibilityLabel);
+}
+
 export function getShownQuestion(): Question {
-  const optionTexts = screen
-    .getAllByRole(/radio$|checkbox/)
-    .map(({ props }) => props.accessibilityLabel);
+  const optionTexts = listOptionLabels();
   const question = questions
     .filter(({ options }) => options.every(({ text }) => optionTexts.includes(stripMarkup(text))))
     .find(({ scenario }) => screen.queryByText(stripMarkup(scenario)));

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Dimensions, type AppStateStatus } from 'react-native';
+import { AppState, BackHandler, Dimensions, type AppStateStatus } from 'react-native';
 import { App } from '../src/App';
 import type { Services } from '../src/services/services';
 import { decodeEntries } from '../src/storage/decodeEntries';
@@ -10,11 +10,13 @@ import { writeRecords } from './builders/writeRecords';
 import { createFakeServices } from './fakes/createFakeServices';
 
 type Element = ReturnType<typeof screen.getByRole>;
+type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const LIST_LAYOUT = { x: 0, y: 0, width: 390, height: 700 };
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
+const backListeners = new Set<BackListener>();
 const measuredLists = new WeakSet<Element>();
 
 /** LegendList renders no rows until it has a size. */
@@ -47,6 +49,24 @@ export function pressButton(name: string | RegExp) {
   return pressRole('button', name);
 }
 
+/** The second press lands 50 ms later, on the button that is then in the same position. */
+export async function pressButtonTwice(firstName: string | RegExp, secondName = firstName) {
+  fireEvent.press(screen.getByRole('button', { name: firstName }));
+  await advanceTime(50);
+  await pressButton(secondName);
+}
+
+/** Like Android, calls the newest listener first, and stops at one that returns true. */
+export async function pressSystemBack() {
+  const event = { type: 'hardwareBackPress', timeStamp: Date.now() };
+  await act(async () => [...backListeners].reverse().some((listener) => listener(event)));
+}
+
+export async function fillFields(textsByLabel: Record<string, string>) {
+  for (const [label, text] of Object.entries(textsByLabel))
+    await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
 export function openTab(name: string) {
   return pressRole('tab', name);
 }
@@ -65,6 +85,10 @@ export async function prepareServices({ records, ...overrides }: AppOptions) {
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
+  });
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    backListeners.add(listener);
+    return { remove: () => backListeners.delete(listener) };
   });
   return services;
 }

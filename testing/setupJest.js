@@ -12,6 +12,9 @@ jest.mock('react-native-keyboard-controller', () =>
 // LegendList ignores presses until it has measured its rows, and the preset's measure does nothing.
 View.prototype.measure = (onMeasured) => onMeasured(0, 0, 390, 60, 0, 0);
 
+// React captures a stack trace for every element, and Jest raises V8's limit from 10 to 100.
+Error.stackTraceLimit = 10;
+
 beforeEach(() => {
   jest.useFakeTimers({ now: TEST_NOW_MS });
 });

@@ -2,6 +2,7 @@ import { buildSmallHistory } from '../../testing/builders/backup';
 import { writeRecords } from '../../testing/builders/writeRecords';
 import { createFakeServices } from '../../testing/fakes/createFakeServices';
 import { createMemoryStorage } from '../../testing/fakes/createMemoryStorage';
+import { rejectCall } from '../../testing/fakes/rejectCall';
 import { createFaultyStorage } from '../../testing/faults/createFaultyStorage';
 import { createAndroidDisk, createIosDisk, type Disk } from '../../testing/faults/nativeStores';
 import { EMPTY_HISTORY } from '../domain/history/history';
@@ -14,8 +15,6 @@ const HISTORY = buildSmallHistory(250);
 const SETTINGS = { ...DEFAULT_SETTINGS, appearance: 'dark' } as const;
 const [SESSION] = HISTORY.sessions;
 const SESSION_KEY = `session:${SESSION.id}`;
-
-const rejectCall = () => Promise.reject(new Error('simulated storage failure'));
 
 async function launchRepository(storage: KeyValueStorage) {
   const result = await openRepository(createFakeServices({ storage }), () => {});

@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
+  fillFields,
   openTab,
   pressButton,
+  pressButtonTwice,
   pressRole,
   renderApp,
 } from '../../../testing/renderApp';
@@ -26,13 +28,8 @@ async function openDrill(title: RegExp, draws: readonly number[] = []) {
   return app;
 }
 
-function fillFields(textsByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textsByLabel))
-    fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 async function checkAnswer(textsByLabel: Record<string, string>) {
-  fillFields(textsByLabel);
+  await fillFields(textsByLabel);
   await pressButton('Check');
 }
 
@@ -75,7 +72,7 @@ test('showing the solution first records an assisted attempt and leaves the stre
 
 test('a double press of Check records one attempt and keeps the feedback', async () => {
   const { readStoredHistory } = await openDrill(/^Subnetting/, SUBNET_DRAWS);
-  fillFields(CORRECT_ANSWER);
+  await fillFields(CORRECT_ANSWER);
   fireEvent.press(screen.getByRole('button', { name: 'Check' }));
   fireEvent(screen.getByLabelText('Hosts'), 'submitEditing');
   await advanceTime(50);
@@ -87,7 +84,7 @@ test('a double press of Check records one attempt and keeps the feedback', async
 
 test('the keypad replaces the selected text', async () => {
   await openDrill(/^Subnetting/);
-  fillFields({ Network: '10.99.0.0' });
+  await fillFields({ Network: '10.99.0.0' });
   fireEvent(screen.getByLabelText('Network'), 'selectionChange', {
     nativeEvent: { selection: { start: 3, end: 5 } },
   });
@@ -99,7 +96,7 @@ test('the keypad replaces the selected text', async () => {
 
 test('selecting the current level keeps the problem and the typed text', async () => {
   await openDrill(/^Subnetting/, SUBNET_DRAWS);
-  fillFields({ Hosts: '62' });
+  await fillFields({ Hosts: '62' });
   await pressRole('radio', '/24–/30');
 
   expect(screen.getByLabelText('Hosts')).toHaveDisplayValue('62');
@@ -116,9 +113,7 @@ test('a correct port shows its answer time under the next problem', async () => 
 
 test('a double press of an option leaves the next problem unanswered', async () => {
   const { readStoredHistory } = await openDrill(/^Ports/);
-  fireEvent.press(screen.getByRole('button', { name: 'FTP' }));
-  await advanceTime(50);
-  await pressButton('SFTP');
+  await pressButtonTwice('FTP', 'SFTP');
 
   expect((await readStoredHistory()).drillAttempts).toMatchObject([{ itemKey: 'ftp' }]);
 });

@@ -1,6 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
-import { selectAnswer } from '../../../testing/answers';
+import { screen } from '@testing-library/react-native';
+import { listOptionLabels, selectAnswer } from '../../../testing/answers';
 import {
   buildActiveExam,
   buildGuidedSession,
@@ -10,7 +9,9 @@ import {
   advanceTime,
   openTab,
   pressButton,
+  pressButtonTwice,
   pressRole,
+  pressSystemBack,
   renderApp,
   setAppState,
 } from '../../../testing/renderApp';
@@ -29,15 +30,6 @@ async function startCheckpoint(options) {
   return app;
 }
 
-async function pressSystemBack() {
-  const listeners = BackHandler.addEventListener.mock.calls.map(([, listener]) => listener);
-  await act(async () => listeners.at(-1)());
-}
-
-function getOptionLabels() {
-  return screen.getAllByRole(/radio$|checkbox/).map(({ props }) => props.accessibilityLabel);
-}
-
 test('inactive, active, inactive does not pause', async () => {
   await startCheckpoint();
   for (const status of ['inactive', 'active', 'inactive']) await setAppState(status);
@@ -53,9 +45,7 @@ test('a paused exam hides its question', async () => {
 
 test('a double press on Next moves one step', async () => {
   await startCheckpoint();
-  fireEvent.press(screen.getByRole('button', { name: 'Next' }));
-  await advanceTime(50);
-  await pressButton('Next');
+  await pressButtonTwice('Next');
   expect(screen.getByText('Question 2/30')).toBeOnTheScreen();
 });
 
@@ -73,7 +63,6 @@ test('the screen stays awake only while the exam runs', async () => {
 });
 
 test('system Back offers to pause, which returns to the previous screen', async () => {
-  jest.spyOn(BackHandler, 'addEventListener');
   await startCheckpoint();
   await pressSystemBack();
   await pressButton('Pause and leave');
@@ -139,10 +128,10 @@ describe('after the process dies', () => {
 
   test('the options keep their order', async () => {
     const { relaunchApp } = await startCheckpoint();
-    const expectedLabels = getOptionLabels();
+    const expectedLabels = listOptionLabels();
     await relaunchApp();
     await pressButton('Resume');
-    expect(getOptionLabels()).toEqual(expectedLabels);
+    expect(listOptionLabels()).toEqual(expectedLabels);
   });
 
   test('with auto-pause off, the deadline stands', async () => {

@@ -1,13 +1,14 @@
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { render, screen, within } from '@testing-library/react-native';
 import { buildOpenLab } from '../../../testing/builders/labSessions';
 import { createTitlePattern, listFixSteps, type LabStep } from '../../../testing/labSteps';
 import {
   advanceTime,
+  fillFields,
   openTab,
   pressButton,
   pressElement,
   pressRole,
+  pressSystemBack,
   renderApp,
   setAppState,
 } from '../../../testing/renderApp';
@@ -37,14 +38,10 @@ async function openDevice(deviceId: string, tab: 'Terminal' | 'Configure') {
   await pressButton(tab);
 }
 
-async function enterText(fieldLabel: string, text: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(fieldLabel), text));
-}
-
 async function performSteps(steps: LabStep[]) {
   for (const step of steps) {
     if ('fieldLabel' in step) {
-      await enterText(step.fieldLabel, step.text);
+      await fillFields({ [step.fieldLabel]: step.text });
     } else {
       const scope = step.groupLabel ? within(screen.getByLabelText(step.groupLabel)) : screen;
       await pressElement(scope.getByRole(step.role, { name: step.name }));
@@ -91,12 +88,12 @@ test('a command recalled after a fix runs against the edited network', async () 
 test('an invalid field keeps its text and shows its error until it is corrected', async () => {
   const { fault } = await openTicket('wrongGateway');
   await openDevice(fault.deviceId, 'Configure');
-  await enterText('Gateway', '10.0.1');
+  await fillFields({ Gateway: '10.0.1' });
   await pressButton('Apply 1 change');
   expect(screen.getByText('Enter a valid IPv4 address')).toBeOnTheScreen();
   expect(screen.getByLabelText('Gateway')).toHaveDisplayValue('10.0.1');
 
-  await enterText('Gateway', '10,0,1,001');
+  await fillFields({ Gateway: '10,0,1,001' });
   expect(screen.queryByText('Enter a valid IPv4 address')).toBeNull();
   await pressButton('Apply 1 change');
   expect(screen.getByLabelText('Gateway')).toHaveDisplayValue('10.0.1.1');
@@ -114,13 +111,10 @@ test('Undo restores a removed route', async () => {
 });
 
 test('the system back action asks about unapplied edits, then returns to the topology', async () => {
-  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
   const { fault } = await openTicket('wrongGateway');
   await openDevice(fault.deviceId, 'Configure');
   await pressRole('radio', 'Half');
-  await act(async () =>
-    addBackListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }),
-  );
+  await pressSystemBack();
   expect(screen.getByText('Apply 1 change?')).toBeOnTheScreen();
 
   await pressButton('Discard');

@@ -4,6 +4,7 @@ import { buildSmallHistory } from '../../../testing/builders/backup';
 import { writeRecords } from '../../../testing/builders/writeRecords';
 import { createFakeServices } from '../../../testing/fakes/createFakeServices';
 import { createMemoryStorage } from '../../../testing/fakes/createMemoryStorage';
+import { rejectCall } from '../../../testing/fakes/rejectCall';
 import {
   advanceTime,
   openTab,
@@ -16,8 +17,6 @@ import * as timeFormat from '../../domain/time/format';
 
 const SAVE_FAILED_TITLE = "Couldn't save progress";
 const READ_FAILED_TITLE = "Couldn't read all your history";
-
-const rejectCall = () => Promise.reject(new Error('simulated storage failure'));
 
 /** Holds 4 answers. */
 async function createFilledStorage() {

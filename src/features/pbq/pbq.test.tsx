@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { requirePbqTask } from '../../../testing/pbqTasks';
 import {
   advanceTime,
+  fillFields,
   openTab,
   pressButton,
   pressRole,
@@ -15,11 +16,6 @@ async function openTask(kindLabel: string, title: string) {
   await pressRole('radio', kindLabel);
   await pressButton(new RegExp(`^${title}`));
   return app;
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(0);
 }
 
 async function placeFirstChoice() {
@@ -113,13 +109,13 @@ test('a malformed address gets its message once the field is left, until it is c
   expect(screen.getByText('Enter a valid IPv4 address')).toBeOnTheScreen();
   expect(screen.getByLabelText('PC1 IP')).toHaveDisplayValue('10.4.10.');
 
-  await typeText('PC1 IP', '10.4.10.9');
+  await fillFields({ 'PC1 IP': '10.4.10.9' });
   expect(screen.queryByText('Enter a valid IPv4 address')).toBeNull();
 });
 
 test('a valid configuration that differs from the reference solution earns full credit', async () => {
   await openTask('Configuration', 'Address the new office');
-  const textsByLabel = {
+  await fillFields({
     'PC1 IP': '10.4.10.62',
     'PC1 Mask': '/26',
     'PC1 Gateway': ' 10.4.010.1',
@@ -128,8 +124,7 @@ test('a valid configuration that differs from the reference solution earns full 
     'PRN1 Mask': '28',
     'PRN1 Gateway': '10.4.20.1',
     'PRN1 VLAN': '20',
-  };
-  for (const [label, text] of Object.entries(textsByLabel)) await typeText(label, text);
+  });
 
   await pressButton('Submit');
 

@@ -3,6 +3,7 @@ import { buildBackup, buildSmallHistory } from '../../../testing/builders/backup
 import { buildActiveExam, TEST_NOW_MS } from '../../../testing/builders/sessions';
 import { createMemoryStorage } from '../../../testing/fakes/createMemoryStorage';
 import { createPickedFile } from '../../../testing/fakes/createPickedFile';
+import { rejectCall } from '../../../testing/fakes/rejectCall';
 import { advanceTime, pressButton, pressRole, renderApp } from '../../../testing/renderApp';
 import { questions } from '../../catalog/questions';
 import { EMPTY_HISTORY } from '../../domain/history/history';
@@ -10,7 +11,6 @@ import { encodeBackup } from '../../storage/backupFile';
 
 const HISTORY = buildSmallHistory();
 
-const rejectCall = () => Promise.reject(new Error('simulated failure'));
 const pickBackupFile = async (records = HISTORY) =>
   createPickedFile(await encodeBackup(buildBackup(records)));
 

@@ -6,6 +6,7 @@ import {
   advanceTime,
   openTab,
   pressButton,
+  pressButtonTwice,
   pressElement,
   pressRole,
   renderApp,
@@ -14,13 +15,6 @@ import { questions } from '../../catalog/questions';
 import { stripMarkup } from '../../domain/text/format';
 
 const getButton = (name) => screen.getByRole('button', { name });
-
-/** The second press lands 50 ms later, on the button that is then in the same position. */
-async function pressTwice(firstName, secondName) {
-  fireEvent.press(getButton(firstName));
-  await advanceTime(50);
-  await pressButton(secondName);
-}
 
 async function continueSession(sessionQuestions, overrides = {}) {
   const app = await renderApp({
@@ -53,14 +47,14 @@ describe('a double press', () => {
     await continueSession(questions.slice(0, 3));
     await selectAnswer({ isCorrect: true });
     await pressRole('radio', 'High');
-    await pressTwice('Submit', 'Next');
+    await pressButtonTwice('Submit', 'Next');
     expect(screen.getByText('Correct')).toBeOnTheScreen();
   });
 
   test('on Next moves one step, and leaves question 2 unanswered', async () => {
     const { readStoredHistory } = await continueSession(questions.slice(0, 3));
     await submitGuidedAnswer();
-    await pressTwice('Next', 'Submit');
+    await pressButtonTwice('Next', 'Submit');
     const [{ currentIndex, items }] = (await readStoredHistory()).sessions;
     expect([currentIndex, items[1].response]).toEqual([1, null]);
   });
@@ -68,7 +62,7 @@ describe('a double press', () => {
   test('on Good grades one card, and does not reveal the next', async () => {
     const { readStoredHistory } = await startFlashcards();
     await pressButton('Show answer');
-    await pressTwice(/^Good/, 'Show answer');
+    await pressButtonTwice(/^Good/, 'Show answer');
     expect((await readStoredHistory()).sessions[0].items.slice(0, 2)).toMatchObject([
       { response: { grade: 'good' } },
       { response: null, revealedAt: null },

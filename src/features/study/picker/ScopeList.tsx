@@ -40,7 +40,7 @@ export const ScopeList = memo(function ScopeList({
     <List
       rows={nodes}
       getKey={(node) => node.id}
-      estimatedRowHeight={60}
+      estimatedRowHeight={44}
       renderRow={(node, index) => (
         <ListCardSegment
           isFirst={node.level === 'domain'}
