@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { TextInput, TextInputSelectionChangeEvent } from 'react-native';
 
 type Selection = { start: number; end: number };
@@ -24,6 +24,13 @@ export function useKeypadInput<Name extends string>({
   // Set only by an edit inside the text. Echoing a late native event would move the caret back.
   const [requestedSelection, setRequestedSelection] = useState<Selection>();
   const activeInputRef = useRef<TextInput>(null);
+  // On iOS and Android, Unistyles 3.3.0 never resets an object ref, but runs a callback ref's cleanup.
+  const attachActiveInput = useCallback((input: TextInput | null) => {
+    activeInputRef.current = input;
+    return () => {
+      activeInputRef.current = null;
+    };
+  }, []);
   useEffect(() => activeInputRef.current?.focus(), [activeName]);
 
   function storeSelection(name: Name, selection: Selection, text: string) {
@@ -60,7 +67,7 @@ export function useKeypadInput<Name extends string>({
   function getFieldProps(name: Name) {
     const isActive = name === activeName;
     return {
-      ref: isActive ? activeInputRef : undefined,
+      ref: isActive ? attachActiveInput : undefined,
       isActive,
       showSoftInputOnFocus: false,
       selection: isActive ? requestedSelection : undefined,

@@ -4,6 +4,7 @@ import type { Network } from '../../../domain/network/network';
 import { formatCount } from '../../../domain/text/format';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { Keypad } from '../../../ui/Keypad';
+import { useAndroidBack } from '../../../ui/useAndroidBack';
 import type { DeviceForm } from './useDeviceForm';
 
 const MASK_SHORTCUTS = ['255.255.255.', '0.0.0.0'];
@@ -24,6 +25,8 @@ function listAddressShortcuts(network: Network): string[] {
 
 export function ConfigureFooter({ network, form }: { network: Network; form: DeviceForm }) {
   const { keypad, changeCount, wasApplied } = form;
+  const closeKeypad = () => keypad.activateField(null);
+  useAndroidBack(closeKeypad, keypad.activeName !== null);
   if (keypad.activeName !== null) {
     return (
       <Keypad
@@ -33,7 +36,7 @@ export function ConfigureFooter({ network, form }: { network: Network; form: Dev
           keypad.activeName.endsWith('.mask') ? MASK_SHORTCUTS : listAddressShortcuts(network)
         }
         submitLabel="Done"
-        onSubmit={() => keypad.activateField(null)}
+        onSubmit={closeKeypad}
       />
     );
   }

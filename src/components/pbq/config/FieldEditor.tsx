@@ -12,6 +12,7 @@ import { Chip } from '../../../ui/Chip';
 import { Keypad } from '../../../ui/Keypad';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { useAndroidBack } from '../../../ui/useAndroidBack';
 import { useLayout } from '../../../ui/useLayout';
 import type { ConfigForm } from './useConfigForm';
 
@@ -75,6 +76,8 @@ function OptionEditor({ field, form, options, isCompact }: OptionEditorProps) {
 export function FieldEditor({ task, field, form }: EditorProps & { task: ConfigTask }) {
   const { isShort, isLandscapePhone } = useLayout();
   const isCompact = isShort && !isLandscapePhone;
+  const closeEditor = () => form.activateField(null);
+  useAndroidBack(closeEditor);
   if ('options' in field.row)
     return (
       <OptionEditor field={field} form={form} options={field.row.options} isCompact={isCompact} />
@@ -86,7 +89,7 @@ export function FieldEditor({ task, field, form }: EditorProps & { task: ConfigT
       shortcuts={isCompact ? [] : listShortcuts(task, field.row)}
       onNextField={() => form.activateField(form.nextField?.id ?? null)}
       submitLabel="Done"
-      onSubmit={() => form.activateField(null)}
+      onSubmit={closeEditor}
     />
   );
 }
