@@ -30,21 +30,24 @@ export function DialogPanel({
 }: PanelProps) {
   const { isLandscapePhone } = useLayout();
   return (
-    <View style={styles.panel(isLandscapePhone)}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <Row>
-          <IconTile icon={icon} tone={tone} size="large" />
-          <Text role="heading" variant="heading" isFlexible>
-            {title}
+    <>
+      <View style={styles.panel(isLandscapePhone)}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <Row>
+            <IconTile icon={icon} tone={tone} size="large" />
+            <Text role="heading" variant="heading" isFlexible>
+              {title}
+            </Text>
+          </Row>
+          <Text variant="label" color="textSecondary">
+            {message}
           </Text>
-        </Row>
-        <Text variant="label" color="textSecondary">
-          {message}
-        </Text>
-        {children}
-        <ButtonRow buttons={buttons} isStacked={!isLandscapePhone} />
-      </ScrollView>
-    </View>
+          {children}
+          <ButtonRow buttons={buttons} isStacked={!isLandscapePhone} />
+        </ScrollView>
+      </View>
+      <View style={styles.bottomInset} />
+    </>
   );
 }
 
@@ -57,11 +60,12 @@ export function Dialog({ onClose, ...panelProps }: PanelProps & { onClose: () =>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   panel: (isLandscape: boolean) => ({
     width: '90%',
     maxWidth: isLandscape ? 560 : 400,
     maxHeight: '92%',
+    flexShrink: 1,
     marginVertical: 'auto',
     borderRadius: theme.radii.hero,
     borderWidth: 1,
@@ -70,4 +74,5 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surface,
   }),
   content: { gap: 16, padding: 20 },
+  bottomInset: { height: runtime.insets.bottom + 12 },
 }));

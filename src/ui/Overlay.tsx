@@ -33,6 +33,8 @@ const styles = StyleSheet.create((theme, runtime) => ({
     flex: 1,
     alignItems: 'center',
     paddingTop: runtime.insets.top + 12,
+    paddingLeft: runtime.insets.left,
+    paddingRight: runtime.insets.right,
     backgroundColor: theme.colors.scrim,
   },
   backdrop: { ...StyleSheet.absoluteFillObject },

@@ -73,6 +73,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      automaticOffset
       keyboardVerticalOffset={-bottomInset}
       style={FILL_STYLE}
     >

@@ -12,10 +12,18 @@ type Props<Value> = {
   segments: readonly Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Set in a `Row`: Yoga expands an auto-width view whose children have `flexGrow` to fill it. */
+  isContentSized?: boolean;
 };
 
 /** Segments wrap onto a second line when their labels do not fit. */
-export function SegmentedControl<Value>({ label, segments, value, onChange }: Props<Value>) {
+export function SegmentedControl<Value>({
+  label,
+  segments,
+  value,
+  onChange,
+  isContentSized = false,
+}: Props<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {segments.map((segment, index) => {
@@ -27,7 +35,7 @@ export function SegmentedControl<Value>({ label, segments, value, onChange }: Pr
             aria-checked={isSelected}
             isSelection
             onPress={() => onChange(segment.value)}
-            style={styles.target}
+            style={styles.target(isContentSized)}
           >
             <View style={styles.segment(isSelected)}>
               <Text
@@ -52,7 +60,12 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: 14,
     backgroundColor: theme.colors.surfaceMuted,
   },
-  target: { flexGrow: 1, minWidth: SIZES.touchTarget, maxWidth: '100%', padding: 3 },
+  target: (isContentSized: boolean) => ({
+    flexGrow: isContentSized ? 0 : 1,
+    minWidth: SIZES.touchTarget,
+    maxWidth: '100%',
+    padding: 3,
+  }),
   segment: (isSelected: boolean) => ({
     justifyContent: 'center',
     minHeight: SIZES.touchTarget - 6,

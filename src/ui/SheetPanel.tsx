@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -15,7 +16,9 @@ type Props = {
 };
 
 export function useSheetContentWidth(): number {
-  return Math.min(useWindowDimensions().width, SIZES.readingWidth) - 2 * SIZES.screenMargin;
+  const { left, right } = useSafeAreaInsets();
+  const safeWidth = useWindowDimensions().width - left - right;
+  return Math.min(safeWidth, SIZES.readingWidth) - 2 * SIZES.screenMargin;
 }
 
 /** A bottom sheet, shown inside an `Overlay`. */

@@ -65,4 +65,5 @@ export function DeviceHeader({
   );
 }
 
-const styles = StyleSheet.create({ inlineTabs: { minWidth: 200 } });
+// With `minWidth`, Yoga would expand the tabs over the title once their labels exceed it.
+const styles = StyleSheet.create({ inlineTabs: { width: 230 } });

@@ -9,6 +9,8 @@ export type Typography = {
   isTabular?: boolean;
 };
 
+export const MAX_TEXT_SCALE = 2;
+
 /** `maxScale` limits the product of the app's text size and the system's. */
 const VARIANT_RULES: Record<TextVariant, { weight: FontWeight; maxScale: number }> = {
   display: { weight: 'bold', maxScale: 1.15 },
@@ -16,9 +18,9 @@ const VARIANT_RULES: Record<TextVariant, { weight: FontWeight; maxScale: number 
   figure: { weight: 'bold', maxScale: 1.3 },
   heading: { weight: 'bold', maxScale: 1.5 },
   subheading: { weight: 'semibold', maxScale: 1.7 },
-  body: { weight: 'regular', maxScale: 2 },
+  body: { weight: 'regular', maxScale: MAX_TEXT_SCALE },
   button: { weight: 'semibold', maxScale: 1.4 },
-  label: { weight: 'regular', maxScale: 2 },
+  label: { weight: 'regular', maxScale: MAX_TEXT_SCALE },
   control: { weight: 'semibold', maxScale: 1.5 },
   caption: { weight: 'regular', maxScale: 1.7 },
   badge: { weight: 'semibold', maxScale: 1.5 },

@@ -33,6 +33,7 @@ export function PickerFooter({
           segments={COUNT_SEGMENTS}
           value={requestedCount}
           onChange={setRequestedCount}
+          isContentSized
         />
         <Stack isFlexible>
           <Switch label="Include hard only" value={isHardOnly} onChange={onChangeHardOnly} />
