@@ -26,7 +26,7 @@ const RootStack = createNativeStackNavigator<RootStackParams>();
 /** An exam whose timer is running is always on screen, also after a relaunch. */
 const RUNNING_EXAM_STATE = { routes: [{ name: 'Tabs' }, { name: 'ExamRunner' }] };
 
-/** A full-screen back swipe would compete with dragging in a PBQ. */
+/** The full-screen back swipe of iOS 26 would compete with drags, keypads and horizontal scrolling. */
 const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 export const RootNavigator = memo(function RootNavigator() {
@@ -67,10 +67,10 @@ export const RootNavigator = memo(function RootNavigator() {
           component={PbqActivityScreen}
           options={EDGE_SWIPE_ONLY}
         />
-        <RootStack.Screen name="Drill" component={DrillScreen} />
+        <RootStack.Screen name="Drill" component={DrillScreen} options={EDGE_SWIPE_ONLY} />
 
         <RootStack.Screen name="LabLevels" component={LabLevelsScreen} />
-        <RootStack.Screen name="Lab" component={LabScreen} />
+        <RootStack.Screen name="Lab" component={LabScreen} options={EDGE_SWIPE_ONLY} />
 
         <RootStack.Screen
           name="ExamRunner"
