@@ -25,7 +25,10 @@ function LoadedApp() {
   const isHapticsEnabled = useStoreState(({ settings }) => settings.isHapticsEnabled);
   const isDarkTheme = useUnistyles().rt.themeName === 'dark';
 
-  useLayoutEffect(() => applyAppearance(appearance), [appearance]);
+  useLayoutEffect(() => {
+    services.setSystemAppearance(appearance);
+    applyAppearance(appearance);
+  }, [appearance, services]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {
       if (status === 'background') handleBackground();

@@ -1,4 +1,5 @@
 import type { Random } from '../domain/random/random';
+import type { Settings } from '../domain/settings/settings';
 import type { DatePicker } from './datePicker';
 
 /** The part of AsyncStorage's interface that the app uses. */
@@ -23,6 +24,8 @@ export type Services = {
   createUuid: () => string;
   playHaptic: (kind: HapticKind) => void;
   setKeepAwake: (isEnabled: boolean) => void;
+  /** Sets the color scheme of system views, such as the keyboard and scroll indicators. */
+  setSystemAppearance: (appearance: Settings['appearance']) => void;
   /** Resolves to null if the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
   /** Resolves when the share sheet closes. Neither platform reports whether the file was saved. */

@@ -67,7 +67,8 @@ export function Switch({
       </Stack>
       <View style={styles.track(value ? palette.track : 'controlBorder')}>
         <Animated.View style={offsetStyle}>
-          <View style={styles.thumb(value ? palette.thumb : 'heroText')} />
+          {/* Unistyles applies a theme outside React, whose diff could then skip the color update. */}
+          <View key={String(value)} style={styles.thumb(value ? palette.thumb : 'heroText')} />
         </Animated.View>
       </View>
     </Touchable>

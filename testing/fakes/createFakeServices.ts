@@ -18,6 +18,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     shareJsonFile: async () => {},
     playHaptic: () => {},
     setKeepAwake: () => {},
+    setSystemAppearance: () => {},
     deleteSharedFiles: () => {},
     ...overrides,
   };
