@@ -12,7 +12,7 @@ export type KeyValueStorage = {
 
 export type HapticKind = 'selection' | 'success' | 'error';
 
-/** `readText` decodes UTF-8. Nothing is read until it is called. */
+/** `readText` decodes UTF-8 and may be called once. Nothing is read until it is called. */
 export type PickedFile = { sizeBytes: number; readText: () => Promise<string> };
 
 /** Everything that the app needs from the device. */
