@@ -51,16 +51,13 @@ const UNSUPPORTED_PROPERTIES = [
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.perf-test.tsx'];
 
-const WHOLE_PACKAGE_IMPORTS = [
-  'lucide-react-native',
-  'date-fns',
-  '@expo-google-fonts/inter',
-  '@expo-google-fonts/jetbrains-mono',
-].map((name) => ({
-  name,
-  allowTypeImports: true,
-  message: 'Import by path, or Metro bundles the whole package.',
-}));
+const WHOLE_PACKAGE_IMPORTS = ['lucide-react-native', 'date-fns', '@expo-google-fonts/inter'].map(
+  (name) => ({
+    name,
+    allowTypeImports: true,
+    message: 'Import by path, or Metro bundles the whole package.',
+  }),
+);
 
 module.exports = defineConfig([
   { ignores: ['dist', '**/.expo', 'screenshots', 'test-results', 'ios', 'android'] },

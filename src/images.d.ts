@@ -3,3 +3,9 @@ declare module '*.png' {
   const source: number;
   export default source;
 }
+
+declare module '*.ttf' {
+  /** Metro's asset id. */
+  const source: number;
+  export default source;
+}

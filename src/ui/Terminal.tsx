@@ -77,7 +77,6 @@ const styles = StyleSheet.create((theme) => ({
   output: { padding: PADDING },
   line: (fontSize: number, color: ColorName) => ({
     fontFamily: theme.fontFamilies.monospace.regular,
-    fontVariant: ['no-contextual'],
     fontSize,
     lineHeight: fontSize * 1.55,
     color: theme.colors[color],

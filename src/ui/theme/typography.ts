@@ -34,8 +34,7 @@ export function getFontStyle(theme: Theme, typography: Typography, textScale: nu
   const { weight, maxScale } = VARIANT_RULES[variant];
   const scale = Math.min(textScale, maxScale);
   const families = theme.fontFamilies[isMonospace ? 'monospace' : 'proportional'];
-  // Contextual alternates would join "->" and "::" into ligatures.
-  const fontVariant: FontVariant[] = isTabular ? ['tabular-nums'] : ['no-contextual'];
+  const fontVariant: FontVariant[] | undefined = isTabular ? ['tabular-nums'] : undefined;
   return {
     fontFamily: families[typography.weight ?? weight],
     fontSize: fontSize * scale,
