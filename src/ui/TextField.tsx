@@ -1,9 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
-import { Text } from './Text';
 import type { ColorName } from './theme/colors';
 import { SIZES, type TextVariant } from './theme/themes';
 import { getFontStyle, getMaxSystemScale, type Typography } from './theme/typography';
@@ -79,11 +79,7 @@ export function TextField({
         />
         {verdict && <Icon icon={verdict.icon} color={verdict.tone} size={18} />}
       </View>
-      {errorMessage !== undefined && (
-        <Text role="alert" variant="caption" color="danger">
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage !== undefined && <FieldError message={errorMessage} fieldLabel={label} />}
     </Stack>
   );
 }

@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { IconTile } from './IconTile';
 import { Row, Stack } from './Stack';
@@ -9,6 +8,7 @@ import { Text } from './Text';
 import { DURATIONS_MS } from './theme/themes';
 import { useHaptics } from './UiProvider';
 import { useAnimatedNumber } from './useAnimatedNumber';
+import { useAnnouncement } from './useAnnouncement';
 
 export function getVerdictAppearance(isCorrect: boolean) {
   return isCorrect
@@ -21,8 +21,8 @@ export function useResultAnnouncement(isCorrect: boolean, message: string): void
   const playHaptic = useHaptics();
   useEffect(() => {
     playHaptic(isCorrect ? 'success' : 'error');
-    AccessibilityInfo.announceForAccessibility(message);
   }, [playHaptic, isCorrect, message]);
+  useAnnouncement(message);
 }
 
 /** The result of an answer just given: an icon, a word, a color, a haptic and an announcement. */

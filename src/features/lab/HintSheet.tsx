@@ -1,16 +1,27 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { useState } from 'react';
 import { getElement } from '../../domain/collections/arrays';
 import type { LabItem } from '../../domain/history/items';
+import { stripMarkup } from '../../domain/text/format';
 import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
 import { Overlay } from '../../ui/Overlay';
 import { RichText } from '../../ui/RichText';
 import { SheetPanel } from '../../ui/SheetPanel';
 import { Stack } from '../../ui/Stack';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 type Props = { item: LabItem; onReveal: (faultIndex: number) => void; onClose: () => void };
 
 export function HintSheet({ item: { ticket, hintCounts }, onReveal, onClose }: Props) {
+  const [newestHint, setNewestHint] = useState<string | null>(null);
+  useAnnouncement(newestHint);
+
+  function revealHint(faultIndex: number, hint: string) {
+    onReveal(faultIndex);
+    setNewestHint(stripMarkup(hint));
+  }
+
   return (
     <Overlay label="Hints" onClose={onClose}>
       <SheetPanel title="Hints" onClose={onClose}>
@@ -23,7 +34,7 @@ export function HintSheet({ item: { ticket, hintCounts }, onReveal, onClose }: P
                 variant="label"
                 color="textSecondary"
               />
-              <Stack gap={8} aria-live="polite">
+              <Stack gap={8}>
                 {hints.slice(0, hintCount).map((hint, index) => (
                   <Callout
                     key={hint}
@@ -39,7 +50,7 @@ export function HintSheet({ item: { ticket, hintCounts }, onReveal, onClose }: P
                   label={`Show hint ${hintCount + 1} of ${hints.length}`}
                   variant="secondary"
                   isSmall
-                  onPress={() => onReveal(faultIndex)}
+                  onPress={() => revealHint(faultIndex, getElement(hints, hintCount))}
                 />
               )}
             </Stack>

@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useMemo, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
@@ -13,6 +13,7 @@ import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { SIZES } from '../../ui/theme/themes';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useLayout } from '../../ui/useLayout';
 
 const NOTICES: Record<NoticeKind, { title: string; message: string; actionLabel: string }> = {
@@ -48,9 +49,7 @@ function NoticeBanner({ kind, insets }: { kind: NoticeKind; insets: EdgeInsets }
   const { title, message, actionLabel } = NOTICES[kind];
   const { isNarrow } = useLayout();
   const { retryWrites, continueWithoutUnreadData, dismissNotice } = useActions();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   function handlePress() {
     if (kind === 'saveFailed') void retryWrites();

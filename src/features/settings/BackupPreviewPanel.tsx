@@ -1,8 +1,7 @@
 import { format } from 'date-fns/format';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useMemo } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useMemo } from 'react';
 import { summarizeHistory, type Backup, type HistorySummary } from '../../domain/backup/backup';
 import { hasExamConflict, hasNewerSettings } from '../../domain/backup/planRestore';
 import { formatInteger } from '../../domain/text/format';
@@ -13,6 +12,7 @@ import { DialogPanel } from '../../ui/Dialog';
 import { Metrics } from '../../ui/Metrics';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useLayout } from '../../ui/useLayout';
 
 const TITLE = 'Restore this backup?';
@@ -63,9 +63,7 @@ export function BackupPreviewPanel({ backup, onConfirm, onCancel }: Props) {
   const summary = useMemo(() => summarizeHistory(backup.history), [backup]);
   const replacesSettings = useStoreState((state) => hasNewerSettings(state, backup));
   const discardsExam = useStoreState((state) => hasExamConflict(state, backup));
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(TITLE);
-  }, []);
+  useAnnouncement(TITLE);
 
   return (
     <DialogPanel

@@ -1,12 +1,11 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import type { ButtonProps } from '../../ui/Button';
 import { DialogPanel } from '../../ui/Dialog';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Overlay } from '../../ui/Overlay';
 import { Spinner } from '../../ui/Spinner';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { BackupPreviewPanel } from './BackupPreviewPanel';
 import { RESTORE_MESSAGES } from './restoreMessages';
 import { useRestoreFlow, type RestoreStatus } from './useRestoreFlow';
@@ -17,9 +16,7 @@ type StatusPanelProps = { status: RestoreStatus; flow: ReturnType<typeof useRest
 
 function StatusPanel({ status, flow }: StatusPanelProps) {
   const { action, closeLabel, isBusy, ...content } = RESTORE_MESSAGES[status];
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(content.title);
-  }, [content.title]);
+  useAnnouncement(content.title);
 
   const buttons: ButtonProps[] = [
     ...(action ? [{ label: action.label, onPress: flow[action.name] }] : []),

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { getFieldLabel, type ConfigField } from '../../../domain/pbq/fields';
+import { FieldError } from '../../../ui/FieldError';
 import { Icon } from '../../../ui/Icon';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -40,9 +41,7 @@ function ChoiceCell({ field, form }: Props) {
         <Icon icon={ChevronDown} color="textSecondary" size={14} />
       </Touchable>
       {errorMessage !== undefined && (
-        <Text role="alert" variant="caption" color="danger">
-          {errorMessage}
-        </Text>
+        <FieldError message={errorMessage} fieldLabel={getFieldLabel(field)} />
       )}
     </Stack>
   );

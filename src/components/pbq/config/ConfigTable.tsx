@@ -6,6 +6,7 @@ import { getFieldId } from '../../../domain/pbq/fields';
 import type { ConfigColumn, ConfigTask } from '../../../domain/pbq/task';
 import { formatList } from '../../../domain/text/format';
 import { Card } from '../../../ui/Card';
+import { FieldError } from '../../../ui/FieldError';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -28,11 +29,13 @@ export function ConfigTable({ task, form, selectedColumn, onSelectColumn, active
   const { labelWidth, pages } = layoutTable(task, width, useLayout().totalTextScale);
   const columns = pages.find((page) => page.includes(selectedColumn)) ?? getElement(pages, 0);
   const hasPages = pages.length > 1;
-  const hiddenInvalidColumns = task.columns.filter(
-    (column) =>
-      !columns.includes(column) &&
-      task.rows.some((row) => form.getErrorMessage(getFieldId(column.id, row.id))),
-  );
+  const hiddenInvalidLabels = task.columns
+    .filter(
+      (column) =>
+        !columns.includes(column) &&
+        task.rows.some((row) => form.getErrorMessage(getFieldId(column.id, row.id))),
+    )
+    .map(({ label }) => label);
   return (
     <Card
       gap={8}
@@ -51,10 +54,8 @@ export function ConfigTable({ task, form, selectedColumn, onSelectColumn, active
           onChange={(page) => onSelectColumn(getElement(page, 0))}
         />
       )}
-      {hiddenInvalidColumns.length > 0 && (
-        <Text role="alert" variant="caption" color="danger">
-          Check what you entered for {formatList(hiddenInvalidColumns.map(({ label }) => label))}.
-        </Text>
+      {hiddenInvalidLabels.length > 0 && (
+        <FieldError message={`Check what you entered for ${formatList(hiddenInvalidLabels)}.`} />
       )}
       {(!hasPages || pages.length < task.columns.length) && (
         <Row gap={CELL_GAP}>

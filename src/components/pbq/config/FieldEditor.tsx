@@ -13,6 +13,7 @@ import { Keypad } from '../../../ui/Keypad';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useAndroidBack } from '../../../ui/useAndroidBack';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useLayout } from '../../../ui/useLayout';
 import type { ConfigForm } from './useConfigForm';
 
@@ -26,6 +27,9 @@ function OptionEditor({ field, form, options, isCompact }: OptionEditorProps) {
   const { nextField, activateField } = form;
   const text = form.values[field.id] ?? '';
   const isMultiple = field.row.type === 'multiChoice';
+  const instruction = isMultiple ? ' · Choose all that apply' : '';
+  const title = `${field.column.label} · ${field.row.label}${instruction}`;
+  useAnnouncement(title);
 
   function selectOption(option: string) {
     if (isMultiple) return form.setText(field.id, toggleOption(options, text, option));
@@ -35,9 +39,8 @@ function OptionEditor({ field, form, options, isCompact }: OptionEditorProps) {
 
   return (
     <>
-      <Text aria-live="polite" variant="control" color="textSecondary">
-        {field.column.label} · {field.row.label}
-        {isMultiple && ' · Choose all that apply'}
+      <Text variant="control" color="textSecondary">
+        {title}
       </Text>
       <ScrollView key={field.id} style={isCompact ? SHORT_LIST_STYLE : undefined}>
         <Row

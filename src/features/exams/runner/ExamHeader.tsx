@@ -8,6 +8,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { ExamTimer } from './ExamTimer';
 import { useExamItems } from './useExamItems';
 
@@ -16,6 +17,8 @@ type Props = { actor: ExamActor; onToggleFlag: () => void; onOpenNavigator?: () 
 export function ExamHeader({ actor, onToggleFlag, onOpenNavigator }: Props) {
   const { items, currentIndex } = useExamItems(actor);
   const { isFlagged } = getElement(items, currentIndex);
+  const itemNoun = hasPbqs(items) ? 'Item' : 'Question';
+  useAnnouncement(`${itemNoun} ${currentIndex + 1} of ${items.length}`);
   return (
     <>
       <Row gap={8}>
@@ -23,7 +26,7 @@ export function ExamHeader({ actor, onToggleFlag, onOpenNavigator }: Props) {
         <Stack gap={0} isFlexible>
           <ExamTimer actor={actor} />
           <Text variant="caption" color="textSecondary">
-            {hasPbqs(items) ? 'Item' : 'Question'} {currentIndex + 1}/{items.length}
+            {itemNoun} {currentIndex + 1}/{items.length}
           </Text>
         </Stack>
         <IconButton

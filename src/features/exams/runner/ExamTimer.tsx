@@ -1,14 +1,13 @@
 import { useSelector } from '@xstate/react';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Timer from 'lucide-react-native/icons/timer';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import type { ExamActor } from '../../../domain/exam/examMachine';
 import { formatDuration } from '../../../domain/time/format';
 import { Badge } from '../../../ui/Badge';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 
 const WARNING_MS = 5 * 60_000;
 
@@ -24,9 +23,7 @@ function useRemainingTime(actor: ExamActor) {
 
 export function ExamTimer({ actor }: Props) {
   const { label, isLow } = useRemainingTime(actor);
-  useEffect(() => {
-    if (isLow) AccessibilityInfo.announceForAccessibility('Less than five minutes left');
-  }, [isLow]);
+  useAnnouncement(isLow ? 'Less than five minutes left' : null);
   return (
     <Row gap={4}>
       <Text role="timer" variant="subheading" color={isLow ? 'danger' : 'text'} isTabular>

@@ -1,11 +1,5 @@
-import { useEffect, useRef } from 'react';
-import {
-  AccessibilityInfo,
-  Pressable,
-  ScrollView,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { useRef } from 'react';
+import { Pressable, ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { findDomainOfObjective, getObjectiveLabel } from '../../../catalog/blueprint';
 import { getDomainIdentity } from '../../../components/domainIdentity';
@@ -18,6 +12,7 @@ import { Divider } from '../../../ui/Divider';
 import { RichText } from '../../../ui/RichText';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 
 const CARD_PADDING = 20;
 
@@ -65,9 +60,7 @@ export function CardBack({ question }: { question: Question }) {
   const scrollRef = useRef<ScrollView>(null);
   const keyOptions = question.options.filter(({ id }) => question.correctIds.includes(id));
   const announcement = `Answer: ${formatList(keyOptions.map(({ text }) => stripMarkup(text)))}`;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(announcement);
 
   function scrollToAnswer({ nativeEvent }: LayoutChangeEvent) {
     scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - CARD_PADDING, animated: false });
