@@ -5,7 +5,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
 import Timer from 'lucide-react-native/icons/timer';
 import Zap from 'lucide-react-native/icons/zap';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { TabParams } from '../routes';
 import { Icon } from '../ui/Icon';
@@ -22,6 +22,11 @@ const TABS: { name: keyof TabParams; label: string; icon: LucideIcon }[] = [
   { name: 'StatsTab', label: 'Stats', icon: ChartNoAxesColumn },
 ];
 
+/** React Native maps the `tab` role to no iOS trait, so VoiceOver would read only the label. */
+function getTabHint(index: number): string | undefined {
+  return Platform.OS === 'ios' ? `Tab ${index + 1} of ${TABS.length}` : undefined;
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { isLandscapePhone } = useLayout();
 
@@ -35,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View style={styles.bar(insets.bottom)}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ name, label, icon }) => {
+        {TABS.map(({ name, label, icon }, index) => {
           const isSelected = state.routes[state.index]?.name === name;
           const color = isSelected ? 'primary' : 'textSecondary';
           return (
@@ -44,6 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-label={label}
               aria-selected={isSelected}
+              accessibilityHint={getTabHint(index)}
               isSelection
               onPress={() => openTab(name)}
               style={styles.tab(isLandscapePhone)}

@@ -50,6 +50,7 @@ export function List<Row>({
         estimatedItemSize={estimatedRowHeight}
         stickyHeaderIndices={isFirstRowSticky ? FIRST_ROW_INDEXES : undefined}
         recycleItems={false}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={header && <View style={styles.section}>{header}</View>}

@@ -32,7 +32,9 @@ export function SheetPanel({ title, trailing, footer, onClose, children }: Props
         {trailing}
         <IconButton icon={X} label="Close" onPress={onClose} />
       </View>
-      <ScrollView contentContainerStyle={styles.section}>{children}</ScrollView>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.section}>
+        {children}
+      </ScrollView>
       {footer && <View style={styles.section}>{footer}</View>}
     </View>
   );

@@ -9,7 +9,7 @@ export function TicketSheet({ ticket, onClose }: { ticket: Ticket; onClose: () =
   return (
     <Overlay label="Ticket and documentation" onClose={onClose}>
       <SheetPanel title={ticket.siteName} onClose={onClose}>
-        <Stack tabIndex={0}>
+        <Stack>
           <TicketCard ticket={ticket} />
           <SiteDocumentation ticket={ticket} />
         </Stack>

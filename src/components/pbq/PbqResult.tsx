@@ -63,9 +63,8 @@ function PartCard({ part, expectedCaption }: { part: PartResult; expectedCaption
 export function PbqResult({ task, answer }: { task: PbqTask; answer: PbqAnswer | null }) {
   const { parts } = useMemo(() => scorePbq(task, answer), [task, answer]);
   const expectedCaption = task.kind === 'config' ? 'A right answer' : 'Right answer';
-  // The result has no controls, so a hardware keyboard needs this tab stop to scroll it.
   return (
-    <Stack tabIndex={0}>
+    <Stack>
       <TaskScenario task={task} />
       {task.kind === 'config' && <TopologyDiagram topology={task.topology} />}
       {parts.map((part) => (

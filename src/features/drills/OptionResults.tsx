@@ -13,8 +13,7 @@ type Props = Pick<ViewProps, 'onLayout'> & {
 export function OptionResults({ options, selectedOption, onLayout }: Props) {
   const markedOptions = options.filter((option) => option.isCorrect || option === selectedOption);
   return (
-    // Focusable, so that a keyboard can scroll a result that has no controls.
-    <Stack gap={8} tabIndex={0} onLayout={onLayout}>
+    <Stack gap={8} onLayout={onLayout}>
       {sortBy(markedOptions, ({ isCorrect }) => Number(isCorrect)).map((option, index) => (
         <ResultCard
           key={index}

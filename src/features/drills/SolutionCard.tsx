@@ -16,8 +16,7 @@ type Props = Pick<ViewProps, 'onLayout'> & {
 
 export function SolutionCard({ steps, badge, onLayout, children }: Props) {
   return (
-    // Focusable, so that a keyboard can scroll a result that has no controls.
-    <View tabIndex={0} onLayout={onLayout}>
+    <View onLayout={onLayout}>
       <Card gap={8}>
         <Row justify="space-between" gap={4} isWrapping>
           <Text role="heading" variant="subheading">

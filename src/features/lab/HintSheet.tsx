@@ -28,7 +28,7 @@ export function HintSheet({ item: { ticket, hintCounts }, onReveal, onClose }: P
         {ticket.faults.map(({ hints }, faultIndex) => {
           const hintCount = getElement(hintCounts, faultIndex);
           return (
-            <Stack key={faultIndex} gap={8} tabIndex={0}>
+            <Stack key={faultIndex} gap={8}>
               <RichText
                 text={getElement(ticket.symptoms, faultIndex)}
                 variant="label"

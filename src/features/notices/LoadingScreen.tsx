@@ -1,18 +1,18 @@
-import { ActivityIndicator, Image, View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { Image, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import splashIcon from '../../../assets/splash-icon.png';
+import { Spinner } from '../../ui/Spinner';
 
 /** Equals `imageWidth` of the splash screen in app.json. */
 const ICON_SIZE = 200;
 
 /** Continues the native splash screen until the fonts and the history are loaded. */
 export function LoadingScreen() {
-  const { colors } = useUnistyles().theme;
   return (
     <View style={styles.screen}>
       <Image alt="Network Trainer" source={splashIcon} fadeDuration={0} style={styles.icon} />
       <View style={styles.indicator}>
-        <ActivityIndicator aria-label="Loading your history" color={colors.heroTextSecondary} />
+        <Spinner label="Loading your history" color="heroTextSecondary" />
       </View>
     </View>
   );

@@ -2,11 +2,10 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/useLayout';
 
-/** Focusable, so that a hardware keyboard can scroll an article that has no controls. */
 export function ArticleTitle({ title, caption }: { title: string; caption: string }) {
   const { isNarrow } = useLayout();
   return (
-    <Stack gap={0} tabIndex={0}>
+    <Stack gap={0}>
       <Text variant="caption" color="textSecondary">
         {caption}
       </Text>

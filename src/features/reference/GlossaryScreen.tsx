@@ -43,7 +43,7 @@ export function GlossaryScreen() {
         estimatedRowHeight={116}
         renderRow={({ term, senses }, index) => (
           <ListCardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
-            <View accessible tabIndex={0} style={styles.entry}>
+            <View accessible style={styles.entry}>
               <Text variant="subheading" weight="bold" color="primary">
                 {term}
               </Text>

@@ -91,7 +91,7 @@ export function TypedPortRound({
         )}
       </ProblemCard>
       {result && (
-        <View tabIndex={0} onLayout={scrollToLayout}>
+        <View onLayout={scrollToLayout}>
           <ResultCard
             isCorrect
             caption={isFullyCorrect(result) ? 'On the exam' : 'Correct answer'}

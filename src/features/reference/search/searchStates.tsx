@@ -1,7 +1,6 @@
-import { ActivityIndicator } from 'react-native';
-import { useUnistyles } from 'react-native-unistyles';
 import { Card } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
+import { Spinner } from '../../../ui/Spinner';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 
@@ -28,10 +27,9 @@ export function SearchSuggestions({ onSelect }: { onSelect: (query: string) => v
 }
 
 export function SearchLoading() {
-  const { colors } = useUnistyles().theme;
   return (
     <Stack align="center" justify="center" isFlexible>
-      <ActivityIndicator aria-label="Loading" color={colors.primary} />
+      <Spinner label="Loading" />
       <Text variant="label" color="textSecondary">
         Getting search ready…
       </Text>
