@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Appearance, Platform } from 'react-native';
+import { setSystemAppearance } from './deviceAppearance';
 import { deleteSharedFiles, pickFile, shareJsonFile } from './deviceFiles';
 import { deviceDatePicker } from './deviceDatePicker';
 import type { HapticKind, Services } from './services';
@@ -11,15 +11,6 @@ const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
   selection: selectionAsync,
   success: () => notificationAsync(NotificationFeedbackType.Success),
   error: () => notificationAsync(NotificationFeedbackType.Error),
-};
-
-/**
- * iOS only. There Unistyles reads the screen's color scheme, which the override leaves unchanged.
- * On Android it gets no event when the override ends, so `system` could keep the previous theme.
- */
-const setSystemAppearance: Services['setSystemAppearance'] = (appearance) => {
-  if (Platform.OS !== 'ios') return;
-  Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
 };
 
 export const deviceServices: Services = {
