@@ -8,6 +8,7 @@ import {
   EMPTY_SCOPE,
   isExamSession,
   isLabSession,
+  isStudySession,
   isUnfinished,
   type ExamItem,
   type Session,
@@ -69,7 +70,10 @@ function drawExamAnswer(item: ExamItem, random: Random): { edit: ItemEdit; value
   if (item.kind === 'pbq') {
     const task = findPbqTask(item.taskId);
     assert.ok(task, `task ${item.taskId} is not in the catalog`);
-    return { edit: { type: 'setPbqAnswer', answer: getReferenceAnswer(task) }, value: task.kind };
+    return {
+      edit: { type: 'setPbqAnswer', task, answer: getReferenceAnswer(task) },
+      value: task.kind,
+    };
   }
   if (item.kind === 'lab') {
     const device = drawElement(item.ticket.network.devices, random);
@@ -130,7 +134,9 @@ function advanceLab(context: CommandContext): void {
 /** The merge rule, stated independently of `planRestore`: the greater string wins. */
 function getPrecedence(session: Session): string {
   const isDiscardedExam = isExamSession(session) && session.status === 'abandoned';
-  return `${session.submittedAt ? 2 : Number(isDiscardedExam)} ${session.updatedAt}`;
+  const rank = session.submittedAt ? 2 : Number(isDiscardedExam);
+  const answerCount = isStudySession(session) ? listAnswerIds({ sessions: [session] }).length : 0;
+  return `${rank} ${String(answerCount).padStart(3, '0')} ${session.updatedAt}`;
 }
 
 async function restoreBackup(context: CommandContext): Promise<void> {

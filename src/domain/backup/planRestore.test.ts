@@ -36,6 +36,15 @@ test.each([
     buildVersion(GUIDED, 'abandoned', 1),
   ],
   [
+    'a study session with more responses beats a copy that was abandoned later',
+    buildVersion(GUIDED, 'active', 1),
+    buildVersion(
+      { ...GUIDED, items: [GUIDED.items[0], { ...GUIDED.items[1], response: null }] },
+      'abandoned',
+      2,
+    ),
+  ],
+  [
     'an expired exam beats a later paused one',
     buildVersion(EXAM, 'expired', 1),
     buildVersion(EXAM, 'paused', 2),

@@ -1,4 +1,4 @@
-import { sortBy, upsertElements } from '../collections/arrays';
+import { countWhere, sortBy, upsertElements } from '../collections/arrays';
 import { reopenExam } from '../exam/examSession';
 import type { History } from '../history/history';
 import {
@@ -31,9 +31,17 @@ function getCompletionRank(session: Session): number {
   return isExamSession(session) && !isUnfinished(session) ? 1 : 0;
 }
 
+/** 0 for an exam or lab: only the responses of a study session are append-only. */
+function countStudyResponses(session: Session): number {
+  if (!isStudySession(session)) return 0;
+  return countWhere<{ response: unknown }>(session.items, ({ response }) => response !== null);
+}
+
 function isSessionPreferred(session: Session, other: Session): boolean {
-  const rankDifference = getCompletionRank(session) - getCompletionRank(other);
-  return rankDifference === 0 ? isNewer(session, other) : rankDifference > 0;
+  const difference =
+    getCompletionRank(session) - getCompletionRank(other) ||
+    countStudyResponses(session) - countStudyResponses(other);
+  return difference === 0 ? isNewer(session, other) : difference > 0;
 }
 
 /** Returns the `incoming` records that are new or preferred to their local copy, one for each key. */

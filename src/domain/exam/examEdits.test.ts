@@ -1,5 +1,8 @@
 import { buildMultiQuestion, buildQuestion } from '../../../testing/builders/questions';
 import { buildActiveExam, TEST_NOW_MS } from '../../../testing/builders/sessions';
+import { listPbqTasks } from '../../../testing/pbqTasks';
+import { createPbqItem } from '../history/items';
+import { listFields } from '../pbq/fields';
 import { editExam } from './examEdits';
 
 const question = buildMultiQuestion();
@@ -35,4 +38,25 @@ test('striking out a selected option deselects it', () => {
 
 test('selecting a struck option restores it', () => {
   expect(applyEdits([0, STRIKE_A], [0, SELECT_A]).items[0].struckIds).toEqual([]);
+});
+
+describe('setPbqAnswer', () => {
+  const [matchTask] = listPbqTasks('match');
+  const configTask = { ...listPbqTasks('config')[0], initialValues: {} };
+  const fieldId = listFields(configTask)[0].id;
+  const prefilledTask = { ...configTask, initialValues: { [fieldId]: '10' } };
+  const buildConfigAnswer = (text: string) => ({ kind: 'config', values: { [fieldId]: text } });
+
+  test.each([
+    ['no placed choice', false, matchTask, { kind: 'match', choiceIdsBySlotId: {} }],
+    ['one placed choice', true, matchTask, { kind: 'match', choiceIdsBySlotId: { a: 'b' } }],
+    ['only empty fields', false, configTask, buildConfigAnswer('')],
+    ['one typed digit', true, configTask, buildConfigAnswer('1')],
+    ['a retyped initial value', false, prefilledTask, buildConfigAnswer('10')],
+    ['a cleared initial value', true, prefilledTask, buildConfigAnswer('')],
+  ])('with %s, stores a response: %s', (_, hasResponse, task, answer) => {
+    const exam = { ...buildActiveExam([question]), items: [createPbqItem(task)] };
+    const { items } = editExam(exam, 0, { type: 'setPbqAnswer', task, answer }, TEST_NOW_MS);
+    expect(items[0].response !== null).toBe(hasResponse);
+  });
 });

@@ -4,7 +4,8 @@ import type { Confidence, QuestionItem } from '../history/items';
 import { markItemShown, type ExamItem, type ExamSession } from '../history/session';
 import { answerLabItem } from '../lab/labItem';
 import type { Device } from '../network/network';
-import type { PbqAnswer } from '../pbq/answer';
+import { isInitialAnswer, type PbqAnswer } from '../pbq/answer';
+import type { PbqTask } from '../pbq/task';
 import { toggleOption } from '../study/answers';
 import { toTimestamp } from '../time/timestamp';
 
@@ -14,7 +15,7 @@ export type ItemEdit =
   | { type: 'toggleOption'; question: Question; optionId: string }
   | { type: 'toggleStrike'; optionId: string }
   | { type: 'setConfidence'; confidence: Confidence }
-  | { type: 'setPbqAnswer'; answer: PbqAnswer }
+  | { type: 'setPbqAnswer'; task: PbqTask; answer: PbqAnswer }
   | { type: 'setLabDevices'; editedDevices: Device[] }
   | { type: 'reset' };
 
@@ -50,6 +51,7 @@ function editItem(item: ExamItem, edit: ItemEdit, nowMs: number): ExamItem {
   if (edit.type === 'reset') return { ...item, response: null };
   if (item.kind === 'question') return editQuestionItem(item, edit, nowMs);
   if (item.kind === 'pbq' && edit.type === 'setPbqAnswer') {
+    if (isInitialAnswer(edit.task, edit.answer)) return { ...item, response: null };
     return { ...item, response: { answer: edit.answer, answeredAt: toTimestamp(nowMs) } };
   }
   if (item.kind === 'lab' && edit.type === 'setLabDevices') {

@@ -27,6 +27,22 @@ export function getReferenceAnswer(task: PbqTask): PbqAnswer {
   }
 }
 
+/** True if `answer` shows what the untouched task shows. Any order of steps is an answer. */
+export function isInitialAnswer(task: PbqTask, answer: PbqAnswer): boolean {
+  switch (task.kind) {
+    case 'match':
+      return Object.keys(getChoiceIds(answer)).length === 0;
+    case 'order':
+      return false;
+    case 'config': {
+      const initialValues = getFieldValues(task, null);
+      return Object.entries(getFieldValues(task, answer)).every(
+        ([fieldId, text]) => text === initialValues[fieldId],
+      );
+    }
+  }
+}
+
 type PbqProgress = { filledCount: number; inputCount: number };
 
 /** Counts the slots, steps or fields that hold well-formed input, correct or not. */

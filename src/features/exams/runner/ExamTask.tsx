@@ -81,7 +81,7 @@ export function ExamTask({
       task={task}
       seed={itemSeed}
       value={item.response?.answer ?? null}
-      onChange={(answer) => onEdit({ type: 'setPbqAnswer', answer })}
+      onChange={(answer) => onEdit({ type: 'setPbqAnswer', task, answer })}
       header={header}
       intro={renderIntro(PBQ_KINDS[task.kind])}
       actions={actions}
