@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import MiniSearch from 'minisearch';
 import { getSearchText } from '../domain/reference/searchEntry';
 import { searchEntries } from '../domain/reference/searchIndex';
 import { createSnippet } from '../domain/reference/searchSnippet';
@@ -11,6 +12,13 @@ async function listTopTitles(query: string) {
     .slice(0, 3)
     .map(({ entry }) => getSearchText(entry).title);
 }
+
+// Must be the first test, because a built index stays cached.
+test('a rejected build is retried on the next call', async () => {
+  jest.spyOn(MiniSearch.prototype, 'addAllAsync').mockRejectedValueOnce(new Error('build failed'));
+  await expect(loadSearchIndex()).rejects.toThrow('build failed');
+  expect(await listTopTitles('3389')).toContain('RDP · port 3389');
+});
 
 test.each([
   ['802.1x', 'Network access control'],

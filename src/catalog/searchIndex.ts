@@ -7,8 +7,13 @@ import { sheets } from './sheets';
 
 let indexPromise: Promise<SearchIndex> | undefined;
 
-/** Builds the index on the first call, so that startup does not wait for it. */
+/** Builds the index on the first call, so that startup does not wait. A rejection is not cached. */
 export function loadSearchIndex(): Promise<SearchIndex> {
-  indexPromise ??= buildSearchIndex({ notes, sheets, glossaryEntries, portFacts, questions });
+  indexPromise ??= buildSearchIndex({ notes, sheets, glossaryEntries, portFacts, questions }).catch(
+    (error: unknown) => {
+      indexPromise = undefined;
+      throw error;
+    },
+  );
   return indexPromise;
 }

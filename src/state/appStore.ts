@@ -22,15 +22,16 @@ export async function loadAppStore(services: Services) {
     notices: [],
     isHistoryIncomplete: false,
   }));
-  const { history, settings, loadReport, repository } = await openRepository(services, (isSaved) =>
-    setNotice(store, 'saveFailed', !isSaved),
+  const { history, settings, loadReport, repository } = await openRepository(
+    services,
+    (isSaved) => setNotice(store, 'saveFailed', !isSaved),
+    () => setNotice(store, 'newerData', true),
   );
   const { hasReadError, hasCorruptData, hasNewerData } = loadReport;
   const isHistoryIncomplete = hasReadError || hasCorruptData || hasNewerData;
   store.setState({ history, settings, isHistoryIncomplete });
   setNotice(store, 'newerData', hasNewerData);
   setNotice(store, 'corruptData', hasCorruptData);
-  // The last notice is the visible one, and this one says that nothing is being saved.
   setNotice(store, 'readFailed', hasReadError);
 
   const context = createStoreContext(store, repository, services);
@@ -45,13 +46,21 @@ export async function loadAppStore(services: Services) {
     ...examActions,
     ...createBackupActions(context, examActions),
 
-    /** Resolves to false if storage failed. The deletion is then retried before any other write. */
-    deleteHistory(): Promise<boolean> {
+    /**
+     * Resolves to false if a key or a shared file remains. A failed deletion of keys is retried
+     * before any other write.
+     */
+    async deleteHistory(): Promise<boolean> {
       examActions.stopExamActor();
       store.setState({ history: EMPTY_HISTORY, isHistoryIncomplete: false });
-      const deletion = repository.deleteHistory();
-      services.deleteSharedFiles();
       setNotice(store, 'readFailed', false);
+      const deletion = repository.deleteHistory();
+      try {
+        services.deleteSharedFiles();
+      } catch {
+        await deletion;
+        return false;
+      }
       return deletion;
     },
 

@@ -15,7 +15,7 @@ import {
   type ExamSession,
 } from '../domain/history/session';
 import { selectOpenStudySession, selectProgress, selectUnfinishedExam } from './selectors';
-import type { StoreContext } from './storeContext';
+import { setNotice, type StoreContext } from './storeContext';
 
 export function createExamActions(context: StoreContext) {
   const { store, services, saveSession } = context;
@@ -29,6 +29,7 @@ export function createExamActions(context: StoreContext) {
       if (snapshot.context.session === savedSession) return;
       savedSession = snapshot.context.session;
       saveSession(savedSession);
+      if (savedSession.status !== 'paused') setNotice(store, 'noQuestions', false);
     });
     return actor.start();
   }
@@ -36,6 +37,7 @@ export function createExamActions(context: StoreContext) {
   function stopExamActor(): void {
     store.getState().examActor?.stop();
     store.setState({ examActor: null });
+    setNotice(store, 'noQuestions', false);
   }
 
   function replaceExamActor(session: ExamSession): void {

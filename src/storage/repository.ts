@@ -17,10 +17,14 @@ export type RecordChanges = Partial<History> & { settings?: Settings };
 
 export type Repository = Awaited<ReturnType<typeof openRepository>>['repository'];
 
-/** Loads every record, and returns them with the only object that writes to storage. */
+/**
+ * Loads every record, and returns them with the only object that writes to storage.
+ * `onWriteSkipped` reports a change to a key whose stored value has a newer format version.
+ */
 export async function openRepository(
   services: Pick<Services, 'storage' | 'createUuid'>,
   onFlushed: (isSaved: boolean) => void,
+  onWriteSkipped?: () => void,
 ) {
   const { entries, hasReadError, deletionStatus } = await readEntries(services.storage);
   const { history, settings, drillChunks, corruptEntries, newerKeys } = decodeEntries(entries);
@@ -41,7 +45,10 @@ export async function openRepository(
   }
 
   function enqueueValue(key: string, data: unknown): void {
-    if (newerKeys.has(key)) return;
+    if (newerKeys.has(key)) {
+      onWriteSkipped?.();
+      return;
+    }
     queue.enqueue(key, async () => {
       await quarantineIfCorrupt(key);
       await storage.setItem(key, encodeValue(data));

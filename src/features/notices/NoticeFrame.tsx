@@ -8,6 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { useActions, useStoreState } from '../../state/hooks';
+import { selectVisibleNotice } from '../../state/noticeSelectors';
 import type { NoticeKind } from '../../state/storeContext';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -35,7 +36,7 @@ const NOTICES: Record<NoticeKind, { title: string; message: string; actionLabel:
   },
   newerData: {
     title: 'Some data needs a newer app',
-    message: 'It is kept untouched. Update the app to see it.',
+    message: "It is kept untouched, so changes to it aren't saved. Update the app to see it.",
     actionLabel: 'OK',
   },
   noQuestions: {
@@ -69,9 +70,9 @@ function NoticeBanner({ kind, insets }: { kind: NoticeKind; insets: EdgeInsets }
   );
 }
 
-/** Shows the newest notice above every screen, without covering any control. */
+/** Shows the most important notice above every screen, without covering any control. */
 export function NoticeFrame({ children }: { children: ReactNode }) {
-  const kind = useStoreState(({ notices }) => notices.at(-1));
+  const kind = useStoreState(selectVisibleNotice);
   const insets = useSafeAreaInsets();
   const screenInsets = useMemo(() => (kind ? { ...insets, top: 0 } : insets), [kind, insets]);
   return (
