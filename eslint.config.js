@@ -96,6 +96,23 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/components/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: WHOLE_PACKAGE_IMPORTS,
+          patterns: [
+            {
+              group: ['@react-navigation/*'],
+              message: 'Shared views do not navigate: pass a callback.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['src/domain/**'],
     rules: {
       'no-restricted-imports': [
