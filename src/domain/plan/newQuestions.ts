@@ -2,15 +2,9 @@ import { countWhere, getElement, groupBy, sortBy } from '../collections/arrays';
 import type { Domain } from '../content/blueprint';
 import type { Question } from '../content/question';
 import { allocateByWeight } from '../exam/allocation';
-import { EXAM_FORMATS } from '../exam/examFormats';
 import { createSeededRandom, shuffleElements, type Random } from '../random/random';
 import type { DaySnapshot, QuestionRecord } from './daySnapshot';
-import { SIMULATION_LEAD_DAYS } from './examSchedule';
-
-const SIMULATION_COUNT = SIMULATION_LEAD_DAYS.length;
-
-/** The unseen questions that the plan leaves for the last simulations. */
-export const RESERVE_COUNT = SIMULATION_COUNT * EXAM_FORMATS.simulation.questionCount;
+import { allocateReserve, RESERVE_COUNT } from './reserve';
 
 /** Assumed misses, so that an objective counts as weak until answers show otherwise. */
 const PRIOR_MISS_COUNT = 2;
@@ -29,21 +23,27 @@ function rankObjective(records: readonly QuestionRecord[], examWeight: number, r
 
 /**
  * The unseen questions outside the reserve, by exam weight times weakness. Each domain keeps its
- * own share of the reserve. The order depends only on the snapshot.
+ * own share of the reserve, and of the `checkpointQuestionCount` questions that a checkpoint may
+ * draw on the same day. The order depends only on the snapshot.
  */
 export function rankNewQuestions(
   { records, dayNumber }: DaySnapshot,
   domains: readonly Domain[],
+  checkpointQuestionCount = 0,
 ): Question[] {
   const random = createSeededRandom(dayNumber);
   const recordsByObjectiveId = groupBy(records, ({ question }) => question.objectiveId);
   const weights = domains.map(({ weightPercent }) => weightPercent);
-  const allocation = allocateByWeight(weights, EXAM_FORMATS.simulation.questionCount);
+  const reserveCounts = allocateReserve(domains);
+  const checkpointCounts = allocateByWeight(weights, checkpointQuestionCount);
   const candidates = domains.flatMap(({ objectives, weightPercent }, domainIndex) => {
     const ranked = objectives.flatMap(({ id }) =>
       rankObjective(recordsByObjectiveId.get(id) ?? [], weightPercent / objectives.length, random),
     );
-    const surplusCount = ranked.length - SIMULATION_COUNT * getElement(allocation, domainIndex);
+    const surplusCount =
+      ranked.length -
+      getElement(reserveCounts, domainIndex) -
+      getElement(checkpointCounts, domainIndex);
     return sortBy(ranked, ({ priority }) => -priority).slice(0, Math.max(surplusCount, 0));
   });
   const surplusCount = countWhere(records, ({ isUnseen }) => isUnseen) - RESERVE_COUNT;

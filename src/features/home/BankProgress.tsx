@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { RESERVE_COUNT } from '../../domain/plan/newQuestions';
+import { RESERVE_COUNT } from '../../domain/plan/reserve';
 import type { TodayPlan } from '../../state/readinessSelectors';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row, Stack } from '../../ui/Stack';
