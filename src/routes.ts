@@ -7,6 +7,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { FaultKind } from './domain/lab/ticket';
 import type { PbqKind } from './domain/pbq/task';
 import type { EndlessDrillKind } from './domain/history/drillAttempt';
 import type { SheetId } from './domain/content/note';
@@ -61,7 +62,8 @@ export type RootStackParams = ReferenceParams & {
   Drill: { kind: EndlessDrillKind };
 
   LabLevels: undefined;
-  Lab: SessionParams;
+  /** `faultKind` limits the tickets that Next ticket opens. */
+  Lab: SessionParams & { faultKind?: FaultKind };
 
   ExamRunner: undefined;
   ExamResults: SessionParams;

@@ -1,5 +1,6 @@
 import TicketIcon from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
+import type { FaultKind } from '../domain/lab/ticket';
 import { useAppNavigation } from '../routes';
 import { useActions, useStoreState } from '../state/hooks';
 import type { LabRequest } from '../state/labActions';
@@ -14,14 +15,18 @@ export function useLabFlow() {
   const [pendingRequest, setPendingRequest] = useState<LabRequest | null>(null);
   const closeDialog = () => setPendingRequest(null);
 
-  function openLab(sessionId: string) {
+  function openLab(sessionId: string, faultKind?: FaultKind) {
     closeDialog();
-    navigation.navigate('Lab', { sessionId });
+    navigation.navigate('Lab', { sessionId, faultKind });
+  }
+
+  function openNewLab(request: LabRequest) {
+    openLab(startLab(request), 'faultKind' in request ? request.faultKind : undefined);
   }
 
   function requestLab(request: LabRequest) {
     if (unfinishedId) setPendingRequest(request);
-    else openLab(startLab(request));
+    else openNewLab(request);
   }
 
   const labDialog = pendingRequest && unfinishedId !== undefined && (
@@ -35,7 +40,7 @@ export function useLabFlow() {
         {
           label: 'Replace it',
           variant: 'danger',
-          onPress: () => openLab(startLab(pendingRequest)),
+          onPress: () => openNewLab(pendingRequest),
         },
         { label: 'Cancel', variant: 'plain', onPress: closeDialog },
       ]}

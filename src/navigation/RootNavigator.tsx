@@ -23,7 +23,10 @@ import { TabNavigator } from './TabNavigator';
 
 const RootStack = createNativeStackNavigator<RootStackParams>();
 
-/** An exam whose timer is running is always on screen, also after a relaunch. */
+/**
+ * An exam whose timer is running is always on screen, also after a relaunch. If it expired while
+ * the app was closed, the runner forwards to its results.
+ */
 const RUNNING_EXAM_STATE = { routes: [{ name: 'Tabs' }, { name: 'ExamRunner' }] };
 
 /** The full-screen back swipe of iOS 26 would compete with drags, keypads and horizontal scrolling. */
@@ -35,14 +38,12 @@ export const RootNavigator = memo(function RootNavigator() {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
   );
-  const isExamRunning = useStoreState(
-    ({ examActor }) => examActor?.getSnapshot().value === 'active',
-  );
+  const startsInExam = useStoreState(({ examActor }) => {
+    const status = examActor?.getSnapshot().value;
+    return status === 'active' || status === 'expired';
+  });
   return (
-    <NavigationContainer
-      theme={theme}
-      initialState={isExamRunning ? RUNNING_EXAM_STATE : undefined}
-    >
+    <NavigationContainer theme={theme} initialState={startsInExam ? RUNNING_EXAM_STATE : undefined}>
       <RootStack.Navigator screenOptions={{ headerShown: false }}>
         <RootStack.Screen name="Tabs" component={TabNavigator} />
 

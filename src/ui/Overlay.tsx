@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
+import { useIsHidden } from './Hideable';
 
 type Props = { label: string; onClose: () => void; children: ReactNode };
 
@@ -10,13 +11,15 @@ type Props = { label: string; onClose: () => void; children: ReactNode };
  * closes, so a screen that goes from one panel to the next keeps one `Overlay` mounted.
  */
 export function Overlay({ label, onClose, children }: Props) {
+  const isMotionReduced = useReducedMotion();
+  if (useIsHidden()) return null;
   return (
     <Modal
       aria-label={label}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >

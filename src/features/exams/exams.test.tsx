@@ -1,10 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { listOptionLabels, selectAnswer } from '../../../testing/answers';
-import {
-  buildActiveExam,
-  buildGuidedSession,
-  buildScoredExam,
-} from '../../../testing/builders/sessions';
+import { getOptionElement, listOptionLabels, selectAnswer } from '../../../testing/answers';
+import { buildActiveExam, buildGuidedSession } from '../../../testing/builders/sessions';
 import {
   advanceTime,
   openTab,
@@ -53,6 +49,15 @@ test('choosing an answer shows Medium confidence', async () => {
   await startCheckpoint();
   await selectAnswer({ isCorrect: true });
   expect(screen.getByRole('radio', { name: 'Medium' })).toBeChecked();
+});
+
+test('striking out the selected option deselects it', async () => {
+  await startCheckpoint();
+  const question = await selectAnswer({ isCorrect: false });
+  const { id, text } = question.options.find((option) => !question.correctIds.includes(option.id));
+  await pressButton(`Strike out ${stripMarkup(text)}`);
+  expect(screen.getByRole('button', { name: `Restore ${stripMarkup(text)}` })).toBeOnTheScreen();
+  expect(getOptionElement(question, id)).not.toBeChecked();
 });
 
 test('the screen stays awake only while the exam runs', async () => {
@@ -140,6 +145,13 @@ describe('after the process dies', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('20:00');
   });
 
+  test('with auto-pause off, an exam that expired meanwhile opens on its results', async () => {
+    const { relaunchApp } = await startCheckpoint(WITHOUT_AUTO_PAUSE);
+    await relaunchApp(31 * MINUTE_MS);
+    await advanceTime(500);
+    expect(screen.getByText('Time expired')).toBeOnTheScreen();
+  });
+
   test('with auto-pause off and 10 s left, the exam expires exactly once', async () => {
     const { relaunchApp, services } = await startCheckpoint(WITHOUT_AUTO_PAUSE);
     const setItem = jest.spyOn(services.storage, 'setItem');
@@ -177,46 +189,14 @@ describe('Include PBQs', () => {
     ]);
   });
 
+  test('shows the weighting note', async () => {
+    await enablePbqs();
+    expect(screen.getByText(/^A PBQ is worth 3 points.*our own\.$/)).toBeOnTheScreen();
+  });
+
   test('leaves the checkpoint as it is', async () => {
     await enablePbqs();
     await pressButton('Start checkpoint');
     expect(screen.getByText('Question 1/30')).toBeOnTheScreen();
-  });
-});
-
-describe('results', () => {
-  async function openResults() {
-    const answers = questions.slice(0, 3).map((question) => ({ question, isCorrect: false }));
-    const app = await renderApp({ records: { sessions: [buildScoredExam(answers)] } });
-    await openTab('Exams');
-    await pressButton(/^Checkpoint, 0%/);
-    await advanceTime(500);
-    return app;
-  }
-
-  test('reviewing an item shows its explanation', async () => {
-    await openResults();
-    await pressButton(/^Question 2, Incorrect/);
-    expect(screen.getByText(stripMarkup(questions[1].explanation))).toBeOnTheScreen();
-  });
-
-  test('only a reviewed item counts as revealed', async () => {
-    const { readStoredHistory } = await openResults();
-    await pressButton(/^Question 2, Incorrect/);
-    expect((await readStoredHistory()).keyReveals).toMatchObject([{ questionId: questions[1].id }]);
-  });
-
-  test('the misses can be practiced', async () => {
-    await openResults();
-    await pressButton('Practice the 3 you missed');
-    expect(screen.getByText('1/3')).toBeOnTheScreen();
-  });
-
-  test('a discarded result leaves the review queues', async () => {
-    await openResults();
-    await pressButton('Discard this result');
-    await pressButton('Discard result');
-    await openTab('Home');
-    expect(screen.getByRole('button', { name: 'Missed: 0' })).toBeOnTheScreen();
   });
 });

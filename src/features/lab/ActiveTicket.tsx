@@ -18,8 +18,15 @@ export function ActiveTicket({ sessionId, item }: { sessionId: string; item: Lab
   const { setLabDevices, revealLabHint, submitLab } = useActions();
   const saveDuration = useDurationTracking(sessionId);
   const [areHintsOpen, setAreHintsOpen] = useState(false);
+  const [resetCount, setResetCount] = useState(0);
   const [deviceView, setDeviceView] = useState<DeviceViewHandle | null>(null);
   usePreventRemove(deviceView !== null, () => deviceView?.requestClose());
+
+  /** The new `key` also clears the transcripts, which describe the edited network. */
+  function resetNetwork() {
+    setLabDevices(sessionId, []);
+    setResetCount(resetCount + 1);
+  }
 
   function submitTicket() {
     saveDuration();
@@ -29,6 +36,7 @@ export function ActiveTicket({ sessionId, item }: { sessionId: string; item: Lab
   return (
     <>
       <LabView
+        key={resetCount}
         ticket={item.ticket}
         value={getEditedDevices(item)}
         onChange={(editedDevices) => setLabDevices(sessionId, editedDevices)}
@@ -45,7 +53,7 @@ export function ActiveTicket({ sessionId, item }: { sessionId: string; item: Lab
         actions={
           <TicketActions
             isEdited={item.response !== null}
-            onReset={() => setLabDevices(sessionId, [])}
+            onReset={resetNetwork}
             onSubmit={submitTicket}
           />
         }

@@ -7,16 +7,16 @@ import { ClosedTicket } from './ClosedTicket';
 
 export function LabScreen({ navigation, route }: RootScreenProps<'Lab'>) {
   const { startLab } = useActions();
-  const session = useSession(route.params.sessionId, isLabSession);
+  const { sessionId, faultKind } = route.params;
+  const session = useSession(sessionId, isLabSession);
   if (!session) return null;
   const item = getLabItem(session);
   if (!item.grade) return <ActiveTicket key={session.id} sessionId={session.id} item={item} />;
+  const nextRequest = faultKind ? { faultKind } : { level: item.ticket.level };
   return (
     <ClosedTicket
       item={item}
-      onNextTicket={() =>
-        navigation.setParams({ sessionId: startLab({ level: item.ticket.level }) })
-      }
+      onNextTicket={() => navigation.setParams({ sessionId: startLab(nextRequest) })}
     />
   );
 }

@@ -1,5 +1,7 @@
 import { render, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildOpenLab } from '../../../testing/builders/labSessions';
+import { buildActiveExam } from '../../../testing/builders/sessions';
 import { createTitlePattern, listFixSteps, type LabStep } from '../../../testing/labSteps';
 import {
   advanceTime,
@@ -36,6 +38,11 @@ async function openTicket(kind: FaultKind) {
 async function openDevice(deviceId: string, tab: 'Terminal' | 'Configure') {
   await pressButton(createTitlePattern(deviceId));
   await pressButton(tab);
+}
+
+async function runShowPower(deviceId: string) {
+  await openDevice(deviceId, 'Terminal');
+  for (const name of ['show', 'power', 'Run', 'Back']) await pressButton(name);
 }
 
 async function performSteps(steps: LabStep[]) {
@@ -76,8 +83,7 @@ test('applied edits and hints survive a relaunch', async () => {
 
 test('a command recalled after a fix runs against the edited network', async () => {
   const { fault, fixSteps } = await openTicket('poeBudgetExceeded');
-  await openDevice(fault.deviceId, 'Terminal');
-  for (const name of ['show', 'power', 'Run', 'Back']) await pressButton(name);
+  await runShowPower(fault.deviceId);
   await performSteps(fixSteps);
   for (const name of ['Terminal', 'Previous command', 'Run']) await pressButton(name);
 
@@ -131,6 +137,16 @@ test('Reset discards an applied fix', async () => {
   expect(screen.getByText(/^Not fixed/)).toBeOnTheScreen();
 });
 
+test('Reset clears the terminal output', async () => {
+  const { fault, fixSteps } = await openTicket('poeBudgetExceeded');
+  await runShowPower(fault.deviceId);
+  await performSteps(fixSteps);
+  for (const name of ['Reset', 'Reset network']) await pressButton(name);
+  await openDevice(fault.deviceId, 'Terminal');
+
+  expect(screen.queryByText(`${fault.deviceId}# show power`)).toBeNull();
+});
+
 test('time in the background is not part of the duration', async () => {
   await openTicket('wrongMask');
   await advanceTime(70_000);
@@ -143,15 +159,17 @@ test('time in the background is not part of the duration', async () => {
   expect(screen.getByText('Not fixed · 1:11 · no hints')).toBeOnTheScreen();
 });
 
-test('Stats lists a result by fault kind, and its row opens another ticket', async () => {
-  const { fixSteps } = await openTicket('wrongAccessVlan');
+test('a fault kind opened from Stats also applies to Next ticket', async () => {
+  const { fixSteps, readStoredHistory } = await openTicket('wrongAccessVlan');
   await performSteps(fixSteps);
   await pressButton('Submit fix');
   await pressButton('Back');
   await openTab('Stats');
   await pressButton('Practice Wrong access VLAN, 1 of 1');
+  for (const name of ['Submit fix', 'Show the cause', 'Next ticket']) await pressButton(name);
 
-  expect(screen.getByRole('button', { name: 'Submit fix' })).toBeOnTheScreen();
+  const { sessions } = await readStoredHistory();
+  expect(sessions[2].items[0].ticket.faults).toMatchObject([{ kind: 'wrongAccessVlan' }]);
 });
 
 test('a new ticket abandons the unfinished one after a confirmation', async () => {
@@ -161,4 +179,46 @@ test('a new ticket abandons the unfinished one after a confirmation', async () =
   const { sessions } = await readStoredHistory();
   expect(sessions.map(({ status }) => status)).toEqual(['abandoned', 'active']);
   expect(screen.getByText('Lab · Level 3')).toBeOnTheScreen();
+});
+
+describe('in an exam', () => {
+  const ticket = generateTicketOfKind('poeBudgetExceeded', createSeededRandom(1));
+  const fault = getElement(ticket.faults, 0);
+
+  async function resumeExamAndRunCommand() {
+    const exam = { ...buildActiveExam([]), items: [createLabItem(ticket)], remainingMs: 240_000 };
+    await renderApp({ records: { sessions: [exam] } });
+    await pressButton('Resume');
+    await runShowPower(fault.deviceId);
+  }
+
+  test('a ticket has no hints', async () => {
+    await resumeExamAndRunCommand();
+    expect(screen.queryByRole('button', { name: /hint/i })).toBeNull();
+  });
+
+  test('auto-pause hides the open device and sheet, and Resume restores them', async () => {
+    await resumeExamAndRunCommand();
+    for (const name of ['Terminal', 'Ticket and documentation']) await pressButton(name);
+    await setAppState('background');
+    expect(screen.queryByText(`${fault.deviceId}# show power`)).toBeNull();
+    expect(screen.queryByText(ticket.siteName, { includeHiddenElements: true })).toBeNull();
+
+    for (const name of ['Resume', 'Close']) await pressButton(name);
+    expect(screen.getByText(`${fault.deviceId}# show power`)).toBeOnTheScreen();
+  });
+
+  test('Reset clears the terminal output', async () => {
+    await resumeExamAndRunCommand();
+    await performSteps(listFixSteps(ticket, fault));
+    for (const name of ['Reset', 'Reset PBQ']) await pressButton(name);
+    await openDevice(fault.deviceId, 'Terminal');
+    expect(screen.queryByText(`${fault.deviceId}# show power`)).toBeNull();
+  });
+
+  test('opening a device does not repeat the five-minute announcement', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    await resumeExamAndRunCommand();
+    expect(announce.mock.calls.filter(([text]) => text.includes('five minutes'))).toHaveLength(1);
+  });
 });

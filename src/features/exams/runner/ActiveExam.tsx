@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
-import { memo, useEffect, type Ref } from 'react';
+import { memo, type Ref } from 'react';
 import type { DeviceViewHandle } from '../../../components/lab/DeviceView';
 import { ConfidenceSelector } from '../../../components/question/ConfidenceSelector';
 import { getElement } from '../../../domain/collections/arrays';
@@ -10,7 +10,6 @@ import type { ExamActor } from '../../../domain/exam/examMachine';
 import { getDisplayedConfidence } from '../../../domain/history/items';
 import { getItemSeed } from '../../../domain/study/answers';
 import { formatCount } from '../../../domain/text/format';
-import { useServices } from '../../../state/hooks';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { Callout } from '../../../ui/Callout';
 import { Screen } from '../../../ui/Screen';
@@ -31,13 +30,8 @@ type Props = {
 };
 
 export const ActiveExam = memo(function ActiveExam({ actor, deviceViewRef, onOpenPanel }: Props) {
-  const { setKeepAwake } = useServices();
   const { isTablet } = useLayout();
   const { items, currentIndex, openItem } = useExamItems(actor);
-  useEffect(() => {
-    setKeepAwake(true);
-    return () => setKeepAwake(false);
-  }, [setKeepAwake]);
 
   const { shuffleSeed, shortfallCount } = actor.getSnapshot().context.session;
   const item = getElement(items, currentIndex);

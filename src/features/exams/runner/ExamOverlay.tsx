@@ -26,9 +26,10 @@ type Props = {
   panel: ExamPanel;
   onChangePanel: (panel: ExamPanel | null) => void;
   onPauseAndLeave: () => void;
+  onItemReset: () => void;
 };
 
-export function ExamOverlay({ actor, panel, onChangePanel, onPauseAndLeave }: Props) {
+export function ExamOverlay({ actor, panel, onChangePanel, onPauseAndLeave, onItemReset }: Props) {
   const { items, currentIndex } = useExamItems(actor);
   const closePanel = () => onChangePanel(null);
   const title = PANEL_TITLES[panel];
@@ -41,6 +42,7 @@ export function ExamOverlay({ actor, panel, onChangePanel, onPauseAndLeave }: Pr
 
   function resetItem() {
     actor.send({ type: 'EDIT', itemIndex: currentIndex, edit: { type: 'reset' } });
+    onItemReset();
     closePanel();
   }
 

@@ -4,19 +4,37 @@ import { useEffect, useRef, useState } from 'react';
 import type { DeviceViewHandle } from '../../../components/lab/DeviceView';
 import type { ExamActor } from '../../../domain/exam/examMachine';
 import { useAppNavigation } from '../../../routes';
-import { useStoreState } from '../../../state/hooks';
+import { useServices, useStoreState } from '../../../state/hooks';
+import { Hideable } from '../../../ui/Hideable';
 import { Screen } from '../../../ui/Screen';
 import { ActiveExam } from './ActiveExam';
 import { ExamOverlay, type ExamPanel } from './ExamOverlay';
+import { useLowTimeAnnouncement } from './ExamTimer';
 import { PausedExam } from './PausedExam';
+
+function useKeepAwake(isEnabled: boolean): void {
+  const { setKeepAwake } = useServices();
+  useEffect(() => {
+    if (!isEnabled) return;
+    setKeepAwake(true);
+    return () => setKeepAwake(false);
+  }, [isEnabled, setKeepAwake]);
+}
 
 function ExamRunner({ actor }: { actor: ExamActor }) {
   const navigation = useAppNavigation();
   const status = useSelector(actor, ({ context }) => context.session.status);
   const sessionId = useSelector(actor, ({ context }) => context.session.id);
+  const isLabItem = useSelector(
+    actor,
+    ({ context: { session } }) => session.items[session.currentIndex]?.kind === 'lab',
+  );
   const deviceViewRef = useRef<DeviceViewHandle>(null);
   const [isLeaving, setIsLeaving] = useState(false);
   const [panel, setPanel] = useState<ExamPanel | null>(null);
+  const [resetCount, setResetCount] = useState(0);
+  useKeepAwake(status === 'active');
+  useLowTimeAnnouncement(actor);
 
   // Every change of status, expiry included, closes the open panel.
   const [previousStatus, setPreviousStatus] = useState(status);
@@ -45,9 +63,18 @@ function ExamRunner({ actor }: { actor: ExamActor }) {
   if (status !== 'active' && status !== 'paused') return <Screen>{null}</Screen>;
   return (
     <>
-      {status === 'active' ? (
-        <ActiveExam actor={actor} deviceViewRef={deviceViewRef} onOpenPanel={setPanel} />
-      ) : (
+      {/* A lab's unapplied edits and transcripts are view state: a pause keeps them, a reset does not. */}
+      {(status === 'active' || isLabItem) && (
+        <Hideable isHidden={status === 'paused'}>
+          <ActiveExam
+            key={resetCount}
+            actor={actor}
+            deviceViewRef={deviceViewRef}
+            onOpenPanel={setPanel}
+          />
+        </Hideable>
+      )}
+      {status === 'paused' && (
         <PausedExam
           actor={actor}
           onLeave={navigation.goBack}
@@ -60,6 +87,7 @@ function ExamRunner({ actor }: { actor: ExamActor }) {
           panel={panel}
           onChangePanel={setPanel}
           onPauseAndLeave={pauseAndLeave}
+          onItemReset={() => setResetCount(resetCount + 1)}
         />
       )}
     </>

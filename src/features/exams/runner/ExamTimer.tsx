@@ -21,9 +21,16 @@ function useRemainingTime(actor: ExamActor) {
   };
 }
 
+export function useLowTimeAnnouncement(actor: ExamActor): void {
+  const isLow = useSelector(
+    actor,
+    ({ value, context }) => value === 'active' && context.remainingMs <= WARNING_MS,
+  );
+  useAnnouncement(isLow ? 'Less than five minutes left' : null);
+}
+
 export function ExamTimer({ actor }: Props) {
   const { label, isLow } = useRemainingTime(actor);
-  useAnnouncement(isLow ? 'Less than five minutes left' : null);
   return (
     <Row gap={4}>
       <Text role="timer" variant="subheading" color={isLow ? 'danger' : 'text'} isTabular>
