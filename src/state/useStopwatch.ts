@@ -1,12 +1,34 @@
-import { useState } from 'react';
+import { useEffect, useRef } from 'react';
+import { AppState } from 'react-native';
 import { useServices } from './hooks';
 
-/** A longer time means that the user put the phone down. */
-const MAX_DURATION_MS = 10 * 60_000;
+const DEFAULT_MAX_DURATION_MS = 10 * 60_000;
 
-/** Returns a function that gives the milliseconds since the calling component mounted. */
-export function useStopwatch(): () => number {
+/** `startMs` is null while stopped. `earlierMs` is the sum of the finished intervals. */
+type Stopwatch = { earlierMs: number; startMs: number | null };
+
+function getElapsedMs({ earlierMs, startMs }: Stopwatch, nowMs: number): number {
+  return earlierMs + (startMs === null ? 0 : Math.max(nowMs - startMs, 0));
+}
+
+/**
+ * Returns a function that gives the foreground milliseconds since the calling component mounted.
+ * Time beyond `maxDurationMs` is treated as idle.
+ */
+export function useStopwatch(maxDurationMs = DEFAULT_MAX_DURATION_MS): () => number {
   const { getNowMs } = useServices();
-  const [startMs] = useState(getNowMs);
-  return () => Math.min(Math.max(getNowMs() - startMs, 0), MAX_DURATION_MS);
+  const stopwatchRef = useRef<Stopwatch>({ earlierMs: 0, startMs: null });
+  useEffect(() => {
+    function setIsRunning(isRunning: boolean) {
+      const nowMs = getNowMs();
+      const earlierMs = getElapsedMs(stopwatchRef.current, nowMs);
+      stopwatchRef.current = { earlierMs, startMs: isRunning ? nowMs : null };
+    }
+    setIsRunning(true);
+    const subscription = AppState.addEventListener('change', (status) =>
+      setIsRunning(status !== 'background'),
+    );
+    return () => subscription.remove();
+  }, [getNowMs]);
+  return () => Math.min(getElapsedMs(stopwatchRef.current, getNowMs()), maxDurationMs);
 }

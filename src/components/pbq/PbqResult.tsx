@@ -1,5 +1,5 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { PbqAnswer } from '../../domain/pbq/answer';
@@ -59,8 +59,10 @@ function PartCard({ part, expectedCaption }: { part: PartResult; expectedCaption
   );
 }
 
+type Props = { task: PbqTask; answer: PbqAnswer | null; references: ReactNode };
+
 /** The content of a `Screen`: the scenario, then each part's result and explanation. */
-export function PbqResult({ task, answer }: { task: PbqTask; answer: PbqAnswer | null }) {
+export function PbqResult({ task, answer, references }: Props) {
   const { parts } = useMemo(() => scorePbq(task, answer), [task, answer]);
   const expectedCaption = task.kind === 'config' ? 'A right answer' : 'Right answer';
   return (
@@ -71,6 +73,7 @@ export function PbqResult({ task, answer }: { task: PbqTask; answer: PbqAnswer |
         <PartCard key={part.id} part={part} expectedCaption={expectedCaption} />
       ))}
       <Callout icon={Lightbulb} tone="primary" title="Remember" message={task.explanation} />
+      {references}
     </Stack>
   );
 }

@@ -1,12 +1,24 @@
+import { isScoredExam } from '../exam/scoring';
 import type { DrillAttempt } from '../history/drillAttempt';
+import type { Session } from '../history/session';
 
-/** Returns the best percentage of each attempted task, indexed by task id. */
-export function getBestScores(attempts: readonly DrillAttempt[]): Map<string, number> {
+/** Returns the best percentage of each task in practice or a scored exam, indexed by task id. */
+export function getBestScores(
+  attempts: readonly DrillAttempt[],
+  sessions: readonly Session[],
+): Map<string, number> {
   const bestScores = new Map<string, number>();
+  function addScore(taskId: string, correctPartCount: number, partCount: number): void {
+    const percent = (100 * correctPartCount) / partCount;
+    bestScores.set(taskId, Math.max(percent, bestScores.get(taskId) ?? 0));
+  }
   for (const { kind, itemKey, correctFieldCount, fieldCount } of attempts) {
-    if (kind !== 'pbq') continue;
-    const percent = (100 * correctFieldCount) / fieldCount;
-    bestScores.set(itemKey, Math.max(percent, bestScores.get(itemKey) ?? 0));
+    if (kind === 'pbq') addScore(itemKey, correctFieldCount, fieldCount);
+  }
+  for (const item of sessions.filter(isScoredExam).flatMap(({ items }) => items)) {
+    if (item.kind === 'pbq' && item.wasShown && item.score) {
+      addScore(item.taskId, item.score.correctPartCount, item.score.partCount);
+    }
   }
   return bestScores;
 }

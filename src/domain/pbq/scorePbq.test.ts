@@ -1,6 +1,9 @@
 import fc from 'fast-check';
+import { buildQuestion } from '../../../testing/builders/questions';
+import { buildScoredExam } from '../../../testing/builders/sessions';
 import { listPbqTasks, requirePbqTask } from '../../../testing/pbqTasks';
 import { pbqTasks } from '../../catalog/pbqTasks';
+import { createPbqItem } from '../history/items';
 import { getPbqProgress, getReferenceAnswer, pbqAnswerSchema } from './answer';
 import { findNextTaskId, getBestScores } from './bestScores';
 import { toggleOption } from './fields';
@@ -161,12 +164,29 @@ describe('history', () => {
       attemptedAt: '2026-10-24T10:00:00.000Z',
     } as const;
     expect(
-      getBestScores([
-        { ...attempt, correctFieldCount: 3 },
-        { ...attempt, correctFieldCount: 1 },
-        { ...attempt, kind: 'subnet', correctFieldCount: 4 },
-      ]),
+      getBestScores(
+        [
+          { ...attempt, correctFieldCount: 3 },
+          { ...attempt, correctFieldCount: 1 },
+          { ...attempt, kind: 'subnet', correctFieldCount: 4 },
+        ],
+        [],
+      ),
     ).toEqual(new Map([['a', 75]]));
+  });
+
+  test.each([
+    ['submitted', 75],
+    ['abandoned', undefined],
+  ])('the best score of a task in a %s exam is %s', (status, expected) => {
+    const score = { correctPartCount: 3, partCount: 4 };
+    const items = [{ ...createPbqItem(matchTask), wasShown: true, score }];
+    const exam = {
+      ...buildScoredExam([{ question: buildQuestion(), isCorrect: true }]),
+      status,
+      items,
+    };
+    expect(getBestScores([], [exam]).get(matchTask.id)).toBe(expected);
   });
 
   test.each([

@@ -9,7 +9,7 @@ import { ListRow } from '../../ui/ListRow';
 
 export function PbqRow() {
   const navigation = useAppNavigation();
-  const bestScores = selectBestPbqScores(useFocusedHistory().drillAttempts);
+  const bestScores = selectBestPbqScores(useFocusedHistory());
   const attemptedCount = countWhere(pbqTasks, ({ id }) => bestScores.has(id));
   return (
     <ListRow

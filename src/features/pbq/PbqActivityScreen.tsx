@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { findPbqTask } from '../../catalog/pbqTasks';
+import { WithheldItem } from '../../components/question/UnavailableItem';
 import type { PbqAnswer } from '../../domain/pbq/answer';
 import { findNextTaskId } from '../../domain/pbq/bestScores';
 import { scorePbq } from '../../domain/pbq/scorePbq';
 import type { PbqTask } from '../../domain/pbq/task';
 import type { RootScreenProps } from '../../routes';
 import { useActions, useStoreState } from '../../state/hooks';
-import { selectBestPbqScores } from '../../state/pbqSelectors';
+import { selectBestPbqScores, selectWithheldTaskIds } from '../../state/pbqSelectors';
+import { BackHeader } from '../../ui/headers';
+import { Screen } from '../../ui/Screen';
 import { filterTasks } from './filterTasks';
 import { PbqAttempt } from './PbqAttempt';
 import { ScoredAttempt, type Submission } from './ScoredAttempt';
@@ -42,16 +45,26 @@ function TaskPractice({ task, onNextTask }: { task: PbqTask; onNextTask: () => v
 
 export function PbqActivityScreen({ route, navigation }: RootScreenProps<'PbqActivity'>) {
   const { taskId, kindFilter } = route.params;
-  const drillAttempts = useStoreState(({ history }) => history.drillAttempts);
+  const history = useStoreState((state) => state.history);
+  const withheldIds = selectWithheldTaskIds(history.sessions);
   const task = findPbqTask(taskId);
   if (!task) throw new Error(`taskId "${taskId}" is not in the catalog`);
 
   function openNextTask() {
-    const taskIds = filterTasks(kindFilter).map(({ id }) => id);
-    const nextTaskId = findNextTaskId(taskIds, taskId, selectBestPbqScores(drillAttempts));
+    const taskIds = filterTasks(kindFilter)
+      .map(({ id }) => id)
+      .filter((id) => !withheldIds.has(id));
+    const nextTaskId = findNextTaskId(taskIds, taskId, selectBestPbqScores(history));
     if (nextTaskId) navigation.setParams({ taskId: nextTaskId });
     else navigation.goBack();
   }
 
+  if (withheldIds.has(taskId)) {
+    return (
+      <Screen header={<BackHeader title={task.title} onBack={navigation.goBack} />}>
+        <WithheldItem />
+      </Screen>
+    );
+  }
   return <TaskPractice key={taskId} task={task} onNextTask={openNextTask} />;
 }

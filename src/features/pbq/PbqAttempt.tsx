@@ -18,6 +18,8 @@ import { Dialog } from '../../ui/Dialog';
 import { BackHeader } from '../../ui/headers';
 import { Row } from '../../ui/Stack';
 
+const MAX_DURATION_MS = 90 * 60_000;
+
 type Props = { task: PbqTask; onSubmit: (answer: PbqAnswer | null, durationMs: number) => void };
 type OpenDialog = { kind: 'submit' } | { kind: 'leave'; action: NavigationAction };
 
@@ -30,7 +32,7 @@ function describeMissingInput({ kind }: PbqTask, missingCount: number): string {
 export function PbqAttempt({ task, onSubmit }: Props) {
   const navigation = useAppNavigation();
   const { random } = useServices();
-  const getDurationMs = useStopwatch();
+  const getDurationMs = useStopwatch(MAX_DURATION_MS);
   const [seed] = useState(() => drawSeed(random));
   const [answer, setAnswer] = useState<PbqAnswer | null>(null);
   const [dialog, setDialog] = useState<OpenDialog | null>(null);

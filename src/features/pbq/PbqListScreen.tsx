@@ -73,7 +73,7 @@ function TaskRow({ task, bestPercent, onPress }: RowProps) {
 
 export function PbqListScreen() {
   const navigation = useAppNavigation();
-  const bestScores = selectBestPbqScores(useFocusedHistory().drillAttempts);
+  const bestScores = selectBestPbqScores(useFocusedHistory());
   const [kindFilter, setKindFilter] = useState<PbqKind>();
   const entries = useMemo(() => listEntries(kindFilter), [kindFilter]);
   const renderEntry = useCallback(

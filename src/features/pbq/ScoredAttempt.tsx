@@ -4,6 +4,7 @@ import type { PbqAnswer } from '../../domain/pbq/answer';
 import type { PbqScore } from '../../domain/pbq/scorePbq';
 import type { PbqTask } from '../../domain/pbq/task';
 import { formatDuration } from '../../domain/time/format';
+import { ObjectiveNotes } from '../../flows/ObjectiveNotes';
 import { useAppNavigation } from '../../routes';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { BackHeader } from '../../ui/headers';
@@ -74,7 +75,11 @@ export function ScoredAttempt({ task, submission, onRetry, onNextTask }: Props) 
       }
     >
       <ScoreHero {...submission} />
-      <PbqResult task={task} answer={submission.answer} />
+      <PbqResult
+        task={task}
+        answer={submission.answer}
+        references={<ObjectiveNotes objectiveId={task.objectiveId} />}
+      />
     </Screen>
   );
 }

@@ -130,6 +130,19 @@ test("search excludes a paused exam's questions", async () => {
   expect(screen.getByText('No results')).toBeOnTheScreen();
 });
 
+test('an open question preview is withheld once an exam draws its question', async () => {
+  // An exam draws no question of the open study session, which leaves only `QUESTION`.
+  const session = buildOpenGuidedSession(questions.filter((question) => question !== QUESTION));
+  await renderApp({ records: { sessions: [session] } });
+  await searchFromStudy(QUESTION_QUERY);
+  await pressButton(/^Question: /);
+  await openTab('Exams');
+  for (const name of [/^Start checkpoint/, 'Pause', 'Finish later']) await pressButton(name);
+  await openTab('Study');
+
+  expect(screen.getByText('In your paused exam')).toBeOnTheScreen();
+});
+
 test('a running exam exposes no reference, even with a note open in the Study tab', async () => {
   await renderApp();
   await searchFromStudy('spaning tree');

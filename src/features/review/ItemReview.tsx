@@ -5,33 +5,39 @@ import { getItemVerdict } from '../../components/ItemResultRow';
 import { LabDebrief } from '../../components/lab/debrief/LabDebrief';
 import { PbqResult } from '../../components/pbq/PbqResult';
 import { CONFIDENCE_LABELS } from '../../components/question/ConfidenceSelector';
-import { UnavailableItem } from '../../components/question/UnavailableItem';
-import type { PbqItem } from '../../domain/history/items';
+import { UnavailableItem, WithheldItem } from '../../components/question/UnavailableItem';
+import { getDisplayedConfidence, type PbqItem } from '../../domain/history/items';
 import type { ExamItem } from '../../domain/history/session';
 import { formatDuration } from '../../domain/time/format';
+import { ObjectiveNotes } from '../../flows/ObjectiveNotes';
 import { useAppNavigation } from '../../routes';
+import { useIsTaskWithheld } from '../../state/useIsWithheld';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Stack';
 import { QuestionReview } from './QuestionReview';
 
 function PbqReview({ item }: { item: PbqItem }) {
   const task = findPbqTask(item.taskId);
-  return task ? (
-    <PbqResult task={task} answer={item.response?.answer ?? null} />
-  ) : (
-    <UnavailableItem />
+  const isWithheld = useIsTaskWithheld(item.taskId);
+  if (!task) return <UnavailableItem />;
+  if (isWithheld) return <WithheldItem />;
+  return (
+    <PbqResult
+      task={task}
+      answer={item.response?.answer ?? null}
+      references={<ObjectiveNotes objectiveId={task.objectiveId} />}
+    />
   );
 }
 
 export function ItemReview({ item, itemSeed }: { item: ExamItem; itemSeed: number }) {
   const navigation = useAppNavigation();
+  const confidence = item.kind === 'question' ? getDisplayedConfidence(item) : null;
   return (
     <>
       <Row gap={8} isWrapping>
         <Badge {...getItemVerdict(item)} />
-        {item.kind === 'question' && item.confidence && (
-          <Badge label={`${CONFIDENCE_LABELS[item.confidence]} confidence`} />
-        )}
+        {confidence && <Badge label={`${CONFIDENCE_LABELS[confidence]} confidence`} />}
         <Badge icon={Timer} label={formatDuration(item.durationMs)} />
         {item.isFlagged && <Badge icon={Flag} tone="warning" label="Flagged" />}
       </Row>

@@ -5,15 +5,13 @@ import { QuestionStem } from '../../components/question/QuestionStem';
 import { UnavailableItem, WithheldItem } from '../../components/question/UnavailableItem';
 import type { QuestionItem } from '../../domain/history/items';
 import { QuestionReferences } from '../../flows/QuestionReferences';
-import { useActions, useStoreState } from '../../state/hooks';
-import { selectWithheldQuestionIds } from '../../state/selectors';
+import { useActions } from '../../state/hooks';
+import { useIsQuestionWithheld } from '../../state/useIsWithheld';
 
 export function QuestionReview({ item, itemSeed }: { item: QuestionItem; itemSeed: number }) {
   const { questionId } = item;
   const { recordKeyReveal } = useActions();
-  const isWithheld = useStoreState(({ history }) =>
-    selectWithheldQuestionIds(history.sessions).has(questionId),
-  );
+  const isWithheld = useIsQuestionWithheld(questionId);
   useEffect(() => {
     if (!isWithheld) recordKeyReveal(questionId);
   }, [isWithheld, questionId, recordKeyReveal]);

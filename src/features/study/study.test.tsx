@@ -1,7 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getOptionElement, selectAnswer, submitGuidedAnswer } from '../../../testing/answers';
 import { buildQuestion } from '../../../testing/builders/questions';
-import { buildGuidedSession, buildOpenGuidedSession } from '../../../testing/builders/sessions';
+import {
+  buildActiveExam,
+  buildGuidedSession,
+  buildOpenGuidedSession,
+} from '../../../testing/builders/sessions';
 import {
   advanceTime,
   openTab,
@@ -11,7 +15,10 @@ import {
   pressRole,
   renderApp,
 } from '../../../testing/renderApp';
+import { domains } from '../../catalog/blueprint';
 import { questions } from '../../catalog/questions';
+import { createFlashcardItem } from '../../domain/history/items';
+import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import { stripMarkup } from '../../domain/text/format';
 
 const getButton = (name) => screen.getByRole('button', { name });
@@ -23,6 +30,11 @@ async function continueSession(sessionQuestions, overrides = {}) {
   });
   await pressButton(/^Continue session/);
   return app;
+}
+
+function buildOpenFlashcards(cardQuestions) {
+  const items = cardQuestions.map(createFlashcardItem);
+  return { ...buildOpenGuidedSession(cardQuestions), mode: 'flashcards', items };
 }
 
 async function startFlashcards() {
@@ -112,6 +124,17 @@ test('a wrong answer plays the error haptic', async () => {
   expect(playHaptic).toHaveBeenLastCalledWith('error');
 });
 
+test('with haptics off, an answer plays none', async () => {
+  const playHaptic = jest.fn();
+  await renderApp({
+    playHaptic,
+    records: { settings: { ...DEFAULT_SETTINGS, isHapticsEnabled: false } },
+  });
+  await pressButton('Start a guided session');
+  await submitGuidedAnswer({ isCorrect: false });
+  expect(playHaptic).not.toHaveBeenCalled();
+});
+
 test('the picker starts only the hard questions of the selected topic', async () => {
   const { readStoredHistory } = await renderApp();
   const expectedIds = questions
@@ -133,6 +156,50 @@ test('a skipped card stays ungraded', async () => {
   await pressButton('Skip');
   const [{ currentIndex, items }] = (await readStoredHistory()).sessions;
   expect([currentIndex, items[0].response]).toEqual([1, null]);
+});
+
+test('the flashcard summary lists when the graded cards are next due', async () => {
+  await renderApp({ records: { sessions: [buildOpenFlashcards(questions.slice(0, 1))] } });
+  for (const name of [/^Continue session/, 'Show answer', /^Good/]) await pressButton(name);
+  expect(screen.getByText('Next due')).toBeOnTheScreen();
+  expect(screen.getByText('Tomorrow')).toBeOnTheScreen();
+});
+
+test.each([
+  ['guided', buildOpenGuidedSession],
+  ['flashcard', buildOpenFlashcards],
+])(
+  'a %s session withholds a question of the paused exam, and can skip it',
+  async (_, buildSession) => {
+    const sessions = [buildSession(questions.slice(0, 2)), buildActiveExam([questions[0]])];
+    await renderApp({ records: { sessions } });
+    await pressButton(/^Continue session/);
+    expect(screen.getByText('In your paused exam')).toBeOnTheScreen();
+
+    await pressButton('Skip');
+    expect(screen.getByText(stripMarkup(questions[1].scenario))).toBeOnTheScreen();
+  },
+);
+
+describe('with 45 misses in domain 1 and 2 in domain 5, Review', () => {
+  async function openReview() {
+    const missedQuestions = [...questions.slice(0, 45), ...questions.slice(-2)];
+    const answers = missedQuestions.map((question) => ({ question, isCorrect: false }));
+    await renderApp({ records: { sessions: [buildGuidedSession(answers)] } });
+    await pressButton('Review weak areas');
+  }
+
+  test('caps a session at 40 questions', async () => {
+    await openReview();
+    await pressButton('Review 40 questions');
+    expect(screen.getByText('1/40')).toBeOnTheScreen();
+  });
+
+  test('filters the queue by domain', async () => {
+    await openReview();
+    await pressRole('radio', domains[4].shortName);
+    expect(getButton('Review 2 questions')).toBeOnTheScreen();
+  });
 });
 
 describe('a question that left the bank', () => {

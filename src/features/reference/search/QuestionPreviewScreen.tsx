@@ -11,8 +11,8 @@ import { toggleOption } from '../../../domain/study/answers';
 import { BookmarkButton } from '../../../flows/BookmarkButton';
 import { QuestionReferences } from '../../../flows/QuestionReferences';
 import { useAppNavigation, type ReferenceScreenProps } from '../../../routes';
-import { useActions, useServices, useStoreState } from '../../../state/hooks';
-import { selectWithheldQuestionIds } from '../../../state/selectors';
+import { useActions, useServices } from '../../../state/hooks';
+import { useIsQuestionWithheld } from '../../../state/useIsWithheld';
 import { Button } from '../../../ui/Button';
 import { BackHeader } from '../../../ui/headers';
 import { Screen } from '../../../ui/Screen';
@@ -77,9 +77,7 @@ export function QuestionPreviewScreen({ route }: ReferenceScreenProps<'QuestionP
   const { questionId } = route.params;
   const question = findQuestion(questionId);
   // An exam can draw the question while this screen is mounted in the Study tab.
-  const isWithheld = useStoreState(({ history }) =>
-    selectWithheldQuestionIds(history.sessions).has(questionId),
-  );
+  const isWithheld = useIsQuestionWithheld(questionId);
   if (question && !isWithheld) return <QuestionPreview question={question} />;
   return (
     <Screen header={<ReferenceHeader title="Question" />}>

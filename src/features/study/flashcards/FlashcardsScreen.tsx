@@ -1,9 +1,7 @@
-import { findQuestion } from '../../../catalog/questions';
 import { isFlashcardSession } from '../../../domain/history/session';
-import { getCurrentQuestionId } from '../../../domain/study/studySession';
 import type { RootScreenProps } from '../../../routes';
 import { useSession } from '../../../state/hooks';
-import { UnavailableStep } from '../UnavailableStep';
+import { SessionStep } from '../SessionStep';
 import { FlashcardStep } from './FlashcardStep';
 import { FlashcardSummary } from './FlashcardSummary';
 
@@ -11,13 +9,11 @@ export function FlashcardsScreen({ route }: RootScreenProps<'Flashcards'>) {
   const session = useSession(route.params.sessionId, isFlashcardSession);
   if (!session) return null;
   if (session.status === 'submitted') return <FlashcardSummary session={session} />;
-  const question = findQuestion(getCurrentQuestionId(session));
-  if (!question) return <UnavailableStep session={session} />;
   return (
-    <FlashcardStep
+    <SessionStep
       key={`${session.id}:${session.currentIndex}`}
       session={session}
-      question={question}
+      renderQuestion={(question) => <FlashcardStep session={session} question={question} />}
     />
   );
 }

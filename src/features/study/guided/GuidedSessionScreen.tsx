@@ -1,9 +1,7 @@
-import { findQuestion } from '../../../catalog/questions';
 import { isGuidedSession } from '../../../domain/history/session';
-import { getCurrentQuestionId } from '../../../domain/study/studySession';
 import type { RootScreenProps } from '../../../routes';
 import { useSession } from '../../../state/hooks';
-import { UnavailableStep } from '../UnavailableStep';
+import { SessionStep } from '../SessionStep';
 import { GuidedQuestion } from './GuidedQuestion';
 import { GuidedSummary } from './GuidedSummary';
 
@@ -11,13 +9,11 @@ export function GuidedSessionScreen({ route }: RootScreenProps<'GuidedSession'>)
   const session = useSession(route.params.sessionId, isGuidedSession);
   if (!session) return null;
   if (session.status === 'submitted') return <GuidedSummary session={session} />;
-  const question = findQuestion(getCurrentQuestionId(session));
-  if (!question) return <UnavailableStep session={session} />;
   return (
-    <GuidedQuestion
+    <SessionStep
       key={`${session.id}:${session.currentIndex}`}
       session={session}
-      question={question}
+      renderQuestion={(question) => <GuidedQuestion session={session} question={question} />}
     />
   );
 }
