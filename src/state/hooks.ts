@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns/isSameDay';
 import { createContext, use, useCallback, useState } from 'react';
 import { AppState } from 'react-native';
@@ -45,22 +45,25 @@ export function useSession<T extends Session>(
  */
 export function useFocusedHistory(): History & { nowMs: number } {
   const { store, services } = useAppStore();
+  const navigation = useNavigation();
   const [history, setHistory] = useState(store.getState().history);
   const [nowMs, setNowMs] = useState(services.getNowMs);
   useFocusEffect(
     useCallback(() => {
       function refresh() {
+        if (!navigation.isFocused()) return;
         setHistory(store.getState().history);
         setNowMs((previousMs) => getDayStableTime(previousMs, services.getNowMs()));
       }
       refresh();
-      const unsubscribe = store.subscribe(refresh);
+      // Waits for the end of the event handler, which may navigate away after its store update.
+      const unsubscribe = store.subscribe(() => void Promise.resolve().then(refresh));
       const appStateSubscription = AppState.addEventListener('change', refresh);
       return () => {
         unsubscribe();
         appStateSubscription.remove();
       };
-    }, [store, services]),
+    }, [store, services, navigation]),
   );
   return { ...history, nowMs };
 }

@@ -1,14 +1,16 @@
+import { startOfDay } from 'date-fns/startOfDay';
 import { domains } from '../catalog/blueprint';
 import { questions } from '../catalog/questions';
 import type { History } from '../domain/history/history';
-import { createDailyPlan, type PlanInput } from '../domain/plan/dailyPlan';
+import { createDailyPlan, type DailyPlan, type PlanInput } from '../domain/plan/dailyPlan';
 import { deriveDayActivity, getTaskProgress } from '../domain/plan/taskProgress';
 import { deriveRevealTimes, findFreshAnswers } from '../domain/readiness/freshAnswers';
 import { assessReadiness, type Readiness } from '../domain/readiness/readiness';
-import { deriveResultLog } from '../domain/stats/resultLog';
-import { memoizeByReference } from './memoize';
+import { deriveResultLog, mergeResultLogs } from '../domain/stats/resultLog';
+import { createDependencyCache, memoizeByPrefix } from './memoize';
 
-const selectResultLog = memoizeByReference(deriveResultLog);
+const selectResultLog = memoizeByPrefix(deriveResultLog, mergeResultLogs);
+const getCachedPlan = createDependencyCache<DailyPlan>();
 
 export type TodayPlan = ReturnType<typeof selectTodayPlan>;
 
@@ -35,16 +37,24 @@ export function selectTodayPlan(
   nowMs: number,
 ) {
   const resultLog = selectResultLog(sessions);
-  const revealTimes = deriveRevealTimes(sessions, keyReveals);
-  const plan = createDailyPlan({
-    domains,
-    questions,
-    sessions,
-    resultLog,
-    revealTimes,
-    settings,
-    nowMs,
-  });
+  const dayStartAt = startOfDay(nowMs).toISOString();
+  // The plan reads nothing from the sessions that started today.
+  const earlierSessions = sessions.filter(({ startedAt }) => startedAt < dayStartAt);
+  const plan = getCachedPlan(
+    [dayStartAt, settings.examDate, settings.dailyMinuteCount, keyReveals, ...earlierSessions],
+    () => {
+      const revealTimes = deriveRevealTimes(sessions, keyReveals);
+      return createDailyPlan({
+        domains,
+        questions,
+        sessions,
+        resultLog,
+        revealTimes,
+        settings,
+        nowMs,
+      });
+    },
+  );
   const activity = deriveDayActivity({ sessions, drillAttempts, resultLog, nowMs });
   return {
     ...plan,

@@ -2,7 +2,7 @@ import { findQuestion, findQuestions, questions } from '../catalog/questions';
 import { sortBy } from '../domain/collections/arrays';
 import type { Question } from '../domain/content/question';
 import { isScoredExam } from '../domain/exam/scoring';
-import { deriveCardStates } from '../domain/flashcards/schedule';
+import { deriveCardStates, type CardState } from '../domain/flashcards/schedule';
 import type { History } from '../domain/history/history';
 import {
   isExamSession,
@@ -15,20 +15,23 @@ import {
 } from '../domain/history/session';
 import { getQueuedQuestionIds, type ReviewQueueName } from '../domain/review/reviewQueues';
 import { deriveAccuracy } from '../domain/stats/accuracy';
-import { deriveQuestionProgress } from '../domain/stats/questionProgress';
-import { memoizeByReference } from './memoize';
+import { deriveQuestionProgress, mergeQuestionProgress } from '../domain/stats/questionProgress';
+import { createDependencyCache, memoizeByPrefix, memoizeByReference } from './memoize';
 
 type Sessions = readonly Session[];
 
-export const selectProgress = memoizeByReference(deriveQuestionProgress);
+export const selectProgress = memoizeByPrefix(deriveQuestionProgress, mergeQuestionProgress);
 
 export const selectAccuracy = memoizeByReference((sessions: Sessions) =>
   deriveAccuracy(selectProgress(sessions), (questionId) => findQuestion(questionId)?.topic),
 );
 
-export const selectCardStates = memoizeByReference((sessions: Sessions) =>
-  deriveCardStates(sessions.filter(isFlashcardSession)),
-);
+const getCachedCardStates = createDependencyCache<Map<string, CardState>>();
+
+export function selectCardStates(sessions: Sessions): Map<string, CardState> {
+  const cardSessions = sessions.filter(isFlashcardSession);
+  return getCachedCardStates(cardSessions, () => deriveCardStates(cardSessions));
+}
 
 /** Oldest first. */
 export const selectScoredExams = memoizeByReference((sessions: Sessions) =>

@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand';
-import { sortBy, upsertElements } from '../domain/collections/arrays';
+import { replaceElement, sortBy, upsertElements } from '../domain/collections/arrays';
 import type { ExamActor } from '../domain/exam/examMachine';
 import type { DrillAttempt } from '../domain/history/drillAttempt';
 import type { History } from '../domain/history/history';
@@ -33,17 +33,24 @@ function addDrillAttempts(attempts: readonly DrillAttempt[], additions: readonly
   return isOrdered ? combined : sortBy(combined, ({ attemptedAt }) => attemptedAt);
 }
 
+/** Skips the sort in the usual case, an update of one session that keeps its `startedAt`. */
+function upsertSessions(sessions: readonly Session[], updates: readonly Session[]) {
+  const [update] = updates;
+  if (update && updates.length === 1) {
+    const index = sessions.findIndex(({ id }) => id === update.id);
+    if (sessions[index]?.startedAt === update.startedAt)
+      return replaceElement(sessions, index, update);
+  }
+  const combined = upsertElements(sessions, updates, ({ id }) => id);
+  return sortBy(combined, ({ startedAt }) => startedAt);
+}
+
 /** A collection without changes keeps its reference, and with it its memoized selectors. */
 function applyChanges(history: History, changes: RecordChanges): History {
   const { sessions, drillAttempts, bookmarks, keyReveals } = changes;
   const getQuestionId = ({ questionId }: { questionId: string }) => questionId;
   return {
-    sessions: sessions
-      ? sortBy(
-          upsertElements(history.sessions, sessions, ({ id }) => id),
-          ({ startedAt }) => startedAt,
-        )
-      : history.sessions,
+    sessions: sessions ? upsertSessions(history.sessions, sessions) : history.sessions,
     drillAttempts: drillAttempts
       ? addDrillAttempts(history.drillAttempts, drillAttempts)
       : history.drillAttempts,

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { useUnistyles } from 'react-native-unistyles';
 import type { ColorName } from './theme/colors';
+import { useTheme } from './UiProvider';
 
 type Props = {
   icon: LucideIcon;
@@ -18,7 +18,7 @@ export const Icon = memo(function Icon({
   strokeWidth = 2,
   isFilled = false,
 }: Props) {
-  const { colors } = useUnistyles().theme;
+  const { colors } = useTheme();
   return (
     <Glyph
       aria-hidden

@@ -1,5 +1,5 @@
-import { View, type FlexStyle, type ViewProps } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import type { FlexStyle, ViewProps, ViewStyle } from 'react-native';
+import { PlainView } from './plainElements';
 import type { Spacing } from './theme/themes';
 
 type Arrangement = {
@@ -23,21 +23,17 @@ export function Stack({
   isFlexible,
   ...viewProps
 }: Props) {
-  const arrangement = { gap, align, justify, isHorizontal, isWrapping, isFlexible };
-  return <View style={styles.stack(arrangement)} {...viewProps} />;
-}
-
-export function Row(props: Omit<Props, 'isHorizontal'>) {
-  return <Stack isHorizontal align="center" {...props} />;
-}
-
-const styles = StyleSheet.create({
-  stack: ({ gap, align, justify, isHorizontal, isWrapping, isFlexible }: Arrangement) => ({
+  const style: ViewStyle = {
     gap,
     alignItems: align,
     justifyContent: justify,
     flexDirection: isHorizontal ? 'row' : 'column',
     flexWrap: isWrapping ? 'wrap' : 'nowrap',
     flex: isFlexible ? 1 : undefined,
-  }),
-});
+  };
+  return <PlainView style={style} {...viewProps} />;
+}
+
+export function Row(props: Omit<Props, 'isHorizontal'>) {
+  return <Stack isHorizontal align="center" {...props} />;
+}

@@ -1,8 +1,8 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { PlainText } from './plainElements';
 import type { ColorName } from './theme/colors';
 import { getFontStyle, getMaxSystemScale, type Typography } from './theme/typography';
-import { useTextScale } from './UiProvider';
+import { useTextScale, useTheme } from './UiProvider';
 
 type Appearance = {
   color: ColorName;
@@ -25,23 +25,19 @@ export function Text({
   isStruck,
   ...nativeProps
 }: TextProps) {
+  const theme = useTheme();
   const textScale = useTextScale();
-  const typography = { variant, weight, isMonospace, isTabular };
   return (
-    <NativeText
+    <PlainText
       maxFontSizeMultiplier={getMaxSystemScale(variant, textScale)}
-      style={styles.text(typography, { color, align, isFlexible, isStruck }, textScale)}
+      style={{
+        ...getFontStyle(theme, { variant, weight, isMonospace, isTabular }, textScale),
+        color: theme.colors[color],
+        textAlign: align,
+        textDecorationLine: isStruck ? 'line-through' : 'none',
+        ...(isFlexible ? { flex: 1 } : { flexShrink: 1 }),
+      }}
       {...nativeProps}
     />
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  text: (typography: Typography, appearance: Appearance, textScale: number) => ({
-    ...getFontStyle(theme, typography, textScale),
-    color: theme.colors[appearance.color],
-    textAlign: appearance.align,
-    textDecorationLine: appearance.isStruck ? 'line-through' : 'none',
-    ...(appearance.isFlexible ? { flex: 1 } : { flexShrink: 1 }),
-  }),
-}));

@@ -1,9 +1,12 @@
 import { createContext, use, useState, type ReactNode } from 'react';
+import { useUnistyles } from 'react-native-unistyles';
 import type { HapticKind } from '../services/services';
 import { createPressGuard } from './pressGuard';
+import { themes, type Theme } from './theme/themes';
 
 type PlayHaptic = (kind: HapticKind) => void;
 
+const ThemeContext = createContext<Theme>(themes.light);
 const TextScaleContext = createContext(1);
 const HapticsContext = createContext<PlayHaptic>(() => {});
 const PressGuardContext = createContext(createPressGuard());
@@ -12,13 +15,22 @@ type Props = { textScale: number; playHaptic: PlayHaptic; children: ReactNode };
 
 export function UiProvider({ textScale, playHaptic, children }: Props) {
   const [pressGuard] = useState(createPressGuard);
+  // The hook's own `theme` is a new proxy on each render, which would update every consumer.
+  const theme = themes[useUnistyles().rt.themeName ?? 'light'];
   return (
     <PressGuardContext value={pressGuard}>
       <HapticsContext value={playHaptic}>
-        <TextScaleContext value={textScale}>{children}</TextScaleContext>
+        <TextScaleContext value={textScale}>
+          <ThemeContext value={theme}>{children}</ThemeContext>
+        </TextScaleContext>
       </HapticsContext>
     </PressGuardContext>
   );
+}
+
+/** For components with many instances: unlike `useUnistyles`, it adds no listener for each. */
+export function useTheme(): Theme {
+  return use(ThemeContext);
 }
 
 export function useTextScale(): number {

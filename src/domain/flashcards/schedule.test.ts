@@ -13,6 +13,7 @@ import { CARD_GRADES } from '../history/items';
 import { createSeededRandom } from '../random/random';
 import { deriveQuestionProgress } from '../stats/questionProgress';
 import {
+  deriveCardBox,
   deriveCardStates,
   getDueQuestions,
   getIntervalDays,
@@ -35,6 +36,17 @@ test.each([
   [4, 'easy', 5],
 ])('box %d graded %s moves to box %d', (box, grade, expected) => {
   expect(getNextBox(box, grade)).toBe(expected);
+});
+
+test('the box of one card follows its own grades only', () => {
+  const otherQuestion = { ...question, id: 'other' };
+  const sessions = [
+    buildFlashcardSession([{ question, grade: 'easy' }], TEST_NOW_MS),
+    buildFlashcardSession([{ question: otherQuestion, grade: 'good' }], TEST_NOW_MS + 60_000),
+  ];
+  expect([question.id, 'other', 'ungraded'].map((id) => deriveCardBox(sessions, id))).toEqual([
+    3, 2, 1,
+  ]);
 });
 
 test('the boxes wait 0, 1, 3, 7 and 14 days', () => {

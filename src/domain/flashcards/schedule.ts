@@ -9,7 +9,7 @@ import type { QuestionProgress } from '../stats/questionProgress';
 import { interleaveDomains } from '../study/selectQuestions';
 import type { Timestamp } from '../time/timestamp';
 
-type CardState = { box: number; dueAt: Timestamp; lastGrade: CardGrade };
+export type CardState = { box: number; dueAt: Timestamp; lastGrade: CardGrade };
 
 export const FIRST_BOX = 1;
 const INTERVAL_DAYS_BY_BOX = [0, 1, 3, 7, 14];
@@ -37,6 +37,15 @@ export function deriveCardStates(sessions: readonly FlashcardSession[]): Map<str
     cardStates.set(questionId, { box, dueAt, lastGrade: grade });
   }
   return cardStates;
+}
+
+/** Replays the grades of one card only. */
+export function deriveCardBox(sessions: readonly FlashcardSession[], questionId: string): number {
+  const cardSessions = sessions.flatMap((session) => {
+    const items = session.items.filter((item) => item.questionId === questionId);
+    return items.length > 0 ? { ...session, items } : [];
+  });
+  return deriveCardStates(cardSessions).get(questionId)?.box ?? FIRST_BOX;
 }
 
 /** Longest overdue first. A card is due from the start of the local day of `dueAt`. */

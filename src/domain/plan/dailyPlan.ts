@@ -22,7 +22,7 @@ export type PlanInput = SnapshotInput & {
   settings: Pick<Settings, 'examDate' | 'dailyMinuteCount'>;
 };
 
-type DailyPlan = {
+export type DailyPlan = {
   /** Together they never exceed the daily time. */
   tasks: PlanTask[];
   /** An exam that is due, and is offered on top of the daily time. */

@@ -2,7 +2,7 @@ import { isScoredExam } from '../exam/scoring';
 import type { Confidence, QuestionItem } from '../history/items';
 import { isStudySession, type Session } from '../history/session';
 import type { Timestamp } from '../time/timestamp';
-import { addAttempt, createTally, type Tally } from './tally';
+import { addAttempt, createTally, sumTallies, type Tally } from './tally';
 
 export type QuestionStat = Tally & {
   questionId: string;
@@ -59,6 +59,30 @@ export function deriveQuestionProgress(sessions: readonly Session[]): QuestionPr
     }
   }
   return progress;
+}
+
+function mergeStats(earlier: QuestionStat | undefined, later: QuestionStat): QuestionStat {
+  if (!earlier) return later;
+  const latest = later.lastScoredAt >= earlier.lastScoredAt ? later : earlier;
+  return { ...latest, ...sumTallies([earlier, later]) };
+}
+
+/** Combines the progress of two consecutive ranges of sessions. */
+export function mergeQuestionProgress(
+  earlier: QuestionProgress,
+  later: QuestionProgress,
+): QuestionProgress {
+  const statsByQuestionId = new Map(earlier.statsByQuestionId);
+  for (const [questionId, stat] of later.statsByQuestionId) {
+    statsByQuestionId.set(questionId, mergeStats(statsByQuestionId.get(questionId), stat));
+  }
+  const sumLevel = (level: Confidence) =>
+    sumTallies([earlier.calibration[level], later.calibration[level]]);
+  return {
+    statsByQuestionId,
+    seenQuestionIds: new Set([...earlier.seenQuestionIds, ...later.seenQuestionIds]),
+    calibration: { low: sumLevel('low'), medium: sumLevel('medium'), high: sumLevel('high') },
+  };
 }
 
 export function getFamiliarity(

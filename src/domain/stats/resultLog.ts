@@ -1,4 +1,4 @@
-import { sortBy } from '../collections/arrays';
+import { getElement, sortBy } from '../collections/arrays';
 import type { QuestionItem } from '../history/items';
 import { isExamSession, type Session } from '../history/session';
 import type { Timestamp } from '../time/timestamp';
@@ -34,6 +34,19 @@ export function deriveResultLog(sessions: readonly Session[]): ResultLog {
       id,
       sortBy(resultLog.get(id) ?? [], ({ countedAt }) => countedAt),
     );
+  }
+  return resultLog;
+}
+
+/** Combines the logs of two consecutive ranges of sessions. */
+export function mergeResultLogs(earlier: ResultLog, later: ResultLog): ResultLog {
+  const resultLog = new Map(earlier);
+  for (const [questionId, laterResults] of later) {
+    const earlierResults = earlier.get(questionId) ?? [];
+    const results = earlierResults.concat(laterResults);
+    const isOrdered =
+      (earlierResults.at(-1)?.countedAt ?? '') <= getElement(laterResults, 0).countedAt;
+    resultLog.set(questionId, isOrdered ? results : sortBy(results, ({ countedAt }) => countedAt));
   }
   return resultLog;
 }

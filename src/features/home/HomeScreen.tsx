@@ -1,7 +1,6 @@
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
-import { useDeferredValue } from 'react';
 import { examCode } from '../../catalog/blueprint';
 import { PausedExamCard } from '../../components/PausedExamCard';
 import { formatCountdown } from '../../domain/plan/countdown';
@@ -23,14 +22,12 @@ import { TodaySection } from './TodaySection';
 export function HomeScreen() {
   const navigation = useAppNavigation();
   const { isNarrow } = useLayout();
-  const { nowMs, ...latestHistory } = useFocusedHistory();
-  // A press that starts a session navigates first, and the statistics are recomputed afterwards.
-  const sessions = useDeferredValue(latestHistory.sessions);
-  const history = { ...latestHistory, sessions };
+  const { nowMs, ...history } = useFocusedHistory();
+  const { sessions } = history;
   const examDate = useStoreState(({ settings }) => settings.examDate);
   const hasResults = selectProgress(sessions).statsByQuestionId.size > 0;
   const hasPlan = hasResults || examDate !== null || selectCardStates(sessions).size > 0;
-  const unfinishedExam = selectUnfinishedExam(latestHistory.sessions);
+  const unfinishedExam = selectUnfinishedExam(sessions);
   const { startExam, resumeExam, dialog } = useExamFlow(unfinishedExam);
   const openReview = () => navigation.navigate('Review');
 

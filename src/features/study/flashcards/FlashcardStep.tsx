@@ -1,12 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { getElement } from '../../../domain/collections/arrays';
 import type { Question } from '../../../domain/content/question';
-import { FIRST_BOX, getIntervalDays, getNextBox } from '../../../domain/flashcards/schedule';
+import { deriveCardBox, getIntervalDays, getNextBox } from '../../../domain/flashcards/schedule';
 import { CARD_GRADES } from '../../../domain/history/items';
-import type { FlashcardSession } from '../../../domain/history/session';
+import { isFlashcardSession, type FlashcardSession } from '../../../domain/history/session';
 import { formatCount } from '../../../domain/text/format';
 import { useActions, useStoreState } from '../../../state/hooks';
-import { selectCardStates } from '../../../state/selectors';
 import { useStopwatch } from '../../../state/useStopwatch';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
@@ -28,8 +27,8 @@ export function FlashcardStep({
   const { revealCard, gradeCard, leaveItem } = useActions();
   const playHaptic = useHaptics();
   const getElapsedMs = useStopwatch();
-  const box = useStoreState(
-    ({ history }) => selectCardStates(history.sessions).get(question.id)?.box ?? FIRST_BOX,
+  const box = useStoreState(({ history }) =>
+    deriveCardBox(history.sessions.filter(isFlashcardSession), question.id),
   );
   const target = { sessionId: session.id, itemIndex: session.currentIndex };
   const isRevealed = getElement(session.items, session.currentIndex).revealedAt !== null;
