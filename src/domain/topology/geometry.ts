@@ -6,6 +6,9 @@ export type Box = { left: number; top: number } & Size;
 export type Segment = { start: Point; end: Point };
 
 const SEGMENT_SAMPLE_COUNT = 24;
+const SAMPLE_FRACTIONS = createRange(SEGMENT_SAMPLE_COUNT).map(
+  (index) => index / SEGMENT_SAMPLE_COUNT,
+);
 
 export function centerBox({ x, y }: Point, { width, height }: Size): Box {
   return { left: x - width / 2, top: y - height / 2, width, height };
@@ -38,8 +41,8 @@ export function getPointAt({ start, end }: Segment, fraction: number): Point {
 }
 
 export function isCrossing(segment: Segment, box: Box): boolean {
-  return createRange(SEGMENT_SAMPLE_COUNT).some((index) => {
-    const point = getPointAt(segment, index / SEGMENT_SAMPLE_COUNT);
+  return SAMPLE_FRACTIONS.some((fraction) => {
+    const point = getPointAt(segment, fraction);
     return isOverlapping(box, centerBox(point, { width: 2, height: 2 }));
   });
 }

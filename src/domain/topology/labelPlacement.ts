@@ -69,5 +69,6 @@ export function pickLabelBox(
   const getCost = (candidate: Box) =>
     OVERLAP_COST * countWhere(occupiedBoxes, (box) => isOverlapping(box, candidate)) +
     countWhere(segments, (segment) => isCrossing(segment, candidate));
-  return getElement(sortBy(candidates, getCost), 0);
+  const freeCandidate = candidates.find((candidate) => getCost(candidate) === 0);
+  return freeCandidate ?? getElement(sortBy(candidates, getCost), 0);
 }
