@@ -56,8 +56,10 @@ export function useFocusedHistory(): History & { nowMs: number } {
         setNowMs((previousMs) => getDayStableTime(previousMs, services.getNowMs()));
       }
       refresh();
-      // Waits for the end of the event handler, which may navigate away after its store update.
-      const unsubscribe = store.subscribe(() => void Promise.resolve().then(refresh));
+      const unsubscribe = store.subscribe((state, previousState) => {
+        // Waits for the end of the event handler, which may navigate away after its store update.
+        if (state.history !== previousState.history) void Promise.resolve().then(refresh);
+      });
       const appStateSubscription = AppState.addEventListener('change', refresh);
       return () => {
         unsubscribe();
