@@ -1,5 +1,5 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { AccessibilityInfo, Dimensions, Platform, type TextInput } from 'react-native';
 import { buildOpenLab } from '../testing/builders/labSessions';
 import { createTitlePattern } from '../testing/labSteps';
@@ -9,6 +9,9 @@ import { generateTicketOfKind } from './domain/lab/generateTicket';
 import { createSeededRandom } from './domain/random/random';
 import { stripMarkup } from './domain/text/format';
 import { Spinner } from './ui/Spinner';
+import { Text } from './ui/Text';
+import { themes } from './ui/theme/themes';
+import { UiProvider } from './ui/UiProvider';
 import { useKeypadInput } from './ui/useKeypadInput';
 import { useLayout } from './ui/useLayout';
 
@@ -134,8 +137,28 @@ test('the Appearance setting is applied to system views at launch and on change'
   expect(setSystemAppearance.mock.calls).toEqual([['system'], ['dark']]);
 });
 
-test('layout follows the system font scale only up to the limit of the text', () => {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 3.571 } });
+describe('at the largest system font scale', () => {
+  const wrapper = ({ children }: { children: ReactNode }) => (
+    <UiProvider textScale={1} playHaptic={() => {}}>
+      {children}
+    </UiProvider>
+  );
+  beforeEach(() =>
+    Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 3.571 } }),
+  );
 
-  expect(renderHook(useLayout).result.current.totalTextScale).toBe(2);
+  test('layout scales only up to the limit of the text', () => {
+    expect(renderHook(useLayout, { wrapper }).result.current.totalTextScale).toBe(2);
+  });
+
+  test('font size and line height both stop at the limit of their variant', () => {
+    const { fontSize, lineHeight } = themes.light.typeScale.micro;
+    render(<Text variant="micro">Home</Text>, { wrapper });
+
+    expect(screen.getByText('Home')).toHaveProp('allowFontScaling', false);
+    expect(screen.getByText('Home')).toHaveStyle({
+      fontSize: fontSize * 1.3,
+      lineHeight: lineHeight * 1.3,
+    });
+  });
 });

@@ -1,7 +1,7 @@
 import type { TextProps as NativeTextProps } from 'react-native';
 import { PlainText } from './plainElements';
 import type { ColorName } from './theme/colors';
-import { getFontStyle, getMaxSystemScale, type Typography } from './theme/typography';
+import { getFontStyle, type Typography } from './theme/typography';
 import { useTextScale, useTheme } from './UiProvider';
 
 type Appearance = {
@@ -29,7 +29,7 @@ export function Text({
   const textScale = useTextScale();
   return (
     <PlainText
-      maxFontSizeMultiplier={getMaxSystemScale(variant, textScale)}
+      allowFontScaling={false}
       style={{
         ...getFontStyle(theme, { variant, weight, isMonospace, isTabular }, textScale),
         color: theme.colors[color],

@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Stack } from './Stack';
 import type { ColorName } from './theme/colors';
 import { SIZES, type TextVariant } from './theme/themes';
-import { getFontStyle, getMaxSystemScale, type Typography } from './theme/typography';
+import { getFontStyle, type Typography } from './theme/typography';
 import { useTextScale } from './UiProvider';
 import { getVerdictAppearance } from './Verdict';
 
@@ -64,7 +64,7 @@ export function TextField({
           autoCorrect={false}
           spellCheck={false}
           disableFullscreenUI
-          maxFontSizeMultiplier={getMaxSystemScale(variant, textScale)}
+          allowFontScaling={false}
           placeholderTextColor={colors.textSecondary}
           onFocus={() => {
             setIsFocused(true);

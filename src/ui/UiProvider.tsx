@@ -1,8 +1,10 @@
 import { createContext, use, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 import type { HapticKind } from '../services/services';
 import { createPressGuard } from './pressGuard';
 import { themes, type Theme } from './theme/themes';
+import { MAX_TEXT_SCALE } from './theme/typography';
 
 type PlayHaptic = (kind: HapticKind) => void;
 
@@ -15,12 +17,13 @@ type Props = { textScale: number; playHaptic: PlayHaptic; children: ReactNode };
 
 export function UiProvider({ textScale, playHaptic, children }: Props) {
   const [pressGuard] = useState(createPressGuard);
+  const totalTextScale = Math.min(textScale * useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   // The hook's own `theme` is a new proxy on each render, which would update every consumer.
   const theme = themes[useUnistyles().rt.themeName ?? 'light'];
   return (
     <PressGuardContext value={pressGuard}>
       <HapticsContext value={playHaptic}>
-        <TextScaleContext value={textScale}>
+        <TextScaleContext value={totalTextScale}>
           <ThemeContext value={theme}>{children}</ThemeContext>
         </TextScaleContext>
       </HapticsContext>
@@ -33,6 +36,10 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
+/**
+ * The product of the app's text size and the system's. Callers set `allowFontScaling={false}`:
+ * Android's own scaling ignores `maxFontSizeMultiplier` for `lineHeight`.
+ */
 export function useTextScale(): number {
   return use(TextScaleContext);
 }

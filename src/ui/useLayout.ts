@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { SIZES } from './theme/themes';
-import { MAX_TEXT_SCALE } from './theme/typography';
 import { useTextScale } from './UiProvider';
 
 const MIN_WIDE_WIDTH = 700;
@@ -10,8 +9,8 @@ const MIN_FULL_HEIGHT = 700;
 const MIN_REGULAR_WIDTH = 350;
 
 export function useLayout() {
-  const { width, height, fontScale } = useWindowDimensions();
-  const totalTextScale = Math.min(useTextScale() * fontScale, MAX_TEXT_SCALE);
+  const { width, height } = useWindowDimensions();
+  const totalTextScale = useTextScale();
   const isLandscapePhone = height < MIN_TALL_HEIGHT && width > height;
   const isNarrow = width / totalTextScale < MIN_REGULAR_WIDTH;
   return {

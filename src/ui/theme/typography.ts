@@ -43,8 +43,3 @@ export function getFontStyle(theme: Theme, typography: Typography, textScale: nu
     fontVariant,
   };
 }
-
-/** The `maxFontSizeMultiplier` that keeps the system's font scale within the total limit. */
-export function getMaxSystemScale(variant: TextVariant, textScale: number): number {
-  return Math.max(1, VARIANT_RULES[variant].maxScale / textScale);
-}

@@ -5,7 +5,7 @@ import { MAX_INPUT_LENGTH } from '../../../domain/terminal/runCommand';
 import { Terminal, type TerminalLine } from '../../../ui/Terminal';
 import { Text } from '../../../ui/Text';
 import { SIZES } from '../../../ui/theme/themes';
-import { getFontStyle, getMaxSystemScale } from '../../../ui/theme/typography';
+import { getFontStyle } from '../../../ui/theme/typography';
 import { Touchable } from '../../../ui/Touchable';
 import { useTextScale } from '../../../ui/UiProvider';
 import type { CommandLine } from './useCommandLine';
@@ -39,7 +39,7 @@ function EditablePrompt({ prompt, commandLine }: PromptProps) {
         disableFullscreenUI
         enterKeyHint="go"
         maxLength={MAX_INPUT_LENGTH}
-        maxFontSizeMultiplier={getMaxSystemScale(TYPOGRAPHY.variant, textScale)}
+        allowFontScaling={false}
         selectionColor={colors.heroAccent}
         style={styles.input(textScale)}
       />
