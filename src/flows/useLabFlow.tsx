@@ -7,7 +7,7 @@ import type { LabRequest } from '../state/labActions';
 import { selectUnfinishedLab } from '../state/labSelectors';
 import { Dialog } from '../ui/Dialog';
 
-/** Opens tickets. The caller renders `labDialog`, which confirms replacing an unfinished one. */
+/** Opens tickets. The caller renders `dialog`, which confirms replacing an unfinished one. */
 export function useLabFlow() {
   const navigation = useAppNavigation();
   const { startLab } = useActions();
@@ -29,7 +29,13 @@ export function useLabFlow() {
     else openNewLab(request);
   }
 
-  const labDialog = pendingRequest && unfinishedId !== undefined && (
+  /** Opens the unfinished ticket, or a new one for `request` if there is none. */
+  function resumeOrStartLab(request: LabRequest) {
+    if (unfinishedId) openLab(unfinishedId);
+    else openNewLab(request);
+  }
+
+  const dialog = pendingRequest && unfinishedId !== undefined && (
     <Dialog
       icon={TicketIcon}
       title="A ticket is still open"
@@ -46,5 +52,5 @@ export function useLabFlow() {
       ]}
     />
   );
-  return { requestLab, openLab, labDialog };
+  return { requestLab, resumeOrStartLab, openLab, dialog };
 }

@@ -1,7 +1,7 @@
 import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Tone } from './theme/colors';
-import type { Spacing } from './theme/themes';
+import { SIZES, type Spacing } from './theme/themes';
 import { Touchable } from './Touchable';
 
 type Appearance = {
@@ -41,7 +41,7 @@ const styles = StyleSheet.create((theme) => ({
     ...spacing,
     flex: isFlexible ? 1 : undefined,
     borderRadius: theme.radii.card,
-    borderWidth: 1,
+    borderWidth: SIZES.cardBorder,
     borderColor: theme.colors[outlineTone ?? (tone ? (`${tone}Subtle` as const) : 'border')],
     backgroundColor: theme.colors[tone ? (`${tone}Subtle` as const) : 'surface'],
   }),

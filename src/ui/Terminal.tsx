@@ -1,13 +1,14 @@
 import { Text as NativeText, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { MONOSPACE_ADVANCE } from '../domain/text/textWidth';
 import type { ColorName } from './theme/colors';
 import { useLayout, useMeasuredWidth } from './useLayout';
 
 const PADDING = 12;
 const BASE_FONT_SIZE = 12.5;
 const MIN_FONT_SIZE = 9.5;
-/** The advance of a JetBrains Mono glyph, in ems, with a margin for rounding. */
-const GLYPH_WIDTH_RATIO = 0.605;
+/** In ems, with a margin for rounding. */
+const GLYPH_WIDTH_RATIO = MONOSPACE_ADVANCE + 0.005;
 const PROMPT_PATTERN = /^(PS )?([\w@.:~\\()/-]*[$#>]|[A-Z]:\\>)( |$)/;
 
 export type TerminalLine = {

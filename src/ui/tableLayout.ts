@@ -1,6 +1,6 @@
 import { getElement, sumBy } from '../domain/collections/arrays';
 import { estimateTextWidth } from '../domain/text/textWidth';
-import { themes } from './theme/themes';
+import { SIZES, themes } from './theme/themes';
 
 export const CARD_PADDING = 12;
 export const COLUMN_GAP = 8;
@@ -9,7 +9,7 @@ export const REGULAR_FONT_SIZE = themes.light.typeScale.caption.fontSize;
 
 /** The width that the card's border and padding and the gaps between columns take. */
 export function getTableInset(columnCount: number): number {
-  return 2 * (CARD_PADDING + 1) + COLUMN_GAP * (columnCount - 1);
+  return 2 * (CARD_PADDING + SIZES.cardBorder) + COLUMN_GAP * (columnCount - 1);
 }
 
 /**

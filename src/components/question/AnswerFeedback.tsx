@@ -16,6 +16,7 @@ import { ResultCard } from '../../ui/ResultCard';
 import { RichText } from '../../ui/RichText';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { getResultCaption } from './resultCaption';
 
 type Props = {
   question: Question;
@@ -24,11 +25,6 @@ type Props = {
   /** Shown under the explanation: the objective, and where to learn more. */
   references: ReactNode;
 };
-
-function getResultCaption(isKey: boolean, isSelected: boolean): string {
-  if (!isSelected) return 'Correct answer';
-  return isKey ? 'Your answer · correct' : 'Your answer · incorrect';
-}
 
 function OtherOptions({ options }: { options: readonly QuestionOption[] }) {
   const [isExpanded, setIsExpanded] = useState(false);

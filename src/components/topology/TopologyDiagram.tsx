@@ -6,12 +6,11 @@ import { layoutTopology } from '../../domain/topology/layoutTopology';
 import type { Topology } from '../../domain/topology/topology';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
+import { SIZES } from '../../ui/theme/themes';
 import { Touchable } from '../../ui/Touchable';
 import { useMeasuredWidth } from '../../ui/useLayout';
 import { DEVICE_ICONS } from './deviceIcons';
 import { TopologyCanvas } from './TopologyCanvas';
-
-const CARD_BORDER_WIDTH = 1;
 
 type Props = {
   topology: Topology;
@@ -29,7 +28,7 @@ export function TopologyDiagram({
   selectableNodeIds,
 }: Props) {
   const { width, onLayout } = useMeasuredWidth();
-  const canvasWidth = width - 2 * CARD_BORDER_WIDTH;
+  const canvasWidth = width - 2 * SIZES.cardBorder;
   const layout = useMemo(() => layoutTopology(topology, canvasWidth), [topology, canvasWidth]);
   return (
     <Card paddingHorizontal={0} paddingVertical={0} onLayout={onLayout}>

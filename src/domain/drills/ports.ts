@@ -59,7 +59,7 @@ export function generatePortProblem(
 /** Reads one port or several: `21`, `20/21`, `21 / 20`, `20, 21`, `20-21`, `20 and 21`. */
 function parsePorts(text: string): number[] | null {
   const parts = normalizeTypedText(text)
-    .split(/[\s/,&\u2010-\u2015-]|and|or/i)
+    .split(/[\s/,&-]|and|or/i)
     .filter(Boolean);
   return parts.length > 0 && parts.every(isPortText) ? parts.map(Number) : null;
 }

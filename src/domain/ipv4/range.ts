@@ -20,7 +20,7 @@ function parseRangeBound(text: string, baseAddress: Ipv4Address): Ipv4Address | 
 /** Reads `first–last` with any dash or "to". A single address is a range of one. */
 export function parseAddressRange(text: string, baseAddress: Ipv4Address): AddressRange | null {
   const [first = null, last = first, ...rest] = normalizeTypedText(text)
-    .split(/[\u2010-\u2015\u2212-]+|to/i)
+    .split(/-+|to/i)
     .map((bound) => parseRangeBound(bound, baseAddress));
   return first === null || last === null || rest.length > 0 ? null : { first, last };
 }

@@ -56,7 +56,7 @@ const documentationSectionSchema = z.strictObject({
   ),
 });
 
-/** A generated ticket, stored whole. Prose may contain backtick marks. */
+/** A generated ticket, stored as data instead of as its seed. Prose may contain backtick marks. */
 export const ticketSchema = z.strictObject({
   level: labLevelSchema,
   siteName: z.string(),

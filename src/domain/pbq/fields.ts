@@ -57,7 +57,11 @@ export function splitOptions(text: string): string[] {
 }
 
 /** Returns the text of a `multiChoice` field after a press on `option`. */
-export function toggleOption(options: readonly string[], text: string, option: string): string {
+export function toggleFieldOption(
+  options: readonly string[],
+  text: string,
+  option: string,
+): string {
   const selectedOptions = toggleElement(splitOptions(text), option).filter(
     (other) => (other === NONE_OPTION) === (option === NONE_OPTION),
   );

@@ -6,7 +6,7 @@ import { pbqTasks } from '../../catalog/pbqTasks';
 import { createPbqItem } from '../history/items';
 import { getPbqProgress, getReferenceAnswer, pbqAnswerSchema } from './answer';
 import { findNextTaskId, getBestScores } from './bestScores';
-import { toggleOption } from './fields';
+import { toggleFieldOption } from './fields';
 import { assignChoice } from './matching';
 import { arrangeSteps, moveStep, swapSteps } from './ordering';
 import { scorePbq } from './scorePbq';
@@ -141,7 +141,7 @@ describe('editing', () => {
     ['10, 20', 'None', 'None'],
     ['None', '20', '20'],
   ])('in a multiChoice field with "%s", option %s gives "%s"', (text, option, expected) => {
-    expect(toggleOption(['None', '10', '20'], text, option)).toBe(expected);
+    expect(toggleFieldOption(['None', '10', '20'], text, option)).toBe(expected);
   });
 
   test('progress counts incorrect input but not malformed input', () => {

@@ -22,11 +22,10 @@ export function listSyntaxes(platform: Platform): Syntax[] {
   ]);
 }
 
-/** Also reads `ipconfig/all`, `Gi 0/1`, and the dashes that phone keyboards substitute for `-`. */
+/** Also reads `ipconfig/all` and `Gi 0/1`. */
 export function splitTokens(input: string): string[] {
   return normalizeTypedText(input)
     .toLowerCase()
-    .replace(/[‐–—−]/g, '-')
     .replace(/^([a-z]+)\//, '$1 /')
     .replace(/\b(g[a-z]*)\s+(\d+\/\d)/, '$1$2')
     .split(/\s+/)

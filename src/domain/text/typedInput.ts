@@ -1,8 +1,9 @@
-/** Folds full-width characters, and removes outer whitespace and pasted zero-width marks. */
+/** Folds full-width characters and dashes to ASCII, and removes outer whitespace and zero-width marks. */
 export function normalizeTypedText(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/[\u200B-\u200F\u202A-\u202E\uFEFF]/g, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
     .trim();
 }
 

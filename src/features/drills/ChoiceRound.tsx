@@ -2,6 +2,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState, type ReactNode } from 'react';
 import type { ChoiceProblem, DrillOption } from '../../domain/drills/choiceProblem';
 import { Button } from '../../ui/Button';
+import { useScrollTo } from '../../ui/useScrollTo';
 import { DrillFrame, PreviousAnswerLine } from './DrillFrame';
 import { OptionButtons } from './OptionButtons';
 import { OptionResults } from './OptionResults';
@@ -10,7 +11,6 @@ import { SolutionCard } from './SolutionCard';
 import type { Drill } from './useDrill';
 import { useIsCompact } from './useIsCompact';
 import { useRound } from './useRound';
-import { useScrollTo } from './useScrollTo';
 
 type Props = {
   drill: Drill;
@@ -23,14 +23,14 @@ type Props = {
 /** A multiple-choice problem, which one press answers. */
 export function ChoiceRound({ drill, problem, modeControl, children }: Props) {
   const { itemKey, subject, prompt, options, solution } = problem;
-  const { result, isSolutionShown, showSolution, submitMarks } = useRound(drill, itemKey);
+  const { result, isSolutionShown, showSolution, submitResults } = useRound(drill, itemKey);
   const { scrollRef, scrollToLayout, scrollToOffset } = useScrollTo();
   const isCompact = useIsCompact();
   const [selectedOption, setSelectedOption] = useState<DrillOption | null>(null);
 
   function submitOption(option: DrillOption) {
     setSelectedOption((earlierOption) => earlierOption ?? option);
-    submitMarks([option.isCorrect], solution.kind === 'fact' ? solution.text : undefined);
+    submitResults([option.isCorrect], solution.kind === 'fact' ? solution.text : undefined);
   }
 
   return (

@@ -1,4 +1,5 @@
 import { getLabItem } from '../../domain/lab/labItem';
+import { useLabFlow } from '../../flows/useLabFlow';
 import { useAppNavigation } from '../../routes';
 import { useFocusedHistory } from '../../state/hooks';
 import { selectUnfinishedLab } from '../../state/labSelectors';
@@ -13,6 +14,7 @@ const SAMPLE_LINES = parseTranscript('C:\\> ping 10.4.20.10\nRequest timed out.'
 
 export function LabCard() {
   const navigation = useAppNavigation();
+  const { openLab } = useLabFlow();
   const { isNarrow } = useLayout();
   const unfinishedLab = selectUnfinishedLab(useFocusedHistory().sessions);
   const openLevels = () => navigation.navigate('LabLevels');
@@ -40,7 +42,7 @@ export function LabCard() {
                 {
                   label: 'Continue ticket',
                   variant: 'hero',
-                  onPress: () => navigation.navigate('Lab', { sessionId: unfinishedLab.id }),
+                  onPress: () => openLab(unfinishedLab.id),
                 },
               ]
             : [{ label: 'Open a ticket', variant: 'hero', onPress: openLevels }]

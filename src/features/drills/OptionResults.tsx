@@ -1,4 +1,5 @@
 import type { ViewProps } from 'react-native';
+import { getResultCaption } from '../../components/question/resultCaption';
 import { sortBy } from '../../domain/collections/arrays';
 import type { DrillOption } from '../../domain/drills/choiceProblem';
 import { ResultCard } from '../../ui/ResultCard';
@@ -18,11 +19,7 @@ export function OptionResults({ options, selectedOption, onLayout }: Props) {
         <ResultCard
           key={index}
           isCorrect={option.isCorrect}
-          caption={
-            option === selectedOption
-              ? `Your answer · ${option.isCorrect ? 'correct' : 'incorrect'}`
-              : 'Correct answer'
-          }
+          caption={getResultCaption(option.isCorrect, option === selectedOption)}
           text={option.text}
           detail={[option.detail, option.rationale].filter(Boolean).join('\n') || undefined}
         />

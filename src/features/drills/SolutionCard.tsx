@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { RichText } from '../../ui/RichText';
 import { Row } from '../../ui/Stack';
+import { StepNumber } from '../../ui/StepNumber';
 import { Text } from '../../ui/Text';
 
 type Props = Pick<ViewProps, 'onLayout'> & {
@@ -27,11 +27,7 @@ export function SolutionCard({ steps, badge, onLayout, children }: Props) {
         {children}
         {steps.map((step, index) => (
           <Row key={index} gap={8} align="flex-start" accessible>
-            <View style={styles.stepNumber}>
-              <Text variant="badge" color="textSecondary">
-                {index + 1}
-              </Text>
-            </View>
+            <StepNumber number={index + 1} />
             <RichText text={step} variant="label" isFlexible />
           </Row>
         ))}
@@ -39,14 +35,3 @@ export function SolutionCard({ steps, badge, onLayout, children }: Props) {
     </View>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  stepNumber: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: 22,
-    minHeight: 22,
-    borderRadius: theme.radii.pill,
-    backgroundColor: theme.colors.surfaceMuted,
-  },
-}));

@@ -1,5 +1,5 @@
-import { estimateTextWidth } from '../../domain/text/textWidth';
-import { themes, type TextVariant } from '../../ui/theme/themes';
+import { estimateTextWidth, getMonospaceWidth } from '../../domain/text/textWidth';
+import { SIZES, themes, type TextVariant } from '../../ui/theme/themes';
 import { getFontStyle } from '../../ui/theme/typography';
 import { useLayout, useMeasuredWidth } from '../../ui/useLayout';
 
@@ -12,21 +12,18 @@ const DESCENDING_VARIANTS: readonly TextVariant[] = [
   'label',
   'caption',
 ];
-/** The advance of every JetBrains Mono glyph, in ems. */
-const MONOSPACE_ADVANCE = 0.6;
 /** The padding and border on both sides of a problem's card. */
-const CARD_INSET = 26;
+const CARD_INSET = 2 * (12 + SIZES.cardBorder);
 
 /** Finds the largest variant, up to `maxVariant`, at which no line of `text` wraps in the measured card. */
 export function useFittedVariant(text: string, maxVariant: TextVariant, isMonospace: boolean) {
   const { totalTextScale } = useLayout();
   const { width, onLayout } = useMeasuredWidth();
+  const getLineWidth = isMonospace ? getMonospaceWidth : estimateTextWidth;
 
   function fitsWidth(variant: TextVariant): boolean {
     const { fontSize } = getFontStyle(themes.light, { variant }, totalTextScale);
-    const getLineWidth = (line: string) =>
-      isMonospace ? line.length * MONOSPACE_ADVANCE * fontSize : estimateTextWidth(line, fontSize);
-    return text.split('\n').every((line) => getLineWidth(line) < width - CARD_INSET);
+    return text.split('\n').every((line) => getLineWidth(line, fontSize) < width - CARD_INSET);
   }
 
   const candidates = DESCENDING_VARIANTS.slice(DESCENDING_VARIANTS.indexOf(maxVariant));

@@ -14,8 +14,8 @@ export function useRound({ kind, startNextRound }: Drill, itemKey: string) {
   const [isAssisted, setIsAssisted] = useState(false);
   const [result, setResult] = useState<DrillResult | null>(null);
 
-  /** `marks` has one entry for each field. With `fact`, a correct answer starts the next round. */
-  function submitMarks(marks: readonly boolean[], fact?: string) {
+  /** `fieldResults` has an entry per field. With `fact`, a correct answer starts the next round. */
+  function submitResults(fieldResults: readonly boolean[], fact?: string) {
     if (hasSubmittedRef.current) return;
     hasSubmittedRef.current = true;
     const durationMs = getElapsedMs();
@@ -24,8 +24,8 @@ export function useRound({ kind, startNextRound }: Drill, itemKey: string) {
       itemKey,
       isAssisted,
       durationMs,
-      correctFieldCount: countWhere(marks, Boolean),
-      fieldCount: marks.length,
+      correctFieldCount: countWhere(fieldResults, Boolean),
+      fieldCount: fieldResults.length,
     };
     recordDrillAttempt(submitted);
     if (fact !== undefined && isFullyCorrect(submitted)) startNextRound({ fact, durationMs });
@@ -36,6 +36,6 @@ export function useRound({ kind, startNextRound }: Drill, itemKey: string) {
     result,
     isSolutionShown: isAssisted || result !== null,
     showSolution: () => setIsAssisted(true),
-    submitMarks,
+    submitResults,
   };
 }

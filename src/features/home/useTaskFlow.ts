@@ -2,22 +2,16 @@ import type { ExamMode, Session, StudySession } from '../../domain/history/sessi
 import { getPlannedLabLevel } from '../../domain/plan/labLevel';
 import type { TaskKind } from '../../domain/plan/planTask';
 import type { TaskProgress } from '../../domain/plan/taskProgress';
+import { useLabFlow } from '../../flows/useLabFlow';
 import { useStudyFlow } from '../../flows/useStudyFlow';
 import { useAppNavigation } from '../../routes';
-import { useActions } from '../../state/hooks';
-import { selectLabStats, selectUnfinishedLab } from '../../state/labSelectors';
+import { selectLabStats } from '../../state/labSelectors';
 
 /** Returns a function that starts what remains of a task. */
 export function useTaskFlow(sessions: readonly Session[], startExam: (mode: ExamMode) => void) {
   const navigation = useAppNavigation();
   const { startSession } = useStudyFlow();
-  const { startLab } = useActions();
-
-  function openLab(): void {
-    const level = getPlannedLabLevel(selectLabStats(sessions));
-    const sessionId = selectUnfinishedLab(sessions)?.id ?? startLab({ level });
-    navigation.navigate('Lab', { sessionId });
-  }
+  const { resumeOrStartLab } = useLabFlow();
 
   return function startTask({ kind, remainingQuestions: questions }: TaskProgress): void {
     const startStudy = (mode: StudySession['mode']) =>
@@ -29,7 +23,7 @@ export function useTaskFlow(sessions: readonly Session[], startExam: (mode: Exam
       flashcards: () => startStudy('flashcards'),
       port: () => navigation.navigate('Drill', { kind: 'port' }),
       subnet: () => navigation.navigate('Drill', { kind: 'subnet' }),
-      lab: openLab,
+      lab: () => resumeOrStartLab({ level: getPlannedLabLevel(selectLabStats(sessions)) }),
       checkpoint: () => startExam('checkpoint'),
       simulation: () => startExam('simulation'),
     };

@@ -46,16 +46,16 @@ type CardProps = (typeof LEVELS)[number] & { tally: Tally; onPress: () => void }
 
 function LevelCard({ level, title, description, icon, tone, tally, onPress }: CardProps) {
   const { isNarrow } = useLayout();
-  const record =
+  const tallyText =
     tally.attemptCount > 0 ? ` · ${tally.correctCount} of ${tally.attemptCount} fixed` : '';
   return (
-    <Card aria-label={`Level ${level}${record}: ${title}. ${description}`} onPress={onPress}>
+    <Card aria-label={`Level ${level}${tallyText}: ${title}. ${description}`} onPress={onPress}>
       <Row>
         {!isNarrow && <IconTile icon={icon} tone={tone} size="large" />}
         <Stack gap={2} isFlexible>
           <Text variant="badge" color={tone}>
             Level {level}
-            {record}
+            {tallyText}
           </Text>
           <Text variant="subheading">{title}</Text>
           <Text variant="caption" color="textSecondary">
@@ -70,7 +70,7 @@ function LevelCard({ level, title, description, icon, tone, tally, onPress }: Ca
 
 export function LabLevelsScreen({ navigation }: RootScreenProps<'LabLevels'>) {
   const { sessions } = useFocusedHistory();
-  const { requestLab, openLab, labDialog } = useLabFlow();
+  const { requestLab, openLab, dialog } = useLabFlow();
   const unfinishedLab = selectUnfinishedLab(sessions);
   const { byLevel } = selectLabStats(sessions);
   return (
@@ -98,7 +98,7 @@ export function LabLevelsScreen({ navigation }: RootScreenProps<'LabLevels'>) {
           onPress={() => requestLab({ level: entry.level })}
         />
       ))}
-      {labDialog}
+      {dialog}
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import { isLabSession } from '../../domain/history/session';
 import { getLabItem } from '../../domain/lab/labItem';
+import { useLabFlow } from '../../flows/useLabFlow';
 import type { RootScreenProps } from '../../routes';
-import { useActions, useSession } from '../../state/hooks';
+import { useSession } from '../../state/hooks';
 import { ActiveTicket } from './ActiveTicket';
 import { ClosedTicket } from './ClosedTicket';
 
-export function LabScreen({ navigation, route }: RootScreenProps<'Lab'>) {
-  const { startLab } = useActions();
+export function LabScreen({ route }: RootScreenProps<'Lab'>) {
+  const { requestLab, dialog } = useLabFlow();
   const { sessionId, faultKind } = route.params;
   const session = useSession(sessionId, isLabSession);
   if (!session) return null;
@@ -14,9 +15,9 @@ export function LabScreen({ navigation, route }: RootScreenProps<'Lab'>) {
   if (!item.grade) return <ActiveTicket key={session.id} sessionId={session.id} item={item} />;
   const nextRequest = faultKind ? { faultKind } : { level: item.ticket.level };
   return (
-    <ClosedTicket
-      item={item}
-      onNextTicket={() => navigation.setParams({ sessionId: startLab(nextRequest) })}
-    />
+    <>
+      <ClosedTicket item={item} onNextTicket={() => requestLab(nextRequest)} />
+      {dialog}
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { PartScoreHero } from '../../components/PartScoreHero';
 import { PbqResult } from '../../components/pbq/PbqResult';
 import { formatPercent } from '../../components/stats/scoreAppearance';
 import type { PbqAnswer } from '../../domain/pbq/answer';
@@ -8,11 +9,7 @@ import { ObjectiveNotes } from '../../flows/ObjectiveNotes';
 import { useAppNavigation } from '../../routes';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { BackHeader } from '../../ui/headers';
-import { HeroCard } from '../../ui/HeroCard';
-import { ProgressRing } from '../../ui/ProgressRing';
 import { Screen } from '../../ui/Screen';
-import { Row, Stack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { useResultAnnouncement } from '../../ui/Verdict';
 
 export type Submission = { answer: PbqAnswer | null; score: PbqScore; durationMs: number };
@@ -28,33 +25,12 @@ function ScoreHero({ score, durationMs }: Submission) {
   const isPerfect = correctPartCount === partCount;
   useResultAnnouncement(isPerfect, `${correctPartCount} of ${partCount} parts correct`);
   return (
-    <HeroCard padding={16}>
-      <Row gap={16}>
-        <ProgressRing
-          percent={percent}
-          diameter={68}
-          strokeWidth={7}
-          color={isPerfect ? 'heroAccent' : 'heroWarning'}
-          trackColor="heroTrack"
-        >
-          <Text
-            variant="button"
-            weight="bold"
-            color="heroText"
-            isTabular
-          >{`${correctPartCount}/${partCount}`}</Text>
-        </ProgressRing>
-        <Stack gap={0} isFlexible>
-          <Text
-            variant="caption"
-            color="heroTextSecondary"
-          >{`${formatPercent(percent)} in ${formatDuration(durationMs)}`}</Text>
-          <Text role="heading" variant="heading" color="heroText">
-            {getHeadline(score)}
-          </Text>
-        </Stack>
-      </Row>
-    </HeroCard>
+    <PartScoreHero
+      correctPartCount={correctPartCount}
+      partCount={partCount}
+      caption={`${formatPercent(percent)} in ${formatDuration(durationMs)}`}
+      title={getHeadline(score)}
+    />
   );
 }
 

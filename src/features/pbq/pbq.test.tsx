@@ -95,12 +95,16 @@ test('an ordering task is solved by swaps, and a double press on Submit records 
   expect((await app.readStoredHistory()).drillAttempts).toHaveLength(1);
 });
 
-test('Try again clears the answer, and Next task keeps to the filtered kind', async () => {
+test('Try again clears the answer', async () => {
   await openTask('Ordering', 'Follow a request down');
 
   await swapAndSubmit();
   await pressButton('Try again');
   expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+});
+
+test('Next task respects `kindFilter`', async () => {
+  await openTask('Ordering', 'Follow a request down');
 
   await swapAndSubmit();
   await pressButton('Next task');

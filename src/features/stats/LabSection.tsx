@@ -10,7 +10,7 @@ import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 
 export function LabSection({ stats: { overall, byFaultKind } }: { stats: LabStats }) {
-  const { requestLab, labDialog } = useLabFlow();
+  const { requestLab, dialog } = useLabFlow();
   if (overall.attemptCount === 0) return null;
   const weakestFirst = sortBy([...byFaultKind], ([, tally]) => getAccuracyPercent(tally) ?? 0);
   return (
@@ -31,7 +31,7 @@ export function LabSection({ stats: { overall, byFaultKind } }: { stats: LabStat
           />
         ))}
       </Card>
-      {labDialog}
+      {dialog}
     </>
   );
 }

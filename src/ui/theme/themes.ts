@@ -7,6 +7,7 @@ export const SIZES = {
   button: 52,
   screenMargin: 16,
   cardGap: 12,
+  cardBorder: 1,
   readingWidth: 680,
   wideWidth: 1040,
 } as const;

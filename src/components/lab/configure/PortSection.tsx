@@ -3,11 +3,12 @@ import type { PortFormValues } from '../../../domain/lab/forms/portForm';
 import { listVlans } from '../../../domain/network/devices';
 import type { Network, Switch as SwitchDevice } from '../../../domain/network/network';
 import { Chip } from '../../../ui/Chip';
+import { FieldRow } from '../../../ui/FieldRow';
 import type { Segment } from '../../../ui/SegmentedControl';
 import { Row } from '../../../ui/Stack';
 import { Switch } from '../../../ui/Switch';
 import { EntryList } from './EntryList';
-import { ChoiceRow, FieldRow, LinkRows } from './fieldRows';
+import { ChoiceRow, LinkRows } from './fieldRows';
 import { summarizePort } from './summarizePort';
 import type { DeviceForm } from './useDeviceForm';
 

@@ -1,17 +1,9 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import type { LinkFormValues } from '../../../domain/lab/forms/portForm';
+import { FieldRow } from '../../../ui/FieldRow';
 import { SegmentedControl, type Segment } from '../../../ui/SegmentedControl';
-import { Stack } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
-import { SIZES } from '../../../ui/theme/themes';
-import { useLayout } from '../../../ui/useLayout';
 import { ScrollTarget } from './ScrollTarget';
 import type { DeviceForm, TextPath } from './useDeviceForm';
-
-const LABEL_WIDTH = 76;
 
 const SPEEDS: Segment<LinkFormValues['speed']>[] = [
   { value: 'auto', label: 'Auto' },
@@ -24,21 +16,6 @@ const DUPLEX_MODES: Segment<LinkFormValues['duplex']>[] = [
   { value: 'half', label: 'Half' },
   { value: 'full', label: 'Full' },
 ];
-
-/** A label beside its control, or above it on a narrow screen. */
-export function FieldRow({ label, children }: { label: string; children: ReactNode }) {
-  const { isNarrow, totalTextScale } = useLayout();
-  return (
-    <Stack gap={isNarrow ? 4 : 8} isHorizontal={!isNarrow}>
-      <View style={!isNarrow && styles.sideLabel(totalTextScale)}>
-        <Text variant="caption" weight="semibold" color="textSecondary">
-          {label}
-        </Text>
-      </View>
-      <Stack isFlexible={!isNarrow}>{children}</Stack>
-    </Stack>
-  );
-}
 
 type ChoiceRowProps<Value> = {
   label: string;
@@ -98,12 +75,3 @@ export function LinkRows({ form, path, link }: LinkRowsProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  sideLabel: (textScale: number) => ({
-    alignSelf: 'flex-start',
-    justifyContent: 'center',
-    width: LABEL_WIDTH * textScale,
-    minHeight: SIZES.touchTarget,
-  }),
-});

@@ -5,10 +5,7 @@ import type { TicketGrade } from '../../../domain/lab/gradeTicket';
 import { isSolved } from '../../../domain/lab/labItem';
 import { formatCount } from '../../../domain/text/format';
 import { formatDuration } from '../../../domain/time/format';
-import { HeroCard } from '../../../ui/HeroCard';
-import { ProgressRing } from '../../../ui/ProgressRing';
-import { Row, Stack } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
+import { PartScoreHero } from '../../PartScoreHero';
 
 type Props = { item: LabItem; grade: TicketGrade };
 
@@ -26,30 +23,12 @@ function formatTitle({ faults }: TicketGrade): string {
 }
 
 export function DebriefHero({ item, grade }: Props) {
-  const { correctCount, parts } = grade;
   return (
-    <HeroCard padding={16}>
-      <Row gap={16} accessible>
-        <ProgressRing
-          percent={(100 * correctCount) / parts.length}
-          diameter={70}
-          strokeWidth={7}
-          color={isSolved(item) ? 'heroAccent' : 'heroWarning'}
-          trackColor="heroTrack"
-        >
-          <Text variant="button" weight="bold" color="heroText" isTabular>
-            {correctCount}/{parts.length}
-          </Text>
-        </ProgressRing>
-        <Stack gap={2} isFlexible>
-          <Text variant="caption" color="heroTextSecondary">
-            {formatCaption({ item, grade })}
-          </Text>
-          <Text variant="heading" color="heroText">
-            {formatTitle(grade)}
-          </Text>
-        </Stack>
-      </Row>
-    </HeroCard>
+    <PartScoreHero
+      correctPartCount={grade.correctCount}
+      partCount={grade.parts.length}
+      caption={formatCaption({ item, grade })}
+      title={formatTitle(grade)}
+    />
   );
 }

@@ -6,7 +6,7 @@ import { Text } from '../../../ui/Text';
 import { SIZES } from '../../../ui/theme/themes';
 
 const CHIP_GAP = 8;
-/** Half of a third row shows that the chips scroll. A constant height keeps the output still. */
+/** Half of a third row shows that the chips scroll. A constant height prevents a layout shift. */
 const WRAPPED_HEIGHT = 2.5 * SIZES.touchTarget + 2 * CHIP_GAP;
 
 type Props = {

@@ -3,7 +3,7 @@ import {
   getFieldLabel,
   listShortcuts,
   splitOptions,
-  toggleOption,
+  toggleFieldOption,
   type ConfigField,
 } from '../../../domain/pbq/fields';
 import type { ConfigTask } from '../../../domain/pbq/task';
@@ -32,7 +32,7 @@ function OptionEditor({ field, form, options, isCompact }: OptionEditorProps) {
   useAnnouncement(title);
 
   function selectOption(option: string) {
-    if (isMultiple) return form.setText(field.id, toggleOption(options, text, option));
+    if (isMultiple) return form.setText(field.id, toggleFieldOption(options, text, option));
     form.setText(field.id, option);
     activateField(nextField && form.values[nextField.id] === '' ? nextField.id : null);
   }

@@ -1,30 +1,29 @@
 import { createRange } from '../../../domain/collections/arrays';
 import type { ConfigColumn, ConfigRow, ConfigTask } from '../../../domain/pbq/task';
+import { estimateTextWidth, getMonospaceWidth } from '../../../domain/text/textWidth';
+import { SIZES, themes } from '../../../ui/theme/themes';
 
 export const CELL_GAP = 4;
 export const TABLE_PADDING = 12;
 
-/** Widths in points of caption text at the default size. The proportional ones are averages. */
-const CHARACTER_WIDTHS = { monospace: 7.8, label: 8.2, option: 7.2 };
+const { caption, control } = themes.light.typeScale;
 const TEXT_FIELD_INSET = 14;
 const CHOICE_INSET = 32;
-const CARD_BORDER_WIDTH = 1;
 
-function getMaxLength(texts: readonly string[]): number {
-  return Math.max(...texts.map((text) => text.length));
+function getMaxWidth(texts: readonly string[], fontSize: number): number {
+  return Math.max(...texts.map((text) => estimateTextWidth(text, fontSize)));
 }
 
-function getMinCellWidth(row: ConfigRow, textScale: number): number {
-  if ('options' in row)
-    return getMaxLength(row.options) * CHARACTER_WIDTHS.option * textScale + CHOICE_INSET;
+function getMinCellWidth(row: ConfigRow, fontSize: number): number {
+  if ('options' in row) return getMaxWidth(row.options, fontSize) + CHOICE_INSET;
   const longestText = row.type === 'number' ? '65535' : '255.255.255.255';
-  return longestText.length * CHARACTER_WIDTHS.monospace * textScale + TEXT_FIELD_INSET;
+  return getMonospaceWidth(longestText, fontSize) + TEXT_FIELD_INSET;
 }
 
 /** Labels wrap between words, so the longest word decides. */
-function getLabelWidth(entries: readonly { label: string }[], textScale: number): number {
+function getLabelWidth(entries: readonly { label: string }[], fontSize: number): number {
   const words = entries.flatMap(({ label }) => label.split(' '));
-  return Math.ceil(Math.max(getMaxLength(words), 5) * CHARACTER_WIDTHS.label * textScale);
+  return getMaxWidth(words, fontSize);
 }
 
 /** Splits the columns into the fewest pages that fit a card of `width`. */
@@ -33,12 +32,12 @@ export function layoutTable(
   width: number,
   textScale: number,
 ): { labelWidth: number; pages: ConfigColumn[][] } {
-  const labelWidth = getLabelWidth(rows, textScale);
+  const labelWidth = getLabelWidth(rows, caption.fontSize * textScale);
   const cellWidth = Math.max(
-    getLabelWidth(columns, textScale),
-    ...rows.map((row) => getMinCellWidth(row, textScale)),
+    getLabelWidth(columns, control.fontSize * textScale),
+    ...rows.map((row) => getMinCellWidth(row, caption.fontSize * textScale)),
   );
-  const availableWidth = width - 2 * (TABLE_PADDING + CARD_BORDER_WIDTH) - labelWidth;
+  const availableWidth = width - 2 * (TABLE_PADDING + SIZES.cardBorder) - labelWidth;
   const maxPageSize = Math.max(1, Math.floor(availableWidth / (cellWidth + CELL_GAP)));
   const pageCount = Math.ceil(columns.length / maxPageSize);
   const pageSize = Math.ceil(columns.length / pageCount);

@@ -2,9 +2,9 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
+import type { Point } from '../../../domain/topology/geometry';
 import { RichText } from '../../../ui/RichText';
 import { measureView, type Bounds } from '../measureView';
-import type { Point } from './useChoiceDrag';
 
 const FRAME_WIDTH = 260;
 /** Raises the label above the finger. */

@@ -3,10 +3,10 @@ import type { ScrollView, View } from 'react-native';
 import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { MatchChoice } from '../../../domain/pbq/task';
+import type { Point } from '../../../domain/topology/geometry';
 import { useHaptics } from '../../../ui/UiProvider';
 import { measureView, measureViewport, type Bounds } from '../measureView';
 
-export type Point = { x: number; y: number };
 type DropTarget = Bounds & { slotId: string };
 
 export type DragController = {

@@ -13,7 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { stripMarkup } from '../../../domain/text/format';
 import { Icon } from '../../../ui/Icon';
 import { RichText } from '../../../ui/RichText';
-import { Text } from '../../../ui/Text';
+import { StepNumber } from '../../../ui/StepNumber';
 import { DURATIONS_MS, SIZES } from '../../../ui/theme/themes';
 import { Touchable } from '../../../ui/Touchable';
 import { useHaptics } from '../../../ui/UiProvider';
@@ -33,7 +33,7 @@ type Props = {
   onMeasure: (height: number) => void;
 };
 
-/** The grip drags at once. The rest of the row drags after a long press, so that it can scroll. */
+/** The handle drags at once. The rest of the row drags after a long press, so that it can scroll. */
 export function StepRow({
   text,
   index,
@@ -101,16 +101,12 @@ export function StepRow({
           onPress={onPress}
           style={styles.row(isSelected, isDragged)}
         >
-          <View style={styles.number(isSelected)}>
-            <Text variant="badge" color={isSelected ? 'onPrimary' : 'textSecondary'} isTabular>
-              {index + 1}
-            </Text>
-          </View>
+          <StepNumber number={index + 1} variant={isSelected ? 'selected' : 'neutral'} />
           <View style={styles.text}>
             <RichText text={text} variant="label" />
           </View>
           <GestureDetector gesture={addDragHandlers(Gesture.Pan().activeOffsetY(DRAG_OFFSETS))}>
-            <View collapsable={false} style={styles.grip}>
+            <View collapsable={false} style={styles.dragHandle}>
               <Icon icon={GripVertical} color="textSecondary" />
             </View>
           </GestureDetector>
@@ -132,16 +128,8 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: isSelected ? theme.colors.primarySubtle : theme.colors.surface,
     boxShadow: isDragged ? theme.shadows.floating : undefined,
   }),
-  number: (isSelected: boolean) => ({
-    width: 28,
-    height: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: theme.radii.pill,
-    backgroundColor: isSelected ? theme.colors.primary : theme.colors.surfaceMuted,
-  }),
   text: { flex: 1, paddingLeft: 12, paddingVertical: 8 },
-  grip: {
+  dragHandle: {
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',

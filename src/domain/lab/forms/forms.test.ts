@@ -36,7 +36,7 @@ test.each([
   expect(result).toEqual({ isValid: true, value });
 });
 
-test('addresses are normalized as people type them', () => {
+test('commas, leading zeros, full-width digits and outer spaces in addresses are normalized', () => {
   const values = { address: ' 10,0,010,11 ', mask: '/26', gateway: '１０.0.10.1', dnsServer: ' ' };
   expect(parseHostForm({ isDhcp: false, ...values })).toEqual({ isValid: true, value: HOST });
 });

@@ -14,11 +14,11 @@ import { ResultCard } from '../../../ui/ResultCard';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { useKeypadInput } from '../../../ui/useKeypadInput';
+import { useScrollTo } from '../../../ui/useScrollTo';
 import { DrillFrame, PreviousAnswerLine } from '../DrillFrame';
 import { ProblemCard } from '../ProblemCard';
 import type { Drill } from '../useDrill';
 import { useRound } from '../useRound';
-import { useScrollTo } from '../useScrollTo';
 
 type Props = {
   drill: Drill;
@@ -38,7 +38,7 @@ export function TypedPortRound({
   modeControl,
   children,
 }: Props) {
-  const { result, submitMarks } = useRound(drill, itemKey);
+  const { result, submitResults } = useRound(drill, itemKey);
   const { scrollRef, scrollToLayout } = useScrollTo();
   const [{ text, errorMessage }, setInput] = useState<{ text: string; errorMessage?: string }>({
     text: '',
@@ -52,8 +52,8 @@ export function TypedPortRound({
   function checkAnswer() {
     const grade = gradePorts(fact, text);
     if (grade === 'malformed') setInput({ text, errorMessage: INVALID_PORTS_MESSAGE });
-    else if (grade === 'correct') submitMarks([true], describePortFact(fact));
-    else submitMarks([grade === 'alternate']);
+    else if (grade === 'correct') submitResults([true], describePortFact(fact));
+    else submitResults([grade === 'alternate']);
   }
 
   return (

@@ -1,19 +1,15 @@
 import { useController, type Control } from 'react-hook-form';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import {
   gradeSubnetField,
   type SubnetAnswer,
   type SubnetFieldName,
 } from '../../../domain/drills/gradeSubnetField';
 import type { Cidr } from '../../../domain/ipv4/subnet';
+import { FieldRow } from '../../../ui/FieldRow';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { TextField, type TextFieldProps } from '../../../ui/TextField';
-import { SIZES } from '../../../ui/theme/themes';
-import { useLayout } from '../../../ui/useLayout';
 
-const LABEL_WIDTH = 80;
 const FIELD_TEXTS: Record<SubnetFieldName, { label: string; placeholder?: string }> = {
   network: { label: 'Network' },
   broadcast: { label: 'Broadcast' },
@@ -30,8 +26,6 @@ type Props = Omit<TextFieldProps, 'label'> & {
 
 /** A labelled field. Once checked, an incorrect one shows the expected value and the likely mistake. */
 export function SubnetField({ name, control, cidr, isChecked, onLayout, ...fieldProps }: Props) {
-  const { isNarrow, totalTextScale } = useLayout();
-
   function validateFormat(text: string) {
     const grade = gradeSubnetField(cidr, name, text);
     return grade.status === 'malformed' ? grade.message : true;
@@ -44,13 +38,8 @@ export function SubnetField({ name, control, cidr, isChecked, onLayout, ...field
   });
   const grade = isChecked ? gradeSubnetField(cidr, name, field.value) : undefined;
   return (
-    <Stack isHorizontal={!isNarrow} gap={isNarrow ? 2 : 8} onLayout={onLayout}>
-      <View style={!isNarrow && styles.sideLabel(totalTextScale)}>
-        <Text variant="caption" weight="semibold" color="textSecondary">
-          {FIELD_TEXTS[name].label}
-        </Text>
-      </View>
-      <Stack gap={4} isFlexible={!isNarrow}>
+    <FieldRow label={FIELD_TEXTS[name].label} onLayout={onLayout}>
+      <Stack gap={4}>
         <TextField
           {...fieldProps}
           {...FIELD_TEXTS[name]}
@@ -69,14 +58,6 @@ export function SubnetField({ name, control, cidr, isChecked, onLayout, ...field
           </Text>
         )}
       </Stack>
-    </Stack>
+    </FieldRow>
   );
 }
-
-const styles = StyleSheet.create({
-  sideLabel: (textScale: number) => ({
-    justifyContent: 'center',
-    width: LABEL_WIDTH * textScale,
-    height: SIZES.touchTarget,
-  }),
-});

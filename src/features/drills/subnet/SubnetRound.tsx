@@ -18,12 +18,12 @@ import { Keypad } from '../../../ui/Keypad';
 import { Stack } from '../../../ui/Stack';
 import { useKeypadInput } from '../../../ui/useKeypadInput';
 import { useLayout } from '../../../ui/useLayout';
+import { useScrollTo } from '../../../ui/useScrollTo';
 import { DrillFrame } from '../DrillFrame';
 import { SolutionCard } from '../SolutionCard';
 import type { Drill } from '../useDrill';
 import { useIsCompact } from '../useIsCompact';
 import { useRound } from '../useRound';
-import { useScrollTo } from '../useScrollTo';
 import { BitView } from './BitView';
 import { CidrBanner } from './CidrBanner';
 import { SubnetField } from './SubnetField';
@@ -42,7 +42,7 @@ function listShortcuts(address: Ipv4Address): string[] {
 type Props = { drill: Drill; problem: SubnetProblem; modeControl: ReactNode };
 
 export function SubnetRound({ drill, problem: { itemKey, cidr }, modeControl }: Props) {
-  const { result, isSolutionShown, showSolution, submitMarks } = useRound(drill, itemKey);
+  const { result, isSolutionShown, showSolution, submitResults } = useRound(drill, itemKey);
   const { scrollRef, scrollToOffset, scrollToLayout } = useScrollTo();
   const { isNarrow } = useLayout();
   const isCompact = useIsCompact();
@@ -80,12 +80,12 @@ export function SubnetRound({ drill, problem: { itemKey, cidr }, modeControl }: 
   }
 
   function submitAnswer(answer: SubnetAnswer) {
-    const marks = SUBNET_FIELD_NAMES.map(
+    const fieldResults = SUBNET_FIELD_NAMES.map(
       (name) => gradeSubnetField(cidr, name, answer[name]).status === 'correct',
     );
     activateField(null);
-    submitMarks(marks);
-    scrollToField(SUBNET_FIELD_NAMES[isCompact ? marks.indexOf(false) : 0] ?? 'network');
+    submitResults(fieldResults);
+    scrollToField(SUBNET_FIELD_NAMES[isCompact ? fieldResults.indexOf(false) : 0] ?? 'network');
   }
 
   const checkAnswer = () => void handleSubmit(submitAnswer, activateMalformedField)();

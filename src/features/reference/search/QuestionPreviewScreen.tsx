@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { findQuestion } from '../../../catalog/questions';
 import { AnswerFeedback } from '../../../components/question/AnswerFeedback';
 import { OptionList } from '../../../components/question/OptionList';
@@ -16,6 +16,7 @@ import { useIsQuestionWithheld } from '../../../state/useIsWithheld';
 import { Button } from '../../../ui/Button';
 import { BackHeader } from '../../../ui/headers';
 import { Screen } from '../../../ui/Screen';
+import { useScrollTo } from '../../../ui/useScrollTo';
 import { ReferenceHeader } from '../ReferenceHeader';
 
 /** A selection is marked when the key is revealed, but is not recorded as a response. */
@@ -23,8 +24,7 @@ function QuestionPreview({ question }: { question: Question }) {
   const navigation = useAppNavigation();
   const { random } = useServices();
   const { recordKeyReveal } = useActions();
-  const scrollRef = useRef<ScrollView>(null);
-  const hasScrolledRef = useRef(false);
+  const { scrollRef, scrollToLayoutOnce } = useScrollTo();
   const [itemSeed] = useState(() => drawSeed(random));
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -33,12 +33,6 @@ function QuestionPreview({ question }: { question: Question }) {
   function revealAnswer() {
     recordKeyReveal(question.id);
     setIsRevealed(true);
-  }
-
-  function scrollToFeedbackOnce({ nativeEvent }: LayoutChangeEvent) {
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
-    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
   }
 
   return (
@@ -57,7 +51,7 @@ function QuestionPreview({ question }: { question: Question }) {
     >
       <QuestionStem question={question} />
       {isRevealed ? (
-        <View onLayout={scrollToFeedbackOnce}>
+        <View onLayout={scrollToLayoutOnce}>
           <AnswerFeedback
             {...answerProps}
             references={<QuestionReferences question={question} />}

@@ -7,9 +7,9 @@ import Table from 'lucide-react-native/icons/table';
 import type { SearchEntry } from '../../../domain/reference/searchEntry';
 import type { Tone } from '../../../ui/theme/colors';
 
-type KindIdentity = { label: string; filterLabel: string; icon: LucideIcon; tone: Tone };
+type KindAppearance = { label: string; filterLabel: string; icon: LucideIcon; tone: Tone };
 
-export const ENTRY_KINDS: Record<SearchEntry['kind'], KindIdentity> = {
+export const ENTRY_KINDS: Record<SearchEntry['kind'], KindAppearance> = {
   note: { label: 'Note', filterLabel: 'Notes', icon: BookOpen, tone: 'primary' },
   sheet: { label: 'Sheet', filterLabel: 'Sheets', icon: Table, tone: 'teal' },
   glossary: { label: 'Glossary', filterLabel: 'Glossary', icon: BookA, tone: 'violet' },

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 export function useScrollTo() {
   const scrollRef = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
   const isMotionReduced = useReducedMotion();
 
   /** Not animated, because focusing a text input cancels a scroll animation. */
@@ -16,5 +17,12 @@ export function useScrollTo() {
     scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced });
   }
 
-  return { scrollRef, scrollToOffset, scrollToLayout };
+  /** Like `scrollToLayout`, but not animated, and only for the first layout event. */
+  function scrollToLayoutOnce({ nativeEvent }: LayoutChangeEvent) {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    scrollToOffset(nativeEvent.layout.y);
+  }
+
+  return { scrollRef, scrollToOffset, scrollToLayout, scrollToLayoutOnce };
 }
