@@ -11,7 +11,7 @@ import type { Timestamp } from '../time/timestamp';
 
 export type CardState = { box: number; dueAt: Timestamp; lastGrade: CardGrade };
 
-export const FIRST_BOX = 1;
+const FIRST_BOX = 1;
 const INTERVAL_DAYS_BY_BOX = [0, 1, 3, 7, 14];
 
 export function getNextBox(box: number, grade: CardGrade): number {
