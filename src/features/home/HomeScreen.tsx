@@ -3,6 +3,7 @@ import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import { examCode } from '../../catalog/blueprint';
 import { PausedExamCard } from '../../components/PausedExamCard';
+import { isLabSession } from '../../domain/history/session';
 import { formatCountdown } from '../../domain/plan/countdown';
 import { useExamFlow } from '../../flows/useExamFlow';
 import { useAppNavigation } from '../../routes';
@@ -26,7 +27,12 @@ export function HomeScreen() {
   const { sessions } = history;
   const examDate = useStoreState(({ settings }) => settings.examDate);
   const hasResults = selectProgress(sessions).statsByQuestionId.size > 0;
-  const hasPlan = hasResults || examDate !== null || selectCardStates(sessions).size > 0;
+  const hasPlan =
+    hasResults ||
+    examDate !== null ||
+    selectCardStates(sessions).size > 0 ||
+    history.drillAttempts.length > 0 ||
+    sessions.some(isLabSession);
   const unfinishedExam = selectUnfinishedExam(sessions);
   const { startExam, resumeExam, dialog } = useExamFlow(unfinishedExam);
   const openReview = () => navigation.navigate('Review');

@@ -2,7 +2,9 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { getShownQuestion, submitGuidedAnswer } from '../../../testing/answers';
+import { buildDrillAttempts } from '../../../testing/builders/drillAttempts';
 import { buildHistory, HISTORY_SIZES } from '../../../testing/builders/history';
+import { buildLabSessions } from '../../../testing/builders/labSessions';
 import {
   buildFlashcardSession,
   buildGuidedSession,
@@ -12,6 +14,7 @@ import { createFakeDatePicker } from '../../../testing/fakes/createFakeDatePicke
 import { pressButton, pressRole, renderApp, setAppState } from '../../../testing/renderApp';
 import { questions } from '../../catalog/questions';
 import type { Question } from '../../domain/content/question';
+import { createSeededRandom } from '../../domain/random/random';
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import { deviceDatePicker } from '../../services/deviceDatePicker';
 
@@ -37,6 +40,15 @@ test('a first launch has no plan', async () => {
 
   expect(screen.getByText('N10-009 practice')).toBeOnTheScreen();
   expect(screen.queryByText('Today')).toBeNull();
+});
+
+test.each([
+  ['a drill', { drillAttempts: buildDrillAttempts(1, () => TEST_NOW_MS, createSeededRandom(1)) }],
+  ['a lab', { sessions: buildLabSessions(1, () => TEST_NOW_MS - DAY_MS) }],
+])('a history of only %s has a plan', async (_, records) => {
+  await renderApp({ records });
+
+  expect(screen.getByText('Today')).toBeOnTheScreen();
 });
 
 test('with too little evidence, the hero shows accuracy and what is missing', async () => {
