@@ -14,7 +14,8 @@ import {
   type ExamMode,
   type ExamSession,
 } from '../domain/history/session';
-import { selectOpenStudySession, selectProgress, selectUnfinishedExam } from './selectors';
+import { selectExposure } from './exposureSelectors';
+import { selectOpenStudySession, selectUnfinishedExam } from './selectors';
 import { setNotice, type StoreContext } from './storeContext';
 
 export function createExamActions(context: StoreContext) {
@@ -79,7 +80,7 @@ export function createExamActions(context: StoreContext) {
         domains,
         questions: getExamCandidates(),
         questionCount: (includesPbqs ? PBQ_SIMULATION : EXAM_FORMATS[mode]).questionCount,
-        progress: selectProgress(history.sessions),
+        exposure: selectExposure(history),
         random: services.random,
       });
       const items = [...taskItems, ...draw.questions.map(createQuestionItem)];

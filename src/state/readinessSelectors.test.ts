@@ -102,3 +102,28 @@ describe.each([15, 30, 90] as const)(
     });
   },
 );
+
+test.each([30, 60, 120] as const)(
+  'after 12 weeks at %d minutes, each of the last 3 simulations has 90 unseen questions',
+  (dailyMinuteCount) => {
+    const random = createSeededRandom(dailyMinuteCount);
+    const settings = { examDate: '2027-01-04', dailyMinuteCount };
+    let history: History = EMPTY_HISTORY;
+    for (const dayIndex of createRange(84)) {
+      let nowMs = addDays(FIRST_DAY, dayIndex).getTime();
+      for (const task of getRows(selectTodayPlan(history, settings, nowMs))) {
+        history = completeTask(history, task, nowMs, random);
+        nowMs += sumMinutes([task]) * 60_000;
+      }
+    }
+
+    const seenIds = new Set<string>();
+    const unseenCounts = history.sessions.flatMap(({ mode, items }) => {
+      const earlierCount = seenIds.size;
+      for (const item of items) if ('questionId' in item) seenIds.add(item.questionId);
+      return mode === 'simulation' ? seenIds.size - earlierCount : [];
+    });
+    expect(unseenCounts).toEqual([90, 90, 90]);
+    expect(history.sessions.filter(({ mode }) => mode === 'checkpoint')).toHaveLength(9);
+  },
+);

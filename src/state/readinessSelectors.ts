@@ -4,12 +4,12 @@ import { questions } from '../catalog/questions';
 import type { History } from '../domain/history/history';
 import { createDailyPlan, type DailyPlan, type PlanInput } from '../domain/plan/dailyPlan';
 import { deriveDayActivity, getTaskProgress } from '../domain/plan/taskProgress';
-import { deriveRevealTimes, findFreshAnswers } from '../domain/readiness/freshAnswers';
+import { findFreshAnswers } from '../domain/readiness/freshAnswers';
 import { assessReadiness, type Readiness } from '../domain/readiness/readiness';
-import { deriveResultLog, mergeResultLogs } from '../domain/stats/resultLog';
-import { createDependencyCache, memoizeByPrefix } from './memoize';
+import { isUnseen } from '../domain/stats/exposure';
+import { selectExposure } from './exposureSelectors';
+import { createDependencyCache } from './memoize';
 
-const selectResultLog = memoizeByPrefix(deriveResultLog, mergeResultLogs);
 const getCachedPlan = createDependencyCache<DailyPlan>();
 
 export type TodayPlan = ReturnType<typeof selectTodayPlan>;
@@ -18,12 +18,9 @@ export function selectReadiness(
   { sessions, keyReveals }: Pick<History, 'sessions' | 'keyReveals'>,
   nowMs: number,
 ): Readiness {
-  const resultLog = selectResultLog(sessions);
-  const revealTimes = deriveRevealTimes(sessions, keyReveals);
-  const freshAnswers = findFreshAnswers(resultLog, revealTimes);
-  const freshQuestions = questions.filter(
-    ({ id }) => !revealTimes.has(id) && !resultLog.get(id)?.some(({ item }) => item.response),
-  );
+  const exposure = selectExposure({ sessions, keyReveals });
+  const freshAnswers = findFreshAnswers(exposure.resultLog, exposure.revealTimes);
+  const freshQuestions = questions.filter(({ id }) => isUnseen(exposure, id));
   return assessReadiness({ freshAnswers, freshQuestions, domains, nowMs });
 }
 
@@ -36,24 +33,14 @@ export function selectTodayPlan(
   settings: PlanInput['settings'],
   nowMs: number,
 ) {
-  const resultLog = selectResultLog(sessions);
+  const { resultLog, revealTimes } = selectExposure({ sessions, keyReveals });
   const dayStartAt = startOfDay(nowMs).toISOString();
   // The plan reads nothing from the sessions that started today.
   const earlierSessions = sessions.filter(({ startedAt }) => startedAt < dayStartAt);
   const plan = getCachedPlan(
     [dayStartAt, settings.examDate, settings.dailyMinuteCount, keyReveals, ...earlierSessions],
-    () => {
-      const revealTimes = deriveRevealTimes(sessions, keyReveals);
-      return createDailyPlan({
-        domains,
-        questions,
-        sessions,
-        resultLog,
-        revealTimes,
-        settings,
-        nowMs,
-      });
-    },
+    () =>
+      createDailyPlan({ domains, questions, sessions, resultLog, revealTimes, settings, nowMs }),
   );
   const activity = deriveDayActivity({ sessions, drillAttempts, resultLog, nowMs });
   return {

@@ -80,8 +80,3 @@ export function selectAvailableQuestions(
   const withheldIds = selectWithheldQuestionIds(sessions);
   return candidates.filter(({ id }) => !withheldIds.has(id));
 }
-
-export function selectSeenPercent(sessions: Sessions): number {
-  const seenQuestions = findQuestions([...selectProgress(sessions).seenQuestionIds]);
-  return (100 * seenQuestions.length) / questions.length;
-}

@@ -21,6 +21,7 @@ import {
   revealCard,
   type GuidedAnswer,
 } from '../domain/study/studySession';
+import { selectExposure } from './exposureSelectors';
 import { selectAvailableQuestions, selectCardStates, selectProgress } from './selectors';
 import { setNotice, type StoreContext } from './storeContext';
 
@@ -36,12 +37,14 @@ export function createStudyActions(context: StoreContext) {
   const { getNowMs, random } = context.services;
 
   function orderQuestions(request: StudyRequest): Question[] {
-    const { sessions } = store.getState().history;
+    const { sessions, keyReveals } = store.getState().history;
     if ('questions' in request) return selectAvailableQuestions(sessions, request.questions);
     const available = selectAvailableQuestions(sessions);
     const candidates = filterQuestions(available, request.scope, request.isHardOnly);
+    if (request.mode === 'guided') {
+      return orderGuidedQuestions(candidates, selectExposure({ sessions, keyReveals }), random);
+    }
     const progress = selectProgress(sessions);
-    if (request.mode === 'guided') return orderGuidedQuestions(candidates, progress, random);
     const cardStates = selectCardStates(sessions);
     return orderCards(candidates, { cardStates, progress, nowMs: getNowMs(), random });
   }

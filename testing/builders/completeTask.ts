@@ -9,7 +9,7 @@ import { generateTicket } from '../../src/domain/lab/generateTicket';
 import { createLabItem, scoreLabItem } from '../../src/domain/lab/labItem';
 import type { PlanTask } from '../../src/domain/plan/planTask';
 import { drawElement, type Random } from '../../src/domain/random/random';
-import { deriveQuestionProgress } from '../../src/domain/stats/questionProgress';
+import { selectExposure } from '../../src/state/exposureSelectors';
 import { buildDrillAttempts } from './drillAttempts';
 import {
   buildFlashcardSession,
@@ -45,14 +45,13 @@ export function completeTask(
     }
     case 'checkpoint':
     case 'simulation': {
-      const progress = deriveQuestionProgress(history.sessions);
       const { questionCount } = EXAM_FORMATS[kind];
       const draw = drawExamQuestions({
         mode: kind,
         domains,
         questions,
         questionCount,
-        progress,
+        exposure: selectExposure(history),
         random,
       });
       return appendSession(buildScoredExam(drawAnswers(draw), startMs, kind));

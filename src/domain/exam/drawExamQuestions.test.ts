@@ -4,7 +4,7 @@ import { buildGuidedSession } from '../../../testing/builders/sessions';
 import { countWhere } from '../collections/arrays';
 import { isHardQuestion } from '../content/question';
 import { createSeededRandom } from '../random/random';
-import { deriveQuestionProgress } from '../stats/questionProgress';
+import { deriveResultLog } from '../stats/resultLog';
 import { drawExamQuestions } from './drawExamQuestions';
 
 const DOMAINS = [
@@ -22,7 +22,7 @@ function drawTwenty({ questions = BANK, sessions = [], seed = 1, mode = 'checkpo
     domains: DOMAINS,
     questions,
     questionCount: 20,
-    progress: deriveQuestionProgress(sessions),
+    exposure: { resultLog: deriveResultLog(sessions), revealTimes: new Map() },
     random: createSeededRandom(seed),
   });
 }
@@ -49,14 +49,26 @@ test('domains are interleaved', () => {
   assertForEveryDraw((drawn) => expect(countWhere(drawn.slice(0, 10), isInFirstDomain)).toBe(5));
 });
 
-test('unseen and missed questions are drawn before the rest', () => {
-  const answers = FIRST_DOMAIN.slice(5).map((question, index) => ({
-    question,
-    isCorrect: index >= 5,
-  }));
-  const { questions } = drawTwenty({ sessions: [buildGuidedSession(answers)] });
-  expect(new Set(questions.filter(isInFirstDomain))).toEqual(new Set(FIRST_DOMAIN.slice(0, 10)));
-});
+test.each([
+  [0, 5],
+  [3, 2],
+  [5, 0],
+])(
+  'a checkpoint takes 5 misses, the %d unseen questions beyond the reserve and %d others',
+  (surplusCount, expectedSeenCount) => {
+    const reserveCount = 3 * 45;
+    const unseen = buildQuestions(reserveCount + surplusCount, 'unseen', { objectiveId: '1.1' });
+    const answers = FIRST_DOMAIN.map((question, index) => ({ question, isCorrect: index >= 5 }));
+    const draw = drawTwenty({
+      questions: [...BANK, ...unseen],
+      sessions: [buildGuidedSession(answers)],
+    });
+    const drawnCounts = [FIRST_DOMAIN.slice(0, 5), unseen, FIRST_DOMAIN.slice(5)].map((group) =>
+      countWhere(draw.questions, (question) => group.includes(question)),
+    );
+    expect(drawnCounts).toEqual([5, surplusCount, expectedSeenCount]);
+  },
+);
 
 test("other domains fill a domain's shortfall, which is reported", () => {
   const draw = drawTwenty({ questions: [...FIRST_DOMAIN.slice(0, 7), ...SECOND_DOMAIN] });

@@ -2,8 +2,9 @@ import { countWhere, getElement, replaceElement, sortBy } from '../collections/a
 import { getDomainId, type Domain } from '../content/blueprint';
 import { isHardQuestion, type Question } from '../content/question';
 import type { ExamMode } from '../history/session';
+import { takeReserve } from '../plan/reserve';
 import { shuffleElements, type Random } from '../random/random';
-import { getFamiliarity, type QuestionProgress } from '../stats/questionProgress';
+import { getQuestionStatus, isUnseen, type Exposure } from '../stats/exposure';
 import { interleaveDomains } from '../study/selectQuestions';
 import { allocateByWeight } from './allocation';
 
@@ -14,13 +15,14 @@ const DRAW_RANKS = {
   checkpoint: { unseen: 0, missed: 0, seen: 1 },
   simulation: { unseen: 0, missed: 1, seen: 2 },
 };
+const RESERVE_RANK = 3;
 
 type DrawInput = {
   mode: ExamMode;
   domains: readonly Pick<Domain, 'id' | 'weightPercent'>[];
   questions: readonly Question[];
   questionCount: number;
-  progress: QuestionProgress;
+  exposure: Exposure;
   random: Random;
 };
 
@@ -43,19 +45,25 @@ function meetDemandingQuota(drawn: Question[], undrawn: readonly Question[]): Qu
   return result;
 }
 
-/** Draws by domain weight, from unseen and missed questions first. */
-export function drawExamQuestions({
-  mode,
-  domains,
-  questions,
-  questionCount,
-  progress,
-  random,
-}: DrawInput): { questions: Question[]; shortfallCount: number } {
-  const candidates = sortBy(
-    shuffleElements(questions, random),
-    ({ id }) => DRAW_RANKS[mode][getFamiliarity(progress, id)],
+/** Most preferred first. A checkpoint takes the reserve of the last simulations last. */
+function rankCandidates({ mode, domains, questions, exposure, random }: DrawInput): Question[] {
+  const shuffled = shuffleElements(questions, random);
+  const unseenQuestions = shuffled.filter(({ id }) => isUnseen(exposure, id));
+  const reserve = new Set(mode === 'checkpoint' ? takeReserve(unseenQuestions, domains) : []);
+  return sortBy(shuffled, (question) =>
+    reserve.has(question)
+      ? RESERVE_RANK
+      : DRAW_RANKS[mode][getQuestionStatus(exposure, question.id)],
   );
+}
+
+/** Draws by domain weight, from unseen and missed questions first. */
+export function drawExamQuestions(input: DrawInput): {
+  questions: Question[];
+  shortfallCount: number;
+} {
+  const { domains, questionCount, random } = input;
+  const candidates = rankCandidates(input);
   const weights = domains.map((domain) => domain.weightPercent);
   const counts = allocateByWeight(weights, questionCount);
   const allocated = domains.flatMap((domain, index) =>

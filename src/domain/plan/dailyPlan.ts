@@ -1,6 +1,7 @@
 import { countWhere, getElement } from '../collections/arrays';
 import type { Domain } from '../content/blueprint';
 import type { Question } from '../content/question';
+import { EXAM_FORMATS } from '../exam/examFormats';
 import type { Settings } from '../settings/settings';
 import { countDaysUntil, getDayNumber } from '../time/calendarDate';
 import { takeDaySnapshot, type DaySnapshot, type SnapshotInput } from './daySnapshot';
@@ -83,9 +84,13 @@ export function createDailyPlan(input: PlanInput): DailyPlan {
   const daysLeft = getDaysLeft(input);
   const isExamDay = daysLeft === 0;
   const minuteCount = isExamDay ? EXAM_DAY_MINUTE_COUNT : input.settings.dailyMinuteCount;
-  const newQuestions = isExamDay ? [] : rankNewQuestions(snapshot, input.domains);
+  const surplusQuestions = isExamDay ? [] : rankNewQuestions(snapshot, input.domains);
 
-  const dueExam = findDueExam(snapshot, daysLeft, newQuestions.length > 0);
+  const dueExam = findDueExam(snapshot, daysLeft, surplusQuestions.length > 0);
+  const newQuestions =
+    dueExam?.mode === 'checkpoint'
+      ? rankNewQuestions(snapshot, input.domains, EXAM_FORMATS.checkpoint.questionCount)
+      : surplusQuestions;
   const examTask = dueExam && createTask(dueExam.mode);
   const isExamIncluded =
     dueExam &&

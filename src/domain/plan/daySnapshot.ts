@@ -3,15 +3,14 @@ import type { Question } from '../content/question';
 import { isScoredExam, type ScoredExam } from '../exam/scoring';
 import { deriveCardStates, getDueQuestions } from '../flashcards/schedule';
 import { isExamSession, isFlashcardSession, isUnfinished, type Session } from '../history/session';
-import type { QuestionResult, ResultLog } from '../stats/resultLog';
+import { isUnseen, type Exposure } from '../stats/exposure';
+import type { QuestionResult } from '../stats/resultLog';
 import { getDayNumber } from '../time/calendarDate';
 import type { Timestamp } from '../time/timestamp';
 
-export type SnapshotInput = {
+export type SnapshotInput = Exposure & {
   questions: readonly Question[];
   sessions: readonly Session[];
-  resultLog: ResultLog;
-  revealTimes: ReadonlyMap<string, Timestamp>;
   nowMs: number;
 };
 
@@ -58,19 +57,18 @@ function getEarlierResults(results: readonly QuestionResult[], dayStartAt: Times
 }
 
 export function takeDaySnapshot(input: SnapshotInput): DaySnapshot {
-  const { resultLog, revealTimes, nowMs } = input;
+  const { resultLog, nowMs } = input;
   const dayStartAt = startOfDay(nowMs).toISOString();
   const sessions = input.sessions.filter(({ startedAt }) => startedAt < dayStartAt);
   const withheldIds = findWithheldIds(sessions, dayStartAt);
   const questions = input.questions.filter(({ id }) => !withheldIds.has(id));
   return {
     dayNumber: getDayNumber(nowMs),
-    records: questions.map((question) => {
-      const results = getEarlierResults(resultLog.get(question.id) ?? [], dayStartAt);
-      const revealedAt = revealTimes.get(question.id);
-      const wasRevealed = revealedAt !== undefined && revealedAt < dayStartAt;
-      return { question, results, isUnseen: results.length === 0 && !wasRevealed };
-    }),
+    records: questions.map((question) => ({
+      question,
+      results: getEarlierResults(resultLog.get(question.id) ?? [], dayStartAt),
+      isUnseen: isUnseen(input, question.id, dayStartAt),
+    })),
     dueCards: getDueQuestions(questions, deriveEarlierCardStates(sessions, dayStartAt), nowMs),
     scoredExams: sessions.filter(isScoredExam).filter((exam) => exam.submittedAt < dayStartAt),
     firstSessionAt: sessions[0]?.startedAt,

@@ -13,7 +13,6 @@ export type QuestionStat = Tally & {
 
 export type QuestionProgress = {
   statsByQuestionId: Map<string, QuestionStat>;
-  seenQuestionIds: Set<string>;
   /** Accuracy by the confidence that the user picked. Default confidence is left out. */
   calibration: Record<Confidence, Tally>;
 };
@@ -47,12 +46,10 @@ function addScoredItem(progress: QuestionProgress, item: QuestionItem, scoredAt:
 export function deriveQuestionProgress(sessions: readonly Session[]): QuestionProgress {
   const progress: QuestionProgress = {
     statsByQuestionId: new Map(),
-    seenQuestionIds: new Set(),
     calibration: { low: createTally(), medium: createTally(), high: createTally() },
   };
   for (const session of sessions.filter(isCountedSession)) {
     for (const item of session.items) {
-      if ('questionId' in item && item.wasShown) progress.seenQuestionIds.add(item.questionId);
       if (item.kind === 'question' && item.isCorrect !== null) {
         addScoredItem(progress, item, getScoredAt(item, session));
       }
@@ -80,16 +77,6 @@ export function mergeQuestionProgress(
     sumTallies([earlier.calibration[level], later.calibration[level]]);
   return {
     statsByQuestionId,
-    seenQuestionIds: new Set([...earlier.seenQuestionIds, ...later.seenQuestionIds]),
     calibration: { low: sumLevel('low'), medium: sumLevel('medium'), high: sumLevel('high') },
   };
-}
-
-export function getFamiliarity(
-  progress: QuestionProgress,
-  questionId: string,
-): 'unseen' | 'missed' | 'seen' {
-  if (!progress.seenQuestionIds.has(questionId)) return 'unseen';
-  const stat = progress.statsByQuestionId.get(questionId);
-  return stat?.lastItem.isCorrect === false ? 'missed' : 'seen';
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { buildQuestions } from '../../../testing/builders/questions';
 import { buildGuidedSession } from '../../../testing/builders/sessions';
 import { createSeededRandom } from '../random/random';
-import { deriveQuestionProgress } from '../stats/questionProgress';
+import { deriveResultLog } from '../stats/resultLog';
 import { interleaveDomains, orderGuidedQuestions } from './selectQuestions';
 
 test('unseen questions come first, then missed ones, then the rest', () => {
@@ -11,8 +11,8 @@ test('unseen questions come first, then missed ones, then the rest', () => {
     { question: known, isCorrect: true },
     { question: missed, isCorrect: false },
   ]);
-  const progress = deriveQuestionProgress([session]);
-  expect(orderGuidedQuestions([known, missed, unseen], progress, createSeededRandom(1))).toEqual([
+  const exposure = { resultLog: deriveResultLog([session]), revealTimes: new Map() };
+  expect(orderGuidedQuestions([known, missed, unseen], exposure, createSeededRandom(1))).toEqual([
     unseen,
     missed,
     known,

@@ -2,7 +2,7 @@ import { groupBy, sortBy } from '../collections/arrays';
 import { getDomainId } from '../content/blueprint';
 import type { Question } from '../content/question';
 import { shuffleElements, type Random } from '../random/random';
-import { getFamiliarity, type QuestionProgress } from '../stats/questionProgress';
+import { getQuestionStatus, type Exposure } from '../stats/exposure';
 
 /** Shuffles so that every prefix of the result holds each domain in proportion to its size. */
 export function interleaveDomains(questions: readonly Question[], random: Random): Question[] {
@@ -19,11 +19,11 @@ export function interleaveDomains(questions: readonly Question[], random: Random
 /** Orders unseen questions first, then missed ones, then the rest. */
 export function orderGuidedQuestions(
   questions: readonly Question[],
-  progress: QuestionProgress,
+  exposure: Exposure,
   random: Random,
 ): Question[] {
-  const groups = groupBy(questions, ({ id }) => getFamiliarity(progress, id));
-  return (['unseen', 'missed', 'seen'] as const).flatMap((familiarity) =>
-    interleaveDomains(groups.get(familiarity) ?? [], random),
+  const groups = groupBy(questions, ({ id }) => getQuestionStatus(exposure, id));
+  return (['unseen', 'missed', 'seen'] as const).flatMap((status) =>
+    interleaveDomains(groups.get(status) ?? [], random),
   );
 }

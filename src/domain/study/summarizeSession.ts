@@ -1,5 +1,6 @@
 import { countWhere, sortBy, sumBy } from '../collections/arrays';
 import type { GuidedSession } from '../history/session';
+import { isUnseen, type Exposure } from '../stats/exposure';
 import type { QuestionProgress } from '../stats/questionProgress';
 import { getAccuracyPercent, MIN_ATTEMPT_COUNT, sumTallies, type Tally } from '../stats/tally';
 
@@ -25,15 +26,16 @@ function findLargestChange(
   return sortBy(changes, (change) => Math.abs(change.afterPercent - change.beforePercent)).at(-1);
 }
 
-/** `earlierProgress` and `earlierTallies`, by objective id, leave out `session`. */
+/** The `earlier` arguments leave out `session`. `earlierTallies` is indexed by objective id. */
 export function summarizeSession(
   session: GuidedSession,
   earlierProgress: QuestionProgress,
+  earlierExposure: Exposure,
   earlierTallies: ReadonlyMap<string, Tally>,
 ) {
   const answeredItems = session.items.filter((item) => item.response);
   const correctItems = answeredItems.filter((item) => item.isCorrect);
-  const { statsByQuestionId, seenQuestionIds } = earlierProgress;
+  const { statsByQuestionId } = earlierProgress;
   return {
     answeredCount: answeredItems.length,
     correctCount: correctItems.length,
@@ -42,7 +44,9 @@ export function summarizeSession(
       correctItems,
       (item) => statsByQuestionId.get(item.questionId)?.lastItem.isCorrect === false,
     ),
-    newQuestionCount: countWhere(answeredItems, (item) => !seenQuestionIds.has(item.questionId)),
+    newQuestionCount: countWhere(answeredItems, (item) =>
+      isUnseen(earlierExposure, item.questionId),
+    ),
     largestChange: findLargestChange(session, earlierTallies),
   };
 }

@@ -3,9 +3,9 @@ import type { History } from '../../domain/history/history';
 import type { ExamMode } from '../../domain/history/session';
 import { countDaysUntil } from '../../domain/time/calendarDate';
 import { useAppNavigation } from '../../routes';
+import { selectSeenPercent } from '../../state/exposureSelectors';
 import { useStoreState } from '../../state/hooks';
 import { selectTodayPlan } from '../../state/readinessSelectors';
-import { selectSeenPercent } from '../../state/selectors';
 import { ListCard } from '../../ui/ListCard';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { BankProgress } from './BankProgress';
@@ -49,7 +49,7 @@ export function TodaySection({
         {plan.extraExam && (
           <TaskRow task={plan.extraExam} note="On top of your daily time" onStart={startTask} />
         )}
-        <BankProgress plan={plan} seenPercent={selectSeenPercent(sessions)} />
+        <BankProgress plan={plan} seenPercent={selectSeenPercent({ sessions, keyReveals })} />
       </ListCard>
     </>
   );

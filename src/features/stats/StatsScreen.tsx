@@ -3,14 +3,10 @@ import { formatPercent } from '../../components/stats/scoreAppearance';
 import { getAccuracyPercent } from '../../domain/stats/tally';
 import { formatInteger } from '../../domain/text/format';
 import { useStudyFlow } from '../../flows/useStudyFlow';
+import { selectSeenPercent } from '../../state/exposureSelectors';
 import { useFocusedHistory } from '../../state/hooks';
 import { selectLabStats } from '../../state/labSelectors';
-import {
-  selectAccuracy,
-  selectProgress,
-  selectScoredExams,
-  selectSeenPercent,
-} from '../../state/selectors';
+import { selectAccuracy, selectProgress, selectScoredExams } from '../../state/selectors';
 import { Card } from '../../ui/Card';
 import { Columns } from '../../ui/Columns';
 import { EmptyState } from '../../ui/EmptyState';
@@ -25,11 +21,12 @@ import { LabSection } from './LabSection';
 import { StudyNextSection } from './StudyNextSection';
 
 export function StatsScreen() {
-  const { sessions, drillAttempts, nowMs } = useFocusedHistory();
+  const { sessions, keyReveals, drillAttempts, nowMs } = useFocusedHistory();
   const { startPractice } = useStudyFlow();
   const accuracy = selectAccuracy(sessions);
   const exams = selectScoredExams(sessions);
   const labStats = selectLabStats(sessions);
+  const seenPercent = selectSeenPercent({ sessions, keyReveals });
   const hasHistory =
     accuracy.overall.attemptCount +
       exams.length +
@@ -51,7 +48,7 @@ export function StatsScreen() {
                       label: 'Accuracy',
                       value: formatPercent(getAccuracyPercent(accuracy.overall)),
                     },
-                    { label: 'Bank seen', value: `${Math.floor(selectSeenPercent(sessions))}%` },
+                    { label: 'Bank seen', value: `${Math.floor(seenPercent)}%` },
                   ]}
                 />
               </Card>

@@ -4,11 +4,13 @@ import { findQuestions } from '../../../catalog/questions';
 import { CONFIDENCE_LABELS } from '../../../components/question/ConfidenceSelector';
 import { ItemResultRow } from '../../../components/ItemResultRow';
 import { formatPercent } from '../../../components/stats/scoreAppearance';
-import type { GuidedSession, Session } from '../../../domain/history/session';
+import type { History } from '../../../domain/history/history';
+import type { GuidedSession } from '../../../domain/history/session';
 import { summarizeSession, type ObjectiveChange } from '../../../domain/study/summarizeSession';
 import { formatDuration } from '../../../domain/time/format';
 import { useStudyFlow } from '../../../flows/useStudyFlow';
 import { useAppNavigation } from '../../../routes';
+import { selectExposure } from '../../../state/exposureSelectors';
 import { useFocusedHistory } from '../../../state/hooks';
 import { selectAccuracy, selectProgress } from '../../../state/selectors';
 import { Card } from '../../../ui/Card';
@@ -17,11 +19,12 @@ import { Metrics } from '../../../ui/Metrics';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { SummaryLayout } from '../SummaryLayout';
 
-function getSummary(session: GuidedSession, sessions: readonly Session[]) {
+function getSummary(session: GuidedSession, { sessions, keyReveals }: History) {
   const otherSessions = sessions.filter(({ id }) => id !== session.id);
   return summarizeSession(
     session,
     selectProgress(otherSessions),
+    selectExposure({ sessions: otherSessions, keyReveals }),
     selectAccuracy(otherSessions).byObjectiveId,
   );
 }
@@ -34,9 +37,9 @@ function describeSession(change: ObjectiveChange | undefined, missedCount: numbe
 
 export function GuidedSummary({ session }: { session: GuidedSession }) {
   const navigation = useAppNavigation();
-  const { sessions } = useFocusedHistory();
+  const history = useFocusedHistory();
   const { startReview } = useStudyFlow();
-  const [summary] = useState(() => getSummary(session, sessions));
+  const [summary] = useState(() => getSummary(session, history));
 
   const allRows = session.items.map((item, itemIndex) => ({ item, itemIndex }));
   const missedRows = allRows.filter(({ item }) => item.isCorrect === false);
