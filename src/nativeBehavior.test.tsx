@@ -2,10 +2,19 @@ import { act, fireEvent, render, renderHook, screen } from '@testing-library/rea
 import type { ReactNode, Ref } from 'react';
 import { AccessibilityInfo, Dimensions, Platform, type TextInput } from 'react-native';
 import { buildOpenLab } from '../testing/builders/labSessions';
+import { buildActiveExam } from '../testing/builders/sessions';
 import { createTitlePattern } from '../testing/labSteps';
-import { openTab, pressButton, pressRole, pressSystemBack, renderApp } from '../testing/renderApp';
+import {
+  openTab,
+  pressButton,
+  pressRole,
+  pressSystemBack,
+  renderApp,
+  setAppState,
+} from '../testing/renderApp';
 import { getElement } from './domain/collections/arrays';
 import { generateTicketOfKind } from './domain/lab/generateTicket';
+import { createLabItem } from './domain/lab/labItem';
 import { createSeededRandom } from './domain/random/random';
 import { stripMarkup } from './domain/text/format';
 import { Spinner } from './ui/Spinner';
@@ -87,6 +96,20 @@ if (Platform.OS === 'android') {
 
     await pressSystemBack();
     expect(screen.getByText('Submit fix')).toBeOnTheScreen();
+  });
+
+  test('back leaves a paused exam whose hidden lab has an open keypad', async () => {
+    const ticket = generateTicketOfKind('wrongGateway', createSeededRandom(1));
+    const exam = { ...buildActiveExam([]), items: [createLabItem(ticket)] };
+    await renderApp({ records: { sessions: [exam] } });
+    await pressButton('Resume');
+    await pressButton(createTitlePattern(getElement(ticket.faults, 0).deviceId));
+    await pressButton('Configure');
+    fireEvent(screen.getByLabelText('Gateway'), 'focus');
+    await setAppState('background');
+
+    await pressSystemBack();
+    expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
   });
 }
 

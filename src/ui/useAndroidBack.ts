@@ -1,15 +1,17 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useIsHidden } from './Hideable';
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
 export function useAndroidBack(onBack: () => void, isEnabled = true): void {
   const handleBack = useEffectEvent(onBack);
+  const isHidden = useIsHidden();
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') return;
+    if (!isEnabled || isHidden || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isEnabled, isHidden]);
 }
