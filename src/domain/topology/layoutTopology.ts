@@ -5,6 +5,7 @@ import {
   centerBox,
   clampBox,
   getBoundingBox,
+  isOverlapping,
   type Box,
   type Point,
   type Segment,
@@ -21,6 +22,9 @@ import type { Topology, TopologyLink, TopologyNode } from './topology';
 
 const CANVAS_PADDING = 12;
 const ZONE_PADDING = 6;
+const ZONE_LABEL_OFFSET = 10;
+/** A label within this distance of another node in its row appears to name either node. */
+const NEIGHBOR_CLEARANCE = 12;
 const MAX_COLUMN_PITCH = 130;
 const ROW_PITCHES = [76, 92, 108, 124, 144, 168];
 
@@ -46,15 +50,16 @@ function getNodeCenters({ nodes }: Topology, width: number, rowPitch: number): M
   );
 }
 
-function layoutZone(label: string, memberBoxes: readonly Box[], width: number) {
-  const members = getBoundingBox(memberBoxes, 0);
-  const labelCenter = { x: members.left + members.width / 2, y: members.top + members.height + 10 };
-  const labelSize = {
+/** The label goes below the members, or above them if that crosses fewer links. */
+function getZoneLabelCandidates(label: string, members: Box, width: number): Box[] {
+  const x = members.left + members.width / 2;
+  const size = {
     width: estimateTextWidth(label, LABEL_FONT_SIZES.zone),
     height: LABEL_LINE_HEIGHT,
   };
-  const labelBox = clampBox(centerBox(labelCenter, labelSize), ZONE_PADDING, width - ZONE_PADDING);
-  return { labelBox, box: getBoundingBox([members, labelBox], ZONE_PADDING) };
+  return [members.top + members.height + ZONE_LABEL_OFFSET, members.top - ZONE_LABEL_OFFSET].map(
+    (y) => clampBox(centerBox({ x, y }, size), ZONE_PADDING, width - ZONE_PADDING),
+  );
 }
 
 function layoutAtRowPitch(topology: Topology, width: number, rowPitch: number): TopologyLayout {
@@ -79,17 +84,27 @@ function layoutAtRowPitch(topology: Topology, width: number, rowPitch: number): 
     return box;
   }
 
+  function placeNodeLabel(node: TopologyNode): Box {
+    const neighborBoxes = topology.nodes
+      .filter((other) => other !== node && other.row === node.row)
+      .map((other) => getBoundingBox([getNodeBox(other)], NEIGHBOR_CLEARANCE));
+    const isAmbiguous = (box: Box) => neighborBoxes.some((other) => isOverlapping(box, other));
+    const candidates = getNodeLabelCandidates(node, getCenter(node.id), width);
+    return placeLabel(sortBy(candidates, (box) => Number(isAmbiguous(box))));
+  }
+
   const nodes = topology.nodes.map((node) => ({
     node,
     box: getNodeBox(node),
-    labelBox: placeLabel(getNodeLabelCandidates(node, getCenter(node.id), width)),
+    labelBox: placeNodeLabel(node),
   }));
   const zones = (topology.zones ?? []).map((zone) => {
     const members = nodes.filter(({ node }) => zone.nodeIds.includes(node.id));
     const memberBoxes = members.flatMap(({ box, labelBox }) => [box, labelBox]);
-    return { ...zone, ...layoutZone(zone.label, memberBoxes, width) };
+    const bounds = getBoundingBox(memberBoxes, 0);
+    const labelBox = placeLabel(getZoneLabelCandidates(zone.label, bounds, width));
+    return { ...zone, labelBox, box: getBoundingBox([bounds, labelBox], ZONE_PADDING) };
   });
-  occupiedBoxes.push(...zones.map(({ labelBox }) => labelBox));
   const linkLabels = links.flatMap(({ link, segment }) =>
     getLinkLabelCandidates(link, segment).map(({ text, candidates }) => ({
       text,
