@@ -112,3 +112,16 @@ describe('an ACL with its deny rule first', () => {
     ]);
   });
 });
+
+test('an earned part for related problems names them', () => {
+  const ticket = {
+    network: buildNetwork({ server: { dnsRecords: [{ name: NAME, address: '10.0.20.6' }] } }),
+    faults: [{ kind: 'wrongDnsRecord' as const, requirementIndex: 0 }],
+    requirements: REQUIREMENTS,
+  };
+  expect(gradeTicket(ticket, buildNetwork()).parts).toContainEqual({
+    label: 'Related problems are fixed too',
+    isCorrect: true,
+    details: [`PC2 can open ${NAME}`],
+  });
+});

@@ -10,10 +10,12 @@ import {
 } from './requirement';
 import { faultKindSchema, type Fault, type Ticket } from './ticket';
 
+const WITHHELD_DETAIL = 'Counts once something is fixed';
+
 const partSchema = z.strictObject({
   label: z.string(),
   isCorrect: z.boolean(),
-  /** Why a part that covers several requirements is incorrect. */
+  /** The unmet requirements of a group, the repaired ones, or `WITHHELD_DETAIL`. */
   details: z.array(z.string()),
 });
 
@@ -49,7 +51,11 @@ function gradeRepairs(
       isCorrect: !unmet.includes(requirement),
       details: [],
     })),
-    ...gradeGroup('Related problems are fixed too', related, unmet),
+    ...gradeGroup('Related problems are fixed too', related, unmet).map((part) =>
+      part.isCorrect
+        ? { ...part, details: related.map((requirement) => describeRequirement(requirement, true)) }
+        : part,
+    ),
   ];
 }
 
@@ -65,7 +71,11 @@ function gradeRegressions(initiallyMet: Requirement[], unmet: Requirement[]): Pa
 /** Without this, submitting an untouched network would earn the regression parts. */
 function withholdCredit(part: Part): Part {
   if (!part.isCorrect) return part;
-  return { ...part, isCorrect: false, details: ['Counts once something is fixed'] };
+  return { ...part, isCorrect: false, details: [WITHHELD_DETAIL] };
+}
+
+export function isCreditWithheld({ details }: Part): boolean {
+  return details.includes(WITHHELD_DETAIL);
 }
 
 /** Grades the behavior of `repairedNetwork`; it is never compared with the reference fix. */

@@ -3,7 +3,7 @@ import { drawElement, type Random } from '../random/random';
 import { FAULT_DEFINITIONS } from './faultTable';
 import type { Requirement, ServiceRequirement } from './requirement';
 import { formatServiceAction, SERVICE_PROFILES } from './services';
-import type { Evidence, FaultKind } from './ticket';
+import type { Evidence, FaultKind, Ticket } from './ticket';
 
 function fillTemplate(template: string, { hostId, service }: ServiceRequirement): string {
   return template.replace('{host}', hostId).replace('{action}', formatServiceAction(service));
@@ -40,4 +40,12 @@ export function formatHints(
     ...FAULT_DEFINITIONS[kind].hints.map((hint) => fillTemplate(hint, reported)),
     `Run \`${command}\` on ${deviceId}.`,
   ];
+}
+
+/** Lists the host name or device id that each symptom names. */
+export function listReportedTargets({ faults, requirements }: Ticket): string[] {
+  return faults.flatMap(({ requirementIndex }) => {
+    const reported = getElement(requirements, requirementIndex);
+    return reported.kind === 'address' ? [] : (reported.service.name ?? reported.service.targetId);
+  });
 }

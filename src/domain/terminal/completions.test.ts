@@ -5,6 +5,7 @@ import { listCompletions, removeLastToken } from './completions';
 
 const CONTEXT = {
   deviceId: 'R1',
+  reportedTargets: [],
   state: simulateNetwork(buildNetwork({ pc2: { address: '10.0.11.12/24' } })),
   documentedState: simulateNetwork(buildNetwork({ pc2: { address: '10.0.10.12/24' } })),
 };
@@ -25,6 +26,14 @@ test('a device name labels its documented address and not its misconfigured one'
     input: 'ping 10.0.10.12 ',
   });
   expect(completions).toContainEqual({ token: '10.0.11.12', input: 'ping 10.0.11.12 ' });
+});
+
+test('the gateway and the reported target precede the other targets', () => {
+  const completions = listCompletions(
+    { ...CONTEXT, deviceId: 'PC1', reportedTargets: ['PC2'] },
+    'ping ',
+  );
+  expect(completions.slice(0, 2).map(({ label }) => label)).toEqual(['gateway', 'PC2']);
 });
 
 test('a completion of any input ends with its token', () => {

@@ -1,15 +1,24 @@
+import { sortBy } from '../collections/arrays';
 import type { NetworkState } from '../network/networkState';
-import type { Suggestion } from './parameters';
+import { GATEWAY_LABEL, type Suggestion } from './parameters';
 import { suggestNextTokens } from './suggestions';
 
 type CompletionContext = {
   deviceId: string;
   state: NetworkState;
   documentedState: NetworkState;
+  /** The host names or device ids that the ticket's reports name. */
+  reportedTargets: readonly string[];
 };
 
 /** `input` is the command line after the suggestion is accepted. */
 export type Completion = Suggestion & { input: string };
+
+/** The gateway ranks first, then the reported targets. */
+function getRank({ reportedTargets }: CompletionContext, { token, label }: Suggestion): number {
+  if (label === GATEWAY_LABEL) return 0;
+  return reportedTargets.includes(label ?? token) ? 1 : 2;
+}
 
 /**
  * Labels come from `documentedState`: a device's name beside its misconfigured address would
@@ -21,7 +30,7 @@ function listSuggestions(context: CompletionContext, input: string): Suggestion[
   const undocumented = suggestNextTokens(state, deviceId, input)
     .filter(({ token }) => !documented.some((other) => other.token === token))
     .map(({ token }) => ({ token }));
-  return [...documented, ...undocumented];
+  return sortBy([...documented, ...undocumented], (suggestion) => getRank(context, suggestion));
 }
 
 function listNextTokens(context: CompletionContext, input: string): Completion[] {

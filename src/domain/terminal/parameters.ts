@@ -15,6 +15,8 @@ type Parameter = {
   listSuggestions: (context: TerminalContext) => Suggestion[];
 };
 
+export const GATEWAY_LABEL = 'gateway';
+
 /** The most frequent ping targets come first. */
 const SUGGESTION_ORDER: Device['kind'][] = ['host', 'router', 'switch'];
 
@@ -27,7 +29,7 @@ function suggestAddresses({ state, gateway, dnsServer, routes }: TerminalContext
     SUGGESTION_ORDER.indexOf(getDevice(state.network, deviceId).kind),
   );
   return [
-    ...suggestAddress(gateway, 'gateway'),
+    ...suggestAddress(gateway, GATEWAY_LABEL),
     ...suggestAddress(dnsServer, 'DNS'),
     ...routes.flatMap(({ nextHop }) => suggestAddress(nextHop, 'next hop')),
     ...interfaces.flatMap(({ cidr, deviceId }) => suggestAddress(cidr?.address, deviceId)),

@@ -132,7 +132,9 @@ test.each([
   ['R2', 'show interfaces Gi0/7', '% No such interface.\nTry: Gi0/0, Gi0/1'],
   ['PC1', 'ping', 'Incomplete command.\nTry: <target>'],
   ['PC1', 'ipconfig /?', 'Try: /all, /renew'],
-  ['PC2', 'ipconfig', 'That works on Windows, but not here.\nTry: help'],
+  ['PC2', 'ipconfig', 'That works on Windows, but not here.\nTry: ip addr, ip route'],
+  ['PC2', 'ipconfig /flushdns', 'That works on Windows, but not here.\nTry: ip addr, ip route'],
+  ['PC1', 'dig', 'That works on Linux, but not here.\nTry: nslookup'],
 ])('%s: "%s" explains what to do instead', (deviceId, input, expected) => {
   expect(getOutput(deviceId, input)).toBe(expected);
 });

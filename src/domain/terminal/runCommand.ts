@@ -23,6 +23,12 @@ const PLATFORM_DESCRIPTIONS: readonly { platform: Platform; description: string 
   { platform: 'router', description: 'a router' },
 ];
 
+/** For each platform, its counterparts of another platform's commands. */
+const EQUIVALENT_COMMANDS: Partial<Record<Platform, Record<string, string>>> = {
+  linux: { ipconfig: 'ip addr, ip route', route: 'ip route', tracert: 'traceroute' },
+  windows: { dig: 'nslookup', traceroute: 'tracert' },
+};
+
 function formatHelp(platform: Platform): string[] {
   return listCommands(platform).flatMap(({ syntaxes, summary }) => [syntaxes[0], `  ${summary}`]);
 }
@@ -32,17 +38,29 @@ function formatOptions(syntaxes: Syntax[], tokenIndex: number): string {
   return elements.length > 0 ? `Try: ${elements.join(', ')}` : 'This command takes nothing more.';
 }
 
-function explainInvalidToken(tokens: string[], tokenIndex: number, options: string): string[] {
+function findSupportingPlatform(tokens: string[]) {
+  return PLATFORM_DESCRIPTIONS.find(
+    ({ platform }) => filterSyntaxes(listSyntaxes(platform), tokens).length > 0,
+  );
+}
+
+function explainInvalidToken(
+  platform: Platform,
+  tokens: string[],
+  tokenIndex: number,
+  options: string,
+): string[] {
   const token = getElement(tokens, tokenIndex);
   if (token.endsWith('?')) return [options];
   if (tokenIndex === 0 && CONFIGURATION_COMMAND_PATTERN.test(token)) {
     return ['Change settings in the Configure tab.'];
   }
-  const otherPlatform = PLATFORM_DESCRIPTIONS.find(
-    ({ platform }) => filterSyntaxes(listSyntaxes(platform), tokens).length > 0,
-  );
-  if (otherPlatform)
-    return [`That works on ${otherPlatform.description}, but not here.`, 'Try: help'];
+  const otherPlatform =
+    findSupportingPlatform(tokens) ?? (tokenIndex === 0 && findSupportingPlatform([token]));
+  if (otherPlatform) {
+    const equivalent = EQUIVALENT_COMMANDS[platform]?.[token] ?? 'help';
+    return [`That works on ${otherPlatform.description}, but not here.`, `Try: ${equivalent}`];
+  }
   return [`This lab has no ${tokenIndex === 0 ? 'command' : 'option'} "${token}".`, options];
 }
 
@@ -65,7 +83,7 @@ function executeTokens(state: NetworkState, deviceId: string, tokens: string[]):
       return ['Incomplete command.', formatOptions(result.syntaxes, tokens.length)];
     case 'invalid': {
       const options = formatOptions(result.syntaxes, result.tokenIndex);
-      return explainInvalidToken(tokens, result.tokenIndex, options);
+      return explainInvalidToken(platform, tokens, result.tokenIndex, options);
     }
   }
 }

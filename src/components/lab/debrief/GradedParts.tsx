@@ -1,8 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { TicketGrade } from '../../../domain/lab/gradeTicket';
+import { isCreditWithheld, type TicketGrade } from '../../../domain/lab/gradeTicket';
 import { Icon } from '../../../ui/Icon';
 import { ListCard } from '../../../ui/ListCard';
 import { Stack } from '../../../ui/Stack';
@@ -17,17 +18,27 @@ function formatDetails(details: string[]): string {
   return omittedCount > 0 ? `${shown}\nand ${omittedCount} more` : shown;
 }
 
-function PartRow({ label, isCorrect, details }: TicketGrade['parts'][number]) {
+type Part = TicketGrade['parts'][number];
+
+function getPartAppearance(part: Part) {
+  if (part.isCorrect) return { icon: CircleCheck, tone: 'success', status: 'Earned' } as const;
+  return isCreditWithheld(part)
+    ? ({ icon: CircleMinus, tone: 'textSecondary', status: 'Not scored' } as const)
+    : ({ icon: CircleX, tone: 'danger', status: 'Missed' } as const);
+}
+
+function PartRow(part: Part) {
+  const { label, details } = part;
   const { isNarrow } = useLayout();
-  const tone = isCorrect ? 'success' : 'danger';
+  const { icon, tone, status } = getPartAppearance(part);
   const verdict = (
     <Text variant="caption" weight="semibold" color={tone}>
-      {isCorrect ? 'Earned' : 'Missed'}
+      {status}
     </Text>
   );
   return (
     <View accessible style={styles.row}>
-      <Icon icon={isCorrect ? CircleCheck : CircleX} color={tone} />
+      <Icon icon={icon} color={tone} />
       <Stack gap={2} isFlexible>
         {isNarrow && verdict}
         <Text variant="label" weight="medium">

@@ -6,8 +6,8 @@ import { Text } from '../../../ui/Text';
 import { SIZES } from '../../../ui/theme/themes';
 
 const CHIP_GAP = 8;
-/** Half of a third row shows that the chips scroll. A constant height prevents a layout shift. */
-const WRAPPED_HEIGHT = 2.5 * SIZES.touchTarget + 2 * CHIP_GAP;
+/** Half of a fourth row shows that the chips scroll. A constant height prevents a layout shift. */
+const WRAPPED_HEIGHT = 3.5 * SIZES.touchTarget + 3 * CHIP_GAP;
 
 type Props = {
   completions: Completion[];

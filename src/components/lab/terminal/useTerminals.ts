@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { getHealthyNetwork } from '../../../domain/lab/healthyNetwork';
 import { getEditedNetwork } from '../../../domain/lab/labItem';
 import type { Ticket } from '../../../domain/lab/ticket';
+import { listReportedTargets } from '../../../domain/lab/ticketText';
 import { getDevice } from '../../../domain/network/devices';
 import type { Device } from '../../../domain/network/network';
 import { simulateNetwork } from '../../../domain/network/simulateNetwork';
@@ -38,6 +39,7 @@ export function useTerminals(ticket: Ticket, editedDevices: readonly Device[]) {
     () => simulateNetwork(getEditedNetwork(ticket, editedDevices)),
     [ticket, editedDevices],
   );
+  const reportedTargets = listReportedTargets(ticket);
 
   return (deviceId: string): DeviceTerminal => {
     const device = getDevice(state.network, deviceId);
@@ -63,7 +65,8 @@ export function useTerminals(ticket: Ticket, editedDevices: readonly Device[]) {
       device,
       lines,
       commands,
-      listCompletions: (input) => listCompletions({ deviceId, state, documentedState }, input),
+      listCompletions: (input) =>
+        listCompletions({ deviceId, state, documentedState, reportedTargets }, input),
       runCommand: appendCommand,
     };
   };
