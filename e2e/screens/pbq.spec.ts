@@ -45,11 +45,23 @@ test('a configuration with options, and its result', async ({ app }) => {
   await app.tapRole('button', /^#1 Port/);
   await app.captureScreen('pbq-config-options');
   await app.tapRole('radio', '443');
+  await app.getByText('Your rules, top to bottom').evaluate((element) => element.scrollIntoView());
+  await app.captureScreen('pbq-config-rules');
   await app.tapButton('Submit');
   await app
     .getByText('Everyone gets time from TIME1')
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await app.captureScreen('pbq-config-result');
+});
+
+test('the result of an ordering task', async ({ app }) => {
+  await openPbqList(app);
+  const task = requirePbqTask('order', 'order-follow-request-down');
+  await openPbqTask(app, task);
+  await app.tapRole('button', new RegExp(getElement(task.steps, 0).text));
+  await app.tapRole('button', /^1 of/);
+  await app.tapButton('Submit');
+  await app.captureScreen('pbq-order-result');
 });
 
 test('the longest task of each kind', async ({ app }) => {

@@ -14,6 +14,7 @@ import { Text } from '../../ui/Text';
 import type { Tone } from '../../ui/theme/colors';
 import { getVerdictAppearance } from '../../ui/Verdict';
 import { TopologyDiagram } from '../topology/TopologyDiagram';
+import { OrderResult } from './order/OrderResult';
 import { TaskScenario } from './TaskScenario';
 
 type AnswerBoxProps = { caption: string; lines: readonly string[]; tone: Tone; note?: string };
@@ -64,14 +65,18 @@ type Props = { task: PbqTask; answer: PbqAnswer | null; references: ReactNode };
 /** The content of a `Screen`: the scenario, then each part's result and explanation. */
 export function PbqResult({ task, answer, references }: Props) {
   const { parts } = useMemo(() => scorePbq(task, answer), [task, answer]);
-  const expectedCaption = task.kind === 'config' ? 'A right answer' : 'Right answer';
+  const expectedCaption = task.kind === 'config' ? 'Correct answer (example)' : 'Correct answer';
   return (
     <Stack>
       <TaskScenario task={task} />
       {task.kind === 'config' && <TopologyDiagram topology={task.topology} />}
-      {parts.map((part) => (
-        <PartCard key={part.id} part={part} expectedCaption={expectedCaption} />
-      ))}
+      {task.kind === 'order' ? (
+        <OrderResult parts={parts} />
+      ) : (
+        parts.map((part) => (
+          <PartCard key={part.id} part={part} expectedCaption={expectedCaption} />
+        ))
+      )}
       <Callout icon={Lightbulb} tone="primary" title="Remember" message={task.explanation} />
       {references}
     </Stack>

@@ -65,7 +65,7 @@ describe('scoring', () => {
   test('a shifted step that earns its part says why', () => {
     expect(scorePbq(orderTask, moveStep(orderTask.steps, 5, 0)).parts[1]).toMatchObject({
       isCorrect: true,
-      answerLines: ['Position 3, just after the step it should follow'],
+      answerLines: ['You put it at 3, straight after step 1'],
     });
   });
 

@@ -15,7 +15,7 @@ export type PartResult = {
   isCorrect: boolean;
   /** Empty when the part is unanswered. */
   answerLines: string[];
-  /** From the reference solution. A configuration may have other correct answers. */
+  /** From the reference solution, and empty for a step. A configuration may have other solutions. */
   expectedLines: string[];
   failureReason?: string;
   explanation: string;
@@ -45,13 +45,13 @@ function scoreOrderParts(task: OrderTask, answer: PbqAnswer | null): PartResult[
     const index = answeredSteps.indexOf(step);
     const isCorrect = isStepInOrder(task, answeredSteps, step);
     const suffix =
-      isCorrect && index !== expectedIndex ? ', just after the step it should follow' : '';
+      isCorrect && index !== expectedIndex ? `, straight after step ${expectedIndex}` : '';
     return {
       id: step.id,
       label: step.text,
       isCorrect,
-      answerLines: index === -1 ? [] : [`Position ${index + 1}${suffix}`],
-      expectedLines: [`Position ${expectedIndex + 1}`],
+      answerLines: index === -1 ? [] : [`You put it at ${index + 1}${suffix}`],
+      expectedLines: [],
       explanation: step.explanation,
     };
   });

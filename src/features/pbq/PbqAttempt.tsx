@@ -83,7 +83,7 @@ export function PbqAttempt({ task, onSubmit }: Props) {
           icon={CircleAlert}
           tone="warning"
           title="Submit now?"
-          message={`${describeMissingInput(task, inputCount - filledCount)} You still get credit for each part that is right.`}
+          message={`${describeMissingInput(task, inputCount - filledCount)} You still get credit for each correct part.`}
           buttons={[
             { label: 'Keep working', onPress: closeDialog },
             { label: 'Submit anyway', variant: 'secondary', onPress: submitAnswer },

@@ -17,6 +17,7 @@ import { ListCardSegment } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { Text } from '../../ui/Text';
 import { SIZES } from '../../ui/theme/themes';
 import { useLayout } from '../../ui/useLayout';
 import { filterTasks } from './filterTasks';
@@ -101,8 +102,11 @@ export function PbqListScreen() {
       header={
         <>
           <BackHeader title="PBQ activities" onBack={navigation.goBack} />
+          <Text variant="caption" color="textSecondary" align="center">
+            Performance-based questions (PBQs)
+          </Text>
           <FilterChips
-            label="Kind of task"
+            label="Kind of activity"
             filters={KIND_FILTERS}
             value={kindFilter}
             onChange={setKindFilter}

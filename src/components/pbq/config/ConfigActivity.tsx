@@ -12,6 +12,7 @@ import type { ActivityProps } from '../activityProps';
 import { TaskScenario } from '../TaskScenario';
 import { ConfigTable } from './ConfigTable';
 import { FieldEditor } from './FieldEditor';
+import { RuleList } from './RuleList';
 import { useConfigForm } from './useConfigForm';
 import { useScrollToField } from './useScrollToField';
 
@@ -82,6 +83,7 @@ export function ConfigActivity({
           onSelectColumn={selectColumn}
           activeRowRef={activeRowRef}
         />
+        {task.category === 'acl' && <RuleList task={task} values={form.values} />}
       </View>
     </Screen>
   );

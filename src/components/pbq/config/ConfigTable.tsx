@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useLayout, useMeasuredWidth } from '../../../ui/useLayout';
+import { formatRulePageLabel } from './aclRules';
 import { CELL_HEIGHT, ConfigCell } from './ConfigCell';
 import { CELL_GAP, layoutTable, TABLE_PADDING } from './tableLayout';
 import type { ConfigForm } from './useConfigForm';
@@ -48,7 +49,10 @@ export function ConfigTable({ task, form, selectedColumn, onSelectColumn, active
           label="Table page"
           segments={pages.map((page) => ({
             value: page,
-            label: page.map(({ label }) => label).join(' · '),
+            label:
+              task.category === 'acl'
+                ? formatRulePageLabel(task, form.values, page)
+                : page.map(({ label }) => label).join(' · '),
           }))}
           value={columns}
           onChange={(page) => onSelectColumn(getElement(page, 0))}
