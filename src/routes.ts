@@ -23,8 +23,8 @@ export type HomeStackParams = {
 /** Registered in both the Study stack and the root stack, so each opens in its caller's stack. */
 type ReferenceParams = {
   TopicNote: { topic: string };
-  /** `pinnedPortId` names a port fact to show above the sheet's blocks. */
-  Sheet: { sheetId: SheetId; pinnedPortId?: string };
+  /** The port fact `pinnedPortId`, or the excerpt with `matchedTerms`, precedes the sheet's blocks. */
+  Sheet: { sheetId: SheetId; pinnedPortId?: string; matchedTerms?: string[] };
   Search: undefined;
   QuestionPreview: { questionId: string };
 };
@@ -57,9 +57,10 @@ export type RootStackParams = ReferenceParams & {
   ItemReview: SessionParams & { itemIndexes: number[]; itemIndex: number };
 
   PbqList: undefined;
-  /** `kindFilter` limits the tasks that Next task opens. */
+  /** `kindFilter` limits the tasks that Next activity opens. */
   PbqActivity: { taskId: string; kindFilter?: PbqKind };
-  Drill: { kind: EndlessDrillKind };
+  /** With `targetCount`, the drill shows its progress and offers to end after that many answers. */
+  Drill: { kind: EndlessDrillKind; targetCount?: number };
 
   LabLevels: undefined;
   /** `faultKind` limits the tickets that Next ticket opens. */

@@ -43,7 +43,7 @@ test('subnetting: the keypad and its shortcuts fill all four fields', async ({ a
   await fillSubnetForm(app);
   await app.tapButton('Check');
 
-  await expect(app.getByText(/^4 of 4 right/)).toBeVisible();
+  await expect(app.getByText(/^4 of 4 correct/)).toBeVisible();
   await expect(app.getByRole('img', 'Streak: 1')).toBeVisible();
 });
 
@@ -80,15 +80,17 @@ for (const title of ['Route selection', 'Subnet sizing', 'IPv6']) {
 
 test('acronyms: a streak spans both directions', async ({ app }) => {
   const definitions = glossaryEntries.flatMap(({ term, senses }) =>
-    senses.map(({ meaning }) => ({ term, meaning })),
+    senses.map((sense) => ({ term, ...sense })),
   );
   await app.launchPreview();
   await openDrill(app, 'Acronyms');
   const shownTerm = await getSubject(app).innerText();
   const labels = await listOptionLabels(app);
   await app.tapButton(
-    definitions.find(({ term, meaning }) => term === shownTerm && labels.includes(meaning))
-      ?.meaning ?? '',
+    definitions
+      .filter(({ term }) => term === shownTerm)
+      .flatMap(({ meaning, expansion }) => [meaning, expansion])
+      .find((text) => labels.includes(text)) ?? '',
   );
 
   await app.tapRole('radio', 'Meaning → term');
@@ -96,4 +98,18 @@ test('acronyms: a streak spans both directions', async ({ app }) => {
   await app.tapButton(definitions.find(({ meaning }) => meaning === shownMeaning)?.term ?? '');
 
   await expect(app.getByRole('img', 'Streak: 2')).toBeVisible();
+});
+
+test('subnetting: the longest range fits its field before and after Check', async ({ app }) => {
+  await app.launchPreview();
+  await openDrill(app, 'Subnetting');
+  await fillSubnetForm(app);
+  const rangeField = app.getByRole('textbox', /^Usable range/);
+  const getOverflow = () => rangeField.evaluate((input) => input.scrollWidth - input.clientWidth);
+  await rangeField.fill('192.168.100.129–192.168.100.254');
+  await expect.poll(getOverflow).toBe(0);
+
+  await app.tapButton('Check');
+  await expect(app.getByText(/^3 of 4 correct/)).toBeVisible();
+  await expect.poll(getOverflow).toBe(0);
 });

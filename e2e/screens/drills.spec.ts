@@ -36,7 +36,7 @@ test('subnetting lab', async ({ app }) => {
   await app.tapButton('New problem');
   await fillSubnetForm(app, -1);
   await expect(getSubject(app)).toBeInViewport({ ratio: 0.99 });
-  await expect(app.getByRole('textbox', 'Hosts')).toBeInViewport({ ratio: 0.99 });
+  await expect(app.getByRole('textbox', 'Usable hosts')).toBeInViewport({ ratio: 0.99 });
   await app.captureScreen('drill-subnet');
   await app.tapButton('Check');
   await app.captureScreen('drill-subnet-checked');

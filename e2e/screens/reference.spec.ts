@@ -29,6 +29,10 @@ test('search', async ({ app }) => {
   await app.getByRole('searchbox').fill('zzzzqq');
   await app.getByText('No results').waitFor();
   await app.captureScreen('search-empty');
+  await app.getByRole('searchbox').fill('ospf 89');
+  await app.tapButton(/^Sheet: Ports/);
+  await app.captureScreen('search-sheet');
+  await app.tapButton('Back');
   await app.getByRole('searchbox').fill('3389');
   await app.getByRole('button', /^Port: RDP/).waitFor();
   await app.captureScreen('search-results');

@@ -10,6 +10,15 @@ import { getFontStyle, type Typography } from './theme/typography';
 import { useTextScale } from './UiProvider';
 import { getVerdictAppearance } from './Verdict';
 
+const PADDING = 10;
+const ICON_GAP = 8;
+const VERDICT_ICON_SIZE = 18;
+
+/** The width that a regular field's border, padding and verdict icon take from its text. */
+export function getFieldInset(hasVerdict: boolean): number {
+  return 2 * (PADDING + 1) + (hasVerdict ? ICON_GAP + VERDICT_ICON_SIZE : 0);
+}
+
 export type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   /** Read by screen readers. The caller draws the visible label. */
   label: string;
@@ -77,7 +86,7 @@ export function TextField({
           style={styles.input(typography, textScale, verdict?.tone ?? 'text', isCentered)}
           {...inputProps}
         />
-        {verdict && <Icon icon={verdict.icon} color={verdict.tone} size={18} />}
+        {verdict && <Icon icon={verdict.icon} color={verdict.tone} size={VERDICT_ICON_SIZE} />}
       </View>
       {errorMessage !== undefined && <FieldError message={errorMessage} fieldLabel={label} />}
     </Stack>
@@ -88,8 +97,8 @@ const styles = StyleSheet.create((theme) => ({
   frame: (borderColor: ColorName, hasRing: boolean, isCompact: boolean) => ({
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: isCompact ? 5 : 10,
+    gap: ICON_GAP,
+    paddingHorizontal: isCompact ? PADDING / 2 : PADDING,
     borderRadius: theme.radii.field,
     borderWidth: 1,
     borderColor: theme.colors[borderColor],

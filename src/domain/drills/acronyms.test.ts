@@ -4,6 +4,7 @@ import { glossaryEntries } from '../../catalog/glossary';
 import type { GlossaryEntry } from '../content/glossary';
 import { generateAcronymProblem, listUnrelatedEntries } from './acronyms';
 import { DISTRACTOR_COUNT } from './choiceProblem';
+import { drawExpansionDistractors } from './expansions';
 
 function getEntry(term: string): GlossaryEntry {
   const entry = glossaryEntries.find((other) => other.term === term);
@@ -15,16 +16,32 @@ function hasMeaning(term: string, text: string): boolean {
   return getEntry(term).senses.some(({ meaning }) => meaning === text.replaceAll('___', term));
 }
 
-test('exactly one option is a meaning of the term, in any of its senses', () => {
+test('exactly one option is a meaning or an expansion of the term, in any of its senses', () => {
   assertForAllSeeds((random) => {
-    const problem = generateAcronymProblem(examAcronymEntries, 'termToMeaning', [], random);
-    expectUniqueKey(problem, (meaning) => hasMeaning(problem.subject.text, meaning));
+    const problem = generateAcronymProblem(
+      examAcronymEntries,
+      glossaryEntries,
+      'termToMeaning',
+      [],
+      random,
+    );
+    expectUniqueKey(problem, (text) =>
+      getEntry(problem.subject.text).senses.some(
+        ({ meaning, expansion }) => text === meaning || text === expansion,
+      ),
+    );
   });
 });
 
 test('exactly one option is a term that has the meaning', () => {
   assertForAllSeeds((random) => {
-    const problem = generateAcronymProblem(examAcronymEntries, 'meaningToTerm', [], random);
+    const problem = generateAcronymProblem(
+      examAcronymEntries,
+      glossaryEntries,
+      'meaningToTerm',
+      [],
+      random,
+    );
     expectUniqueKey(problem, (term) => hasMeaning(term, problem.subject.text));
   });
 });
@@ -56,7 +73,7 @@ test.each([
 
 test('a meaning does not contain its own term', () => {
   const entry = { term: 'MDIX', senses: [{ expansion: 'Crossover', meaning: 'See auto-MDIX.' }] };
-  expect(generateAcronymProblem([entry], 'meaningToTerm', [], () => 0).subject.text).toBe(
+  expect(generateAcronymProblem([entry], [entry], 'meaningToTerm', [], () => 0).subject.text).toBe(
     'See auto-___.',
   );
 });
@@ -66,4 +83,27 @@ test('every exam acronym has enough distractors', () => {
     (entry) => listUnrelatedEntries(entry, examAcronymEntries).length,
   );
   expect(Math.min(...counts)).toBeGreaterThanOrEqual(DISTRACTOR_COUNT);
+});
+
+test('no option is a masked meaning', () => {
+  assertForAllSeeds((random) => {
+    const { options } = generateAcronymProblem(
+      examAcronymEntries,
+      glossaryEntries,
+      'termToMeaning',
+      [],
+      random,
+    );
+    expect(options.filter(({ text }) => text.includes('___'))).toEqual([]);
+  });
+});
+
+test('the distractors of an expansion have the most similar initials', () => {
+  const glossary = ['BGP', 'AP', 'AH', 'HR', 'AS', 'ACL', 'AC'].map(getEntry);
+  const distractors = drawExpansionDistractors(getEntry('AH'), glossary, () => 0);
+  expect(distractors.map(({ text }) => text).sort()).toEqual([
+    'Access point',
+    'Alternating current',
+    'Autonomous system',
+  ]);
 });

@@ -9,7 +9,9 @@ import {
   type OptionContent,
 } from './choiceProblem';
 import { drawItem } from './drawItem';
+import { drawExpansionDistractors } from './expansions';
 
+const MASK = '___';
 const STEM_LENGTH = 4;
 /** An acronym, or a word that is long enough to have a stem. */
 const KEYWORD_PATTERN = /[A-Za-z]{4,}|[A-Z]{2,}/g;
@@ -45,8 +47,12 @@ function drawDefinition({ term, senses }: GlossaryEntry, random: Random): Defini
   return {
     term,
     expansion,
-    meaning: meaning.replace(/\w+/g, (word) => (word === term ? '___' : word)),
+    meaning: meaning.replace(/\w+/g, (word) => (word === term ? MASK : word)),
   };
+}
+
+function isMasked({ meaning }: Definition): boolean {
+  return meaning.includes(MASK);
 }
 
 function createMeaningOption({ term, expansion, meaning }: Definition): OptionContent {
@@ -57,27 +63,66 @@ function createTermOption({ term, expansion }: Definition): OptionContent {
   return { text: term, rationale: expansion };
 }
 
-/** Pairs a term with its meaning, because the initials of an expansion would reveal the key. */
+type Quiz = Pick<ChoiceProblem, 'prompt' | 'subject' | 'options'>;
+
+function createExpansionQuiz(key: Definition, distractors: OptionContent[], random: Random): Quiz {
+  const rationale = key.meaning.replaceAll(MASK, key.term);
+  return {
+    prompt: 'What does it stand for?',
+    subject: { kind: 'name', text: key.term },
+    options: createOptions({ text: key.expansion, rationale }, distractors, random),
+  };
+}
+
+function createMeaningQuiz(key: Definition, candidates: Definition[], random: Random): Quiz {
+  const distractors = drawDistractors(
+    candidates.filter((other) => !isMasked(other)),
+    random,
+  );
+  return {
+    prompt: 'What does it mean?',
+    subject: { kind: 'name', text: key.term },
+    options: createOptions(createMeaningOption(key), distractors.map(createMeaningOption), random),
+  };
+}
+
+function createTermQuiz(key: Definition, candidates: Definition[], random: Random): Quiz {
+  const distractors = drawDistractors(candidates, random);
+  return {
+    prompt: 'Which acronym is this?',
+    subject: { kind: 'sentence', text: key.meaning },
+    options: createOptions(createTermOption(key), distractors.map(createTermOption), random),
+  };
+}
+
+/**
+ * Draws a term from `entries`. A shown term asks equally often for its meaning and its expansion,
+ * whose distractors come from `glossary`. A masked meaning is never an option, as it stands out.
+ */
 export function generateAcronymProblem(
   entries: readonly GlossaryEntry[],
+  glossary: readonly GlossaryEntry[],
   direction: Settings['acronymDirection'],
   attempts: readonly DrillResult[],
   random: Random,
 ): ChoiceProblem {
   const entry = drawItem(entries, ({ term }) => term, attempts, random);
   const key = drawDefinition(entry, random);
-  const distractors = drawDistractors(listUnrelatedEntries(entry, entries), random).map((other) =>
-    drawDefinition(other, random),
-  );
   const isTermShown = direction === 'mixed' ? random() < 0.5 : direction === 'termToMeaning';
-  const createOption = isTermShown ? createMeaningOption : createTermOption;
+
+  function drawQuiz(): Quiz {
+    if (isTermShown && (isMasked(key) || random() < 0.5)) {
+      return createExpansionQuiz(key, drawExpansionDistractors(entry, glossary, random), random);
+    }
+    const candidates = listUnrelatedEntries(entry, entries).map((other) =>
+      drawDefinition(other, random),
+    );
+    return (isTermShown ? createMeaningQuiz : createTermQuiz)(key, candidates, random);
+  }
+
   return {
+    ...drawQuiz(),
     itemKey: key.term,
-    prompt: isTermShown ? 'What does it mean?' : 'Which acronym is this?',
-    subject: isTermShown
-      ? { kind: 'name', text: key.term }
-      : { kind: 'sentence', text: key.meaning },
-    options: createOptions(createOption(key), distractors.map(createOption), random),
     solution: { kind: 'fact', text: `${key.term} is ${key.expansion}` },
   };
 }

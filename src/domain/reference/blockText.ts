@@ -27,6 +27,13 @@ export function listPassages(blocks: readonly Block[]): string[] {
   return blocks.flatMap(listBlockPassages).map(stripMarkup);
 }
 
+/** Formats a row as `Protocol: OSPF; IP protocol number: 89`, to be read without its table. */
+export function formatLabeledRow(columns: readonly string[], cells: readonly string[]): string {
+  return cells
+    .flatMap((cell, index) => (cell ? [columns[index], cell].filter(Boolean).join(': ') : []))
+    .join('; ');
+}
+
 export function listNotePassages({ blocks, confusion }: Note): string[] {
   return [...listPassages(blocks), stripMarkup(confusion)];
 }

@@ -3,10 +3,10 @@ import type { Block, Note, Sheet } from '../content/note';
 import { formatPorts, formatTransport, type PortFact } from '../content/port';
 import type { Question } from '../content/question';
 import { stripMarkup } from '../text/format';
-import { listNotePassages, listPassages } from './blockText';
+import { formatLabeledRow, listPassages } from './blockText';
 
-/** The options, explanation, topic and concepts of a question can each reveal its key. */
-type QuestionStem = Pick<Question, 'id' | 'scenario' | 'prompt'>;
+/** Omits the options, explanation and concepts, which reveal the key. `topic` is never displayed. */
+type QuestionStem = Pick<Question, 'id' | 'topic' | 'scenario' | 'prompt'>;
 
 export type SearchContent = {
   notes: readonly Note[];
@@ -52,14 +52,19 @@ function listBlockKeywords(block: Block): string[] {
   return 'items' in block ? block.items.flatMap(listBoldSpans) : [];
 }
 
+function labelTableCells(block: Block): Block {
+  if (block.kind !== 'table') return block;
+  return { kind: 'list', items: block.rows.map((cells) => formatLabeledRow(block.columns, cells)) };
+}
+
 export function getSearchText(entry: SearchEntry): SearchText {
   switch (entry.kind) {
     case 'note': {
-      const { topic, blocks } = entry.note;
+      const { topic, blocks, confusion } = entry.note;
       return {
         title: topic,
         keywords: blocks.flatMap(listBlockKeywords),
-        passages: listNotePassages(entry.note),
+        passages: [...listPassages(blocks.map(labelTableCells)), stripMarkup(confusion)],
       };
     }
     case 'sheet': {
@@ -67,7 +72,7 @@ export function getSearchText(entry: SearchEntry): SearchText {
       return {
         title,
         keywords: blocks.flatMap(listBlockKeywords),
-        passages: [summary, ...listPassages(blocks)],
+        passages: [summary, ...listPassages(blocks.map(labelTableCells))],
       };
     }
     case 'glossary': {
@@ -89,8 +94,8 @@ export function getSearchText(entry: SearchEntry): SearchText {
       };
     }
     case 'question': {
-      const { prompt, scenario } = entry.question;
-      return { title: stripMarkup(prompt), keywords: [], passages: [stripMarkup(scenario)] };
+      const { prompt, scenario, topic } = entry.question;
+      return { title: stripMarkup(prompt), keywords: [topic], passages: [stripMarkup(scenario)] };
     }
   }
 }

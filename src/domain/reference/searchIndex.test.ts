@@ -40,10 +40,13 @@ test.each([
   ['option', 'storm'],
   ['rationale', 'circulate'],
   ['explanation', 'loop'],
-  ['topic', 'spanning'],
   ['concept', 'bridge'],
 ])('a question is not indexed by its %s', async (_, query) => {
   expect(await listResultKinds(query)).toEqual([]);
+});
+
+test('a question is indexed by its topic', async () => {
+  expect(await listResultKinds('spanning')).toEqual(['question']);
 });
 
 test('a term with a digit has no fuzzy match', async () => {

@@ -1,34 +1,20 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode, Ref } from 'react';
-import { View, type ScrollView } from 'react-native';
-import { DRILL_IDENTITIES } from '../../components/drillIdentity';
+import type { ScrollView } from 'react-native';
 import { formatAnswerTime, isFullyCorrect } from '../../domain/drills/drillStats';
-import type { DrillResult, EndlessDrillKind } from '../../domain/history/drillAttempt';
+import type { DrillResult } from '../../domain/history/drillAttempt';
 import { useAppNavigation } from '../../routes';
-import { selectDrillStats } from '../../state/drillSelectors';
-import { useStoreState } from '../../state/hooks';
-import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
-import { BackHeader } from '../../ui/headers';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Icon } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useResultAnnouncement, Verdict } from '../../ui/Verdict';
+import { DrillHeader } from './DrillHeader';
 import type { Drill, PreviousAnswer } from './useDrill';
 import { useIsCompact } from './useIsCompact';
-
-function StreakBadge({ kind }: { kind: EndlessDrillKind }) {
-  const streak = useStoreState(
-    ({ history }) => selectDrillStats(history.drillAttempts, kind).streak,
-  );
-  return (
-    <View accessible role="img" aria-label={`Streak: ${streak}`}>
-      <Badge icon={Flame} label={String(streak)} tone={streak > 0 ? 'warning' : 'neutral'} />
-    </View>
-  );
-}
+import { getRemainingCount } from './useTarget';
 
 export function PreviousAnswerLine({ fact, durationMs }: PreviousAnswer) {
   useResultAnnouncement(true, `Correct. ${fact}`);
@@ -48,10 +34,30 @@ function describeResult({
   durationMs,
   isAssisted,
 }: DrillResult): string {
-  const score = fieldCount > 1 ? `${correctFieldCount} of ${fieldCount} right` : 'Answered';
+  const score = fieldCount > 1 ? `${correctFieldCount} of ${fieldCount} correct` : 'Answered';
   return isAssisted
     ? `${score} with the working. Streak unchanged.`
     : `${score} in ${formatAnswerTime(durationMs)}`;
+}
+
+function ResultActions({ drill: { target, clearTarget, startNextRound } }: { drill: Drill }) {
+  const navigation = useAppNavigation();
+
+  function continueWithoutTarget() {
+    clearTarget();
+    startNextRound();
+  }
+
+  if (getRemainingCount(target) > 0)
+    return <Button label="New problem" onPress={() => startNextRound()} />;
+  return (
+    <ButtonRow
+      buttons={[
+        { label: 'Keep going', variant: 'secondary', onPress: continueWithoutTarget },
+        { label: 'Done', onPress: navigation.goBack },
+      ]}
+    />
+  );
 }
 
 type Props = {
@@ -77,19 +83,13 @@ export function DrillFrame({
   scrollRef,
   children,
 }: Props) {
-  const navigation = useAppNavigation();
   const isCompact = useIsCompact();
-  const { kind, startNextRound } = drill;
   return (
     <Screen
       scrollRef={scrollRef}
       header={
         <>
-          <BackHeader
-            title={DRILL_IDENTITIES[kind].title}
-            onBack={navigation.goBack}
-            trailing={<StreakBadge kind={kind} />}
-          />
+          <DrillHeader drill={drill} isAnswered={result !== null} />
           {!isCompact && modeControl}
           {pinnedProblem}
         </>
@@ -98,7 +98,7 @@ export function DrillFrame({
         result ? (
           <>
             <Verdict isCorrect={isFullyCorrect(result)} detail={describeResult(result)} />
-            <Button label="New problem" onPress={() => startNextRound()} />
+            <ResultActions drill={drill} />
           </>
         ) : (
           keypad

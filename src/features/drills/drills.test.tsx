@@ -1,21 +1,24 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { buildScoredExam } from '../../../testing/builders/sessions';
 import {
   advanceTime,
   fillFields,
   openTab,
   pressButton,
   pressButtonTwice,
+  pressElement,
   pressRole,
   renderApp,
 } from '../../../testing/renderApp';
+import { questions } from '../../catalog/questions';
 
 /** In draw order: prefix /26, a private block, 192.168.0.0/16, and its host 10.77. */
 const SUBNET_DRAWS = [2.5 / 7, 0, 0.9, (10 * 256 + 77 - 0.5) / 65_534];
 const CORRECT_ANSWER = {
   Network: '192.168.10.64',
   Broadcast: '192.168.10.127',
-  Usable: '.65–.126',
-  Hosts: '62',
+  'Usable range': '.65–.126',
+  'Usable hosts': '62',
 };
 
 /** `random` returns `draws` and then 0, which selects the first candidate: FTP, then SFTP. */
@@ -74,11 +77,11 @@ test('a double press of Check records one attempt and keeps the feedback', async
   const { readStoredHistory } = await openDrill(/^Subnetting/, SUBNET_DRAWS);
   await fillFields(CORRECT_ANSWER);
   fireEvent.press(screen.getByRole('button', { name: 'Check' }));
-  fireEvent(screen.getByLabelText('Hosts'), 'submitEditing');
+  fireEvent(screen.getByLabelText('Usable hosts'), 'submitEditing');
   await advanceTime(50);
   await pressButton('New problem');
 
-  expect(screen.getByText(/^4 of 4 right/)).toBeOnTheScreen();
+  expect(screen.getByText(/^4 of 4 correct/)).toBeOnTheScreen();
   expect((await readStoredHistory()).drillAttempts).toHaveLength(1);
 });
 
@@ -96,10 +99,10 @@ test('the keypad replaces the selected text', async () => {
 
 test('selecting the current level keeps the problem and the typed text', async () => {
   await openDrill(/^Subnetting/, SUBNET_DRAWS);
-  await fillFields({ Hosts: '62' });
+  await fillFields({ 'Usable hosts': '62' });
   await pressRole('radio', '/24–/30');
 
-  expect(screen.getByLabelText('Hosts')).toHaveDisplayValue('62');
+  expect(screen.getByLabelText('Usable hosts')).toHaveDisplayValue('62');
 });
 
 test('a correct port shows its answer time under the next problem', async () => {
@@ -160,4 +163,48 @@ test('a streak card on Stats opens its drill', async () => {
   await pressButton('Ports streak 1, best 1');
 
   expect(screen.getByText('Which protocol uses this port?')).toBeOnTheScreen();
+});
+
+test('showing the solution hides the keypad and the validation errors', async () => {
+  await openDrill(/^Subnetting/);
+  await pressButton('Check');
+  await pressButton('Show working');
+
+  expect(screen.queryByText('Enter a whole number')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Next field' })).toBeNull();
+});
+
+describe('a drill that the plan opens', () => {
+  const TASK_PATTERN = /^20 port questions/;
+
+  /** Answers the planned questions, the last one correctly. */
+  async function completePlannedPorts() {
+    const exam = buildScoredExam([{ question: questions[0], isCorrect: true }]);
+    const { relaunchApp } = await renderApp({ records: { sessions: [exam] }, random: () => 0 });
+    // The planned drill rotates daily.
+    for (let dayIndex = 0; dayIndex < 7 && !screen.queryByText(TASK_PATTERN); dayIndex += 1) {
+      jest.setSystemTime(Date.now() + 24 * 3_600_000);
+      await relaunchApp();
+    }
+    await pressButton(TASK_PATTERN);
+    for (let position = 1; position <= 20; position += 1) {
+      expect(screen.getByText(`${position}/20`)).toBeOnTheScreen();
+      await pressElement(within(screen.getByLabelText('Options')).getAllByRole('button')[0]);
+    }
+  }
+
+  test('returns to Home on Done after `targetCount` answers', async () => {
+    await completePlannedPorts();
+    await pressButton('Done');
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  test('continues without a target on Keep going', async () => {
+    await completePlannedPorts();
+    await pressButton('Keep going');
+
+    expect(screen.getByLabelText('Options')).toBeOnTheScreen();
+    expect(screen.queryByText(/\/20$/)).toBeNull();
+  });
 });

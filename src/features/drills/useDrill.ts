@@ -3,11 +3,12 @@ import type { EndlessDrillKind } from '../../domain/history/drillAttempt';
 import type { Settings } from '../../domain/settings/settings';
 import type { GeneratorInput } from '../../state/drillActions';
 import { useActions } from '../../state/hooks';
+import { useTarget } from './useTarget';
 
 /** A correct recalled answer, which is confirmed under the next problem instead of on its own. */
 export type PreviousAnswer = { fact: string; durationMs: number };
 
-export type Drill = {
+export type Drill = ReturnType<typeof useTarget> & {
   kind: EndlessDrillKind;
   /** The `key` of the round's component, so that each problem starts with fresh state. */
   roundIndex: number;
@@ -25,6 +26,7 @@ export function useDrill<Problem>(
   generateProblem: (input: GeneratorInput) => Problem,
 ): { drill: Drill; problem: Problem } {
   const { getGeneratorInput, updateSettings } = useActions();
+  const targetControls = useTarget();
   const [{ problem, roundIndex, previousAnswer }, setState] = useState<DrillState<Problem>>(() => ({
     roundIndex: 0,
     problem: generateProblem(getGeneratorInput(kind)),
@@ -44,5 +46,8 @@ export function useDrill<Problem>(
     startNextRound();
   }
 
-  return { problem, drill: { kind, roundIndex, previousAnswer, startNextRound, changeSetting } };
+  return {
+    problem,
+    drill: { ...targetControls, kind, roundIndex, previousAnswer, startNextRound, changeSetting },
+  };
 }

@@ -5,9 +5,10 @@ import type { DrillResult } from '../../domain/history/drillAttempt';
 import { useActions } from '../../state/hooks';
 import { useStopwatch } from '../../state/useStopwatch';
 import type { Drill } from './useDrill';
+import { getRemainingCount } from './useTarget';
 
 /** Times one problem, and records at most one attempt for it. */
-export function useRound({ kind, startNextRound }: Drill, itemKey: string) {
+export function useRound({ kind, target, countAnswer, startNextRound }: Drill, itemKey: string) {
   const { recordDrillAttempt } = useActions();
   const getElapsedMs = useStopwatch();
   const hasSubmittedRef = useRef(false);
@@ -28,7 +29,10 @@ export function useRound({ kind, startNextRound }: Drill, itemKey: string) {
       fieldCount: fieldResults.length,
     };
     recordDrillAttempt(submitted);
-    if (fact !== undefined && isFullyCorrect(submitted)) startNextRound({ fact, durationMs });
+    countAnswer();
+    const isLastRound = getRemainingCount(target) === 1;
+    if (fact !== undefined && isFullyCorrect(submitted) && !isLastRound)
+      startNextRound({ fact, durationMs });
     else setResult(submitted);
   }
 

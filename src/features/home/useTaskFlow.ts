@@ -13,16 +13,21 @@ export function useTaskFlow(sessions: readonly Session[], startExam: (mode: Exam
   const { startSession } = useStudyFlow();
   const { resumeOrStartLab } = useLabFlow();
 
-  return function startTask({ kind, remainingQuestions: questions }: TaskProgress): void {
+  return function startTask({
+    kind,
+    remainingCount,
+    remainingQuestions: questions,
+  }: TaskProgress): void {
     const startStudy = (mode: StudySession['mode']) =>
       startSession({ mode, questions, questionCount: questions.length });
+    const targetCount = remainingCount > 0 ? remainingCount : undefined;
     const starters: Record<TaskKind, () => void> = {
       misses: () => startStudy('review'),
       newQuestions: () => startStudy('guided'),
       repeats: () => startStudy('review'),
       flashcards: () => startStudy('flashcards'),
-      port: () => navigation.navigate('Drill', { kind: 'port' }),
-      subnet: () => navigation.navigate('Drill', { kind: 'subnet' }),
+      port: () => navigation.navigate('Drill', { kind: 'port', targetCount }),
+      subnet: () => navigation.navigate('Drill', { kind: 'subnet', targetCount }),
       lab: () => resumeOrStartLab({ level: getPlannedLabLevel(selectLabStats(sessions)) }),
       checkpoint: () => startExam('checkpoint'),
       simulation: () => startExam('simulation'),

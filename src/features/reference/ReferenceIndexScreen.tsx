@@ -34,7 +34,7 @@ export function ReferenceIndexScreen() {
         }
         second={
           <>
-            <SectionHeader title="Quick reference" />
+            <SectionHeader title="Glossary and sheets" />
             <ListCard>
               <ListRow
                 title="Glossary"

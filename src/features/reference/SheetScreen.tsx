@@ -1,19 +1,35 @@
 import { portFacts } from '../../catalog/ports';
 import { getSheet } from '../../catalog/sheets';
+import { findExcerpt } from '../../domain/reference/searchExcerpt';
 import type { ReferenceScreenProps } from '../../routes';
 import { Screen } from '../../ui/Screen';
+import { SectionHeader } from '../../ui/SectionHeader';
 import { ArticleBody } from './ArticleBody';
 import { ArticleTitle } from './ArticleTitle';
+import { BlockView } from './blocks/BlockView';
 import { PortList } from './blocks/PortList';
 import { ReferenceHeader } from './ReferenceHeader';
 
 export function SheetScreen({ route }: ReferenceScreenProps<'Sheet'>) {
-  const { title, summary, blocks } = getSheet(route.params.sheetId);
-  const pinnedPort = portFacts.find(({ id }) => id === route.params.pinnedPortId);
+  const { sheetId, pinnedPortId, matchedTerms } = route.params;
+  const { title, summary, blocks } = getSheet(sheetId);
+  const pinnedPort = portFacts.find(({ id }) => id === pinnedPortId);
+  const excerpt = matchedTerms && findExcerpt(blocks, matchedTerms);
+  const searchMatch = pinnedPort ? (
+    <PortList facts={[pinnedPort]} />
+  ) : (
+    excerpt && <BlockView block={excerpt} />
+  );
   return (
     <Screen header={<ReferenceHeader />}>
       <ArticleTitle title={title} caption={summary} />
-      {pinnedPort && <PortList facts={[pinnedPort]} />}
+      {searchMatch && (
+        <>
+          <SectionHeader title="Matches your search" />
+          {searchMatch}
+          <SectionHeader title="Full sheet" />
+        </>
+      )}
       <ArticleBody blocks={blocks} />
     </Screen>
   );

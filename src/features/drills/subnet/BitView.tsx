@@ -39,9 +39,9 @@ export function BitView({
           </View>
         ))}
       </Row>
-      <Row justify="space-between">
+      <Row justify="space-between" gap={4} isWrapping>
         <Text variant="caption" weight="semibold" color="primary">
-          {networkLabel}
+          {`${networkLabel} in this octet`}
         </Text>
         <Text variant="caption" weight="semibold" color="textSecondary">
           {hostLabel}

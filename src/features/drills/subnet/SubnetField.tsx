@@ -8,13 +8,14 @@ import type { Cidr } from '../../../domain/ipv4/subnet';
 import { FieldRow } from '../../../ui/FieldRow';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { TextField, type TextFieldProps } from '../../../ui/TextField';
+import { getFieldInset, TextField, type TextFieldProps } from '../../../ui/TextField';
+import { useFittedVariant } from '../useFittedVariant';
 
 const FIELD_TEXTS: Record<SubnetFieldName, { label: string; placeholder?: string }> = {
   network: { label: 'Network' },
   broadcast: { label: 'Broadcast' },
-  usableRange: { label: 'Usable', placeholder: 'first – last' },
-  hostCount: { label: 'Hosts' },
+  usableRange: { label: 'Usable range', placeholder: 'first – last' },
+  hostCount: { label: 'Usable hosts' },
 };
 
 type Props = Omit<TextFieldProps, 'label'> & {
@@ -37,13 +38,15 @@ export function SubnetField({ name, control, cidr, isChecked, onLayout, ...field
     rules: { validate: validateFormat },
   });
   const grade = isChecked ? gradeSubnetField(cidr, name, field.value) : undefined;
+  const fitting = useFittedVariant(field.value, 'label', true, getFieldInset(isChecked));
   return (
     <FieldRow label={FIELD_TEXTS[name].label} onLayout={onLayout}>
-      <Stack gap={4}>
+      <Stack gap={4} onLayout={fitting.onLayout}>
         <TextField
           {...fieldProps}
           {...FIELD_TEXTS[name]}
           value={field.value}
+          variant={fitting.variant}
           editable={!isChecked}
           errorMessage={fieldState.error?.message}
           isCorrect={grade && grade.status === 'correct'}

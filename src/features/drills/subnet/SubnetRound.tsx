@@ -43,7 +43,7 @@ type Props = { drill: Drill; problem: SubnetProblem; modeControl: ReactNode };
 
 export function SubnetRound({ drill, problem: { itemKey, cidr }, modeControl }: Props) {
   const { result, isSolutionShown, showSolution, submitResults } = useRound(drill, itemKey);
-  const { scrollRef, scrollToOffset, scrollToLayout } = useScrollTo();
+  const { scrollRef, scrollToOffset, scrollToLayoutOnce } = useScrollTo();
   const { isNarrow } = useLayout();
   const isCompact = useIsCompact();
   const fieldOffsetsRef = useRef(new Map<SubnetFieldName, number>());
@@ -88,13 +88,19 @@ export function SubnetRound({ drill, problem: { itemKey, cidr }, modeControl }: 
     scrollToField(SUBNET_FIELD_NAMES[isCompact ? fieldResults.indexOf(false) : 0] ?? 'network');
   }
 
+  function replaceKeypadWithSolution() {
+    clearErrors();
+    activateField(null);
+    showSolution();
+  }
+
   const checkAnswer = () => void handleSubmit(submitAnswer, activateMalformedField)();
   const octet = getBoundaryOctet(cidr);
   const solutionButton = {
     ...ACTION_APPEARANCE,
     label: 'Show working',
     icon: Lightbulb,
-    onPress: showSolution,
+    onPress: replaceKeypadWithSolution,
   };
   const skipButton = {
     ...ACTION_APPEARANCE,
@@ -111,14 +117,23 @@ export function SubnetRound({ drill, problem: { itemKey, cidr }, modeControl }: 
       modeControl={!isSolutionShown && modeControl}
       pinnedProblem={<CidrBanner cidr={cidr} isCompact={isCompact || isSolutionShown} />}
       keypad={
-        <Keypad
-          {...keypadProps}
-          symbols={['.', '–']}
-          shortcuts={listShortcuts(cidr.address)}
-          onNextField={activateNextField}
-          submitLabel="Check"
-          onSubmit={checkAnswer}
-        />
+        activeName === null ? (
+          <ButtonRow
+            buttons={[
+              { label: 'Keypad', variant: 'secondary', onPress: activateNextField },
+              { label: 'Check', onPress: checkAnswer },
+            ]}
+          />
+        ) : (
+          <Keypad
+            {...keypadProps}
+            symbols={['.', '–']}
+            shortcuts={listShortcuts(cidr.address)}
+            onNextField={activateNextField}
+            submitLabel="Check"
+            onSubmit={checkAnswer}
+          />
+        )
       }
     >
       <Stack gap={8}>
@@ -139,7 +154,7 @@ export function SubnetRound({ drill, problem: { itemKey, cidr }, modeControl }: 
         <SolutionCard
           steps={listSolutionSteps(cidr)}
           badge={`${getElement(OCTET_NAMES, octet.index)} = ${octet.value}`}
-          onLayout={isCompact && !result ? scrollToLayout : undefined}
+          onLayout={result ? undefined : scrollToLayoutOnce}
         >
           <BitView octet={octet} />
         </SolutionCard>

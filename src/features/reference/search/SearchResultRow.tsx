@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { getSearchText, type SearchEntry } from '../../../domain/reference/searchEntry';
+import { getSearchText } from '../../../domain/reference/searchEntry';
 import type { SearchResult } from '../../../domain/reference/searchIndex';
 import { createSnippet } from '../../../domain/reference/searchSnippet';
 import { stripMarkup } from '../../../domain/text/format';
@@ -13,7 +13,7 @@ import { Touchable } from '../../../ui/Touchable';
 import { useLayout } from '../../../ui/useLayout';
 import { ENTRY_KINDS } from './entryKinds';
 
-type Props = { result: SearchResult; onOpen: (entry: SearchEntry) => void };
+type Props = { result: SearchResult; onOpen: (result: SearchResult) => void };
 
 export const SearchResultRow = memo(function SearchResultRow({ result, onOpen }: Props) {
   const { entry, matchedTerms } = result;
@@ -25,7 +25,7 @@ export const SearchResultRow = memo(function SearchResultRow({ result, onOpen }:
   return (
     <Touchable
       aria-label={`${label}: ${title}, ${stripMarkup(snippet)}`}
-      onPress={() => onOpen(entry)}
+      onPress={() => onOpen(result)}
       style={styles.row}
     >
       {!isNarrow && <IconTile icon={icon} tone={tone} />}

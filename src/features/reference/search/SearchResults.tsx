@@ -5,7 +5,11 @@ import { GlossaryDefinition } from '../../../components/GlossaryDefinition';
 import { groupBy } from '../../../domain/collections/arrays';
 import type { GlossaryEntry } from '../../../domain/content/glossary';
 import type { SearchEntry } from '../../../domain/reference/searchEntry';
-import { searchEntries, type SearchIndex } from '../../../domain/reference/searchIndex';
+import {
+  searchEntries,
+  type SearchIndex,
+  type SearchResult,
+} from '../../../domain/reference/searchIndex';
 import { useAppNavigation } from '../../../routes';
 import { useFocusedHistory } from '../../../state/hooks';
 import { selectWithheldQuestionIds } from '../../../state/selectors';
@@ -29,13 +33,13 @@ function useOpenEntry() {
   const navigation = useAppNavigation();
   const [glossaryEntry, setGlossaryEntry] = useState<GlossaryEntry | null>(null);
   const openEntry = useCallback(
-    (entry: SearchEntry) => {
+    ({ entry, matchedTerms }: SearchResult) => {
       Keyboard.dismiss();
       switch (entry.kind) {
         case 'note':
           return navigation.push('TopicNote', { topic: entry.note.topic });
         case 'sheet':
-          return navigation.push('Sheet', { sheetId: entry.sheet.id });
+          return navigation.push('Sheet', { sheetId: entry.sheet.id, matchedTerms });
         case 'port':
           return navigation.push('Sheet', { sheetId: 'ports', pinnedPortId: entry.portFact.id });
         case 'question':
