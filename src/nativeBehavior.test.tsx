@@ -78,10 +78,10 @@ if (Platform.OS === 'android') {
 
     await pressSystemBack();
     expect(screen.queryByText('Done')).toBeNull();
-    expect(screen.queryByText('Leave this task?')).toBeNull();
+    expect(screen.queryByText('Leave this PBQ?')).toBeNull();
 
     await pressSystemBack();
-    expect(screen.getByText('Leave this task?')).toBeOnTheScreen();
+    expect(screen.getByText('Leave this PBQ?')).toBeOnTheScreen();
   });
 
   test('back closes the lab keypad first, and then the device', async () => {

@@ -57,7 +57,7 @@ export type RootStackParams = ReferenceParams & {
   ItemReview: SessionParams & { itemIndexes: number[]; itemIndex: number };
 
   PbqList: undefined;
-  /** `kindFilter` limits the tasks that Next activity opens. */
+  /** `kindFilter` limits the tasks that Next PBQ opens. */
   PbqActivity: { taskId: string; kindFilter?: PbqKind };
   /** With `targetCount`, the drill shows its progress and offers to end after that many answers. */
   Drill: { kind: EndlessDrillKind; targetCount?: number };

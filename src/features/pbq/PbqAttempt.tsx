@@ -95,7 +95,7 @@ export function PbqAttempt({ task, onSubmit }: Props) {
         <Dialog
           icon={LogOut}
           tone="warning"
-          title="Leave this task?"
+          title="Leave this PBQ?"
           message="Your work on it won't be saved."
           buttons={[
             { label: 'Keep working', onPress: closeDialog },

@@ -106,7 +106,7 @@ export function PbqListScreen() {
             Performance-based questions (PBQs)
           </Text>
           <FilterChips
-            label="Kind of activity"
+            label="Kind of PBQ"
             filters={KIND_FILTERS}
             value={kindFilter}
             onChange={setKindFilter}

@@ -45,7 +45,7 @@ export function ScoredAttempt({ task, submission, onRetry, onNextTask }: Props) 
         <ButtonRow
           buttons={[
             { label: 'Try again', variant: 'secondary', onPress: onRetry },
-            { label: 'Next activity', onPress: onNextTask },
+            { label: 'Next PBQ', onPress: onNextTask },
           ]}
         />
       }

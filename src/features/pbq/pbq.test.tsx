@@ -88,7 +88,7 @@ test('an ordering task is solved by swaps, and a double press on Submit records 
 
   fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
   // The second press lands on the button that has replaced Submit.
-  fireEvent.press(screen.getByRole('button', { name: 'Next activity' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Next PBQ' }));
   await advanceTime(0);
 
   expect(screen.getByText('All correct')).toBeOnTheScreen();
@@ -103,11 +103,11 @@ test('Try again clears the answer', async () => {
   expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
 });
 
-test('Next activity respects `kindFilter`', async () => {
+test('Next PBQ respects `kindFilter`', async () => {
   await openTask('Ordering', 'Follow a request down');
 
   await swapAndSubmit();
-  await pressButton('Next activity');
+  await pressButton('Next PBQ');
   expect(screen.getByRole('heading', { name: 'Rank the routes' })).toBeOnTheScreen();
 });
 
@@ -171,10 +171,10 @@ describe('a task of the paused exam', () => {
     expect(screen.getByText('In your paused exam')).toBeOnTheScreen();
   });
 
-  test('is skipped by Next activity', async () => {
+  test('is skipped by Next PBQ', async () => {
     await openTask('Ordering', previousTask.title, [pausedExam]);
     await swapAndSubmit();
-    await pressButton('Next activity');
+    await pressButton('Next PBQ');
     expect(screen.getByRole('heading', { name: nextTask.title })).toBeOnTheScreen();
   });
 

@@ -2,6 +2,7 @@ import { portFacts } from '../../catalog/ports';
 import { getSheet } from '../../catalog/sheets';
 import { findExcerpt } from '../../domain/reference/searchExcerpt';
 import type { ReferenceScreenProps } from '../../routes';
+import { Divider } from '../../ui/Divider';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { ArticleBody } from './ArticleBody';
@@ -27,7 +28,7 @@ export function SheetScreen({ route }: ReferenceScreenProps<'Sheet'>) {
         <>
           <SectionHeader title="Matches your search" />
           {searchMatch}
-          <SectionHeader title="Full sheet" />
+          <Divider />
         </>
       )}
       <ArticleBody blocks={blocks} />

@@ -7,7 +7,7 @@ const [FIRST_COLUMN] = TASK.columns;
 const VALUES = { [getFieldId(FIRST_COLUMN.id, 'action')]: 'deny' };
 
 test('an incomplete rule marks its empty cells', () => {
-  expect(formatRule(TASK, VALUES, FIRST_COLUMN)).toBe('deny ? from ? to ?, port ?');
+  expect(formatRule(TASK, VALUES, FIRST_COLUMN)).toBe('deny ? ? → ?, port\u00A0?');
 });
 
 test.each([

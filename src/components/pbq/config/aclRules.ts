@@ -14,7 +14,7 @@ export function formatRule(
   );
   if (!texts.some(Boolean)) return null;
   const [action, protocol, source, destination, port] = texts.map((text) => text || '?');
-  return `${action} ${protocol} from ${source} to ${destination}, port ${port}`;
+  return `${action} ${protocol} ${source} → ${destination}, port\u00A0${port}`;
 }
 
 /** Formats `Rule 1`, `Rules 1–2` or `Rules 3–4 (empty)`. */
