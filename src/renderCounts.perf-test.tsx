@@ -103,7 +103,7 @@ test('exam history: opening the list takes at most 8 commits', async () => {
   expect(
     await countAddedCommits(
       () => openTab('Exams'),
-      () => openList('Exams', 'All'),
+      () => openList('Exams', 'History'),
     ),
   ).toBeLessThanOrEqual(8);
 });

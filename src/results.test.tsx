@@ -60,7 +60,7 @@ describe('exam results', () => {
 
   test('the misses can be practiced', async () => {
     await openResults();
-    await pressButton('Practice the 3 you missed');
+    await pressButton('Practice 3 missed questions');
     expect(screen.getByText('1/3')).toBeOnTheScreen();
   });
 

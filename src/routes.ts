@@ -9,6 +9,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { FaultKind } from './domain/lab/ticket';
 import type { PbqKind } from './domain/pbq/task';
+import type { ReviewQueueName } from './domain/review/reviewQueues';
 import type { EndlessDrillKind } from './domain/history/drillAttempt';
 import type { SheetId } from './domain/content/note';
 
@@ -16,7 +17,8 @@ type SessionParams = { sessionId: string };
 
 export type HomeStackParams = {
   Home: undefined;
-  Review: undefined;
+  /** `queueName` is listed first. */
+  Review: { queueName: ReviewQueueName } | undefined;
   Settings: undefined;
 };
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { submitGuidedAnswer } from '../support/answers';
+import { selectAnswer, submitGuidedAnswer } from '../support/answers';
 import { test } from '../support/fixtures';
 
 test('a guided session ends at its summary', async ({ app }) => {
@@ -28,10 +28,33 @@ test('flashcards are skipped by swipe, revealed by tap and graded', async ({ app
   await expect(app.getByText('You skipped 1 card.')).toBeVisible();
 });
 
+test('the flashcard summary repeats the cards graded Again', async ({ app }) => {
+  await app.launchPreview();
+  await app.openTab('Study');
+  await app.tapRole('radio', 'Flashcards');
+  await app.tapButton('Start 10 cards');
+  await app.tapButton('Show answer');
+  await app.tapButton(/^Again/);
+  for (let index = 1; index < 10; index += 1) await app.tapButton('Skip');
+  await app.tapButton('Repeat 1 card');
+  await expect(app.getByText('1/1')).toBeVisible();
+});
+
 test('at 320 pt with the largest text, Submit is reachable', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.launchPreview();
   await app.selectSetting('Largest');
   await app.tapButton('Start a guided session');
   await expect(app.getByRole('button', 'Submit')).toBeInViewport({ ratio: 1 });
+});
+
+test('with the largest text, enabling Submit causes no layout shift', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launchPreview();
+  await app.selectSetting('Largest');
+  await app.tapButton('Start a guided session');
+  await selectAnswer(app, { isCorrect: true });
+  const disabledBox = await app.getByRole('button', 'Submit').boundingBox();
+  await app.tapRole('radio', 'High');
+  expect(await app.getByRole('button', 'Submit').boundingBox()).toEqual(disabledBox);
 });

@@ -16,7 +16,7 @@ test('home, review and settings with history', async ({ app }) => {
   await app.launchPreview({ scenario: 'sample-history' });
   await app.getByText('Readiness by domain').waitFor();
   await app.captureScreen('home');
-  await app.tapButton('Review weak areas');
+  await app.tapButton(/^Low confidence: /);
   await app.captureScreen('review');
   await app.tapButton('Back');
   await app.tapButton('Settings');
@@ -32,6 +32,8 @@ test('stats with history', async ({ app }) => {
   await app.tapRole('button', 'Expand Network Implementation');
   await app.getByText(/^When you feel sure/).scrollIntoViewIfNeeded();
   await app.captureScreen('stats-accuracy');
+  await app.getByText('Streaks').evaluate((element) => element.scrollIntoView());
+  await app.captureScreen('stats-drills');
   await app.tapButton('History');
   await app.captureScreen('exam-history');
 });

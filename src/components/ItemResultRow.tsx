@@ -61,7 +61,7 @@ export function ItemResultRow({ item, itemIndex, detail, onPress }: Props) {
       aria-label={spokenParts.filter(Boolean).join(', ')}
       leading={<IconTile icon={icon} tone={tone} />}
       title={`${itemIndex + 1}. ${stripMarkup(title)}`}
-      maxTitleLineCount={1}
+      maxTitleLineCount={2}
       subtitle={`${subject}\n${[label, detail].filter(Boolean).join(' · ')}`}
       trailing={
         <>

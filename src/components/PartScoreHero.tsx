@@ -2,19 +2,21 @@ import { HeroCard } from '../ui/HeroCard';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { getScoreAppearance } from './stats/scoreAppearance';
 
 type Props = { correctPartCount: number; partCount: number; caption: string; title: string };
 
 /** The score of a PBQ or a lab ticket. */
 export function PartScoreHero({ correctPartCount, partCount, caption, title }: Props) {
+  const percent = (100 * correctPartCount) / partCount;
   return (
     <HeroCard padding={16}>
       <Row gap={16} accessible>
         <ProgressRing
-          percent={(100 * correctPartCount) / partCount}
+          percent={percent}
           diameter={70}
           strokeWidth={7}
-          color={correctPartCount === partCount ? 'heroAccent' : 'heroWarning'}
+          color={getScoreAppearance(percent).heroColor}
           trackColor="heroTrack"
         >
           <Text variant="button" weight="bold" color="heroText" isTabular>

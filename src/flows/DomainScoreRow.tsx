@@ -5,7 +5,12 @@ import type { Domain } from '../domain/content/blueprint';
 import { IconTile } from '../ui/IconTile';
 import { useStudyFlow } from './useStudyFlow';
 
-type Props = { domain: Domain; percent: number | null; valueLabel?: string };
+type Props = {
+  domain: Domain;
+  percent: number | null;
+  valueLabel?: string;
+  isProvisional?: boolean;
+};
 
 /** A domain's score bar. A press starts practice on the domain. */
 export const DomainScoreRow = memo(function DomainScoreRow({ domain, ...score }: Props) {

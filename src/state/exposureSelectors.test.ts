@@ -7,7 +7,7 @@ import { questions } from '../catalog/questions';
 import { EMPTY_HISTORY } from '../domain/history/history';
 import { getQuestionStatus } from '../domain/stats/exposure';
 import { toTimestamp } from '../domain/time/timestamp';
-import { selectExposure, selectSeenPercent } from './exposureSelectors';
+import { selectExposure, selectSeenCount } from './exposureSelectors';
 
 const [question] = questions;
 
@@ -38,6 +38,6 @@ test.each([
   (_, expected, records) => {
     const history = { ...EMPTY_HISTORY, ...records };
     expect(getQuestionStatus(selectExposure(history), question.id)).toBe(expected);
-    expect(selectSeenPercent(history)).toBe(expected === 'unseen' ? 0 : 100 / questions.length);
+    expect(selectSeenCount(history)).toBe(expected === 'unseen' ? 0 : 1);
   },
 );

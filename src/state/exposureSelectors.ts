@@ -22,7 +22,7 @@ export function selectExposure({ sessions, keyReveals }: Records): Exposure {
   };
 }
 
-export function selectSeenPercent(records: Records): number {
+export function selectSeenCount(records: Records): number {
   const exposure = selectExposure(records);
-  return (100 * countWhere(questions, ({ id }) => !isUnseen(exposure, id))) / questions.length;
+  return countWhere(questions, ({ id }) => !isUnseen(exposure, id));
 }

@@ -12,7 +12,7 @@ import {
   type Session,
   type StudySession,
 } from '../domain/history/session';
-import { filterQuestions } from '../domain/study/scope';
+import { filterByDifficulty, filterByScope } from '../domain/study/scope';
 import { orderGuidedQuestions } from '../domain/study/selectQuestions';
 import {
   answerQuestion,
@@ -40,7 +40,10 @@ export function createStudyActions(context: StoreContext) {
     const { sessions, keyReveals } = store.getState().history;
     if ('questions' in request) return selectAvailableQuestions(sessions, request.questions);
     const available = selectAvailableQuestions(sessions);
-    const candidates = filterQuestions(available, request.scope, request.isHardOnly);
+    const candidates = filterByScope(
+      filterByDifficulty(available, request.isHardOnly),
+      request.scope,
+    );
     if (request.mode === 'guided') {
       return orderGuidedQuestions(candidates, selectExposure({ sessions, keyReveals }), random);
     }

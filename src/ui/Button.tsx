@@ -32,6 +32,8 @@ export type ButtonProps = {
   trailingIcon?: LucideIcon;
   isSmall?: boolean;
   isDisabled?: boolean;
+  /** Replaces `caption` while `isDisabled`. It is a hint, not part of the accessible name. */
+  disabledReason?: string;
   /** Shares the width of its row equally. */
   isFlexible?: boolean;
 };
@@ -45,9 +47,12 @@ export function Button({
   trailingIcon,
   isSmall = false,
   isDisabled = false,
+  disabledReason,
   isFlexible = false,
 }: ButtonProps) {
   const { background, foreground } = VARIANTS[isDisabled ? 'disabled' : variant];
+  const hint = isDisabled ? disabledReason : undefined;
+  const secondLine = hint ?? caption;
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const animateScale = (value: number) =>
@@ -57,6 +62,7 @@ export function Button({
     <Animated.View style={[isFlexible && FLEXIBLE_STYLE, scaleStyle]}>
       <Touchable
         aria-label={caption ? `${label}, ${caption}` : label}
+        accessibilityHint={hint}
         disabled={isDisabled}
         onPress={onPress}
         onPressIn={() => animateScale(PRESSED_SCALE)}
@@ -70,9 +76,9 @@ export function Button({
           </Text>
           {trailingIcon && <Icon icon={trailingIcon} color={foreground} size={18} />}
         </Row>
-        {caption !== undefined && (
+        {secondLine !== undefined && (
           <Text variant="badge" weight="medium" color={foreground} align="center">
-            {caption}
+            {secondLine}
           </Text>
         )}
       </Touchable>

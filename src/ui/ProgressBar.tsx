@@ -9,7 +9,7 @@ import { useAnimatedNumber } from './useAnimatedNumber';
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
-/** A measured 0% keeps a stub of color, which tells it apart from no data. */
+/** A nonzero `percent` has a minimum length of 2%, so that it is visible. */
 const scaleLengthPercent = scaleLinear([0, 100], [2, 100]).clamp(true);
 
 type Props = { percent: number | null; color?: ColorName; height?: number };
@@ -22,7 +22,7 @@ export const ProgressBar = memo(function ProgressBar({
 }: Props) {
   const { colors } = useUnistyles().theme;
   const lengthPercent = useAnimatedNumber(
-    percent === null ? 0 : scaleLengthPercent(percent),
+    percent ? scaleLengthPercent(percent) : 0,
     DURATIONS_MS.chart,
   );
   const animatedProps = useAnimatedProps(() => ({ width: `${lengthPercent.get()}%` }));

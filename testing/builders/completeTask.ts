@@ -36,6 +36,7 @@ export function completeTask(
     source.questions.map((question) => ({ question, isCorrect: random() < CORRECT_PROBABILITY }));
 
   switch (kind) {
+    case 'pbq':
     case 'port':
     case 'subnet': {
       const attempts = buildDrillAttempts(task.targetCount, () => startMs, random).map(

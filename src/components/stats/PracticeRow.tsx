@@ -4,14 +4,17 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
+import { useLayout } from '../../ui/useLayout';
 
 type Props = { title: string; subtitle: string; leading?: ReactNode; onPress: () => void };
 
 /** A row that starts practice on its subject. */
-export function PracticeRow(props: Props) {
+export function PracticeRow({ leading, ...props }: Props) {
+  const { isCrowded } = useLayout();
   return (
     <ListRow
       {...props}
+      leading={!isCrowded && leading}
       aria-label={`Practice ${props.title}, ${props.subtitle}`}
       trailing={
         <View style={styles.playMark}>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { SIZES } from '../../ui/theme/themes';
 import { Touchable } from '../../ui/Touchable';
 import { useLayout } from '../../ui/useLayout';
 import { formatPercent, getScoreAppearance } from './scoreAppearance';
@@ -12,13 +13,22 @@ type Props = {
   percent: number | null;
   /** Replaces the formatted percentage. */
   valueLabel?: string;
+  /** Draws a neutral bar, for a `percent` that is based on too few attempts. */
+  isProvisional?: boolean;
   /** A row without it is drawn smaller, as the child of another. */
   leading?: ReactNode;
   /** Starts practice on the row's subject. */
   onPress: () => void;
 };
 
-export function ScoreBarRow({ title, percent, valueLabel, leading, onPress }: Props) {
+export function ScoreBarRow({
+  title,
+  percent,
+  valueLabel,
+  isProvisional,
+  leading,
+  onPress,
+}: Props) {
   const { isCrowded } = useLayout();
   const variant = leading ? 'control' : 'caption';
   const spokenValue = valueLabel ?? (percent === null ? 'no answers' : formatPercent(percent));
@@ -43,12 +53,21 @@ export function ScoreBarRow({ title, percent, valueLabel, leading, onPress }: Pr
             {valueLabel ?? formatPercent(percent)}
           </Text>
         </Row>
-        <ProgressBar percent={percent} color={getScoreAppearance(percent ?? 0).color} />
+        <ProgressBar
+          percent={percent}
+          color={isProvisional ? 'controlBorder' : getScoreAppearance(percent ?? 0).color}
+        />
       </Stack>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 44, paddingVertical: 8 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: SIZES.touchTarget,
+    paddingVertical: 8,
+  },
 });

@@ -1,4 +1,4 @@
-import { isLikelyPass, PASS_PERCENT, roundPercent } from '../../domain/exam/scoring';
+import { PASS_PERCENT, roundPercent } from '../../domain/exam/scoring';
 import { ProgressRing } from '../../ui/ProgressRing';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/useLayout';
@@ -28,7 +28,7 @@ export function HeroScoreRing({ percent }: { percent: number }) {
       percent={percent}
       diameter={isNarrow ? 80 : 100}
       strokeWidth={isNarrow ? 7 : 9}
-      color={isLikelyPass(percent) ? 'heroAccent' : 'heroWarning'}
+      color={getScoreAppearance(percent).heroColor}
       trackColor="heroTrack"
       targetPercent={PASS_PERCENT}
     >

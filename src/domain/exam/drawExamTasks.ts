@@ -1,4 +1,4 @@
-import { sortBy } from '../collections/arrays';
+import { groupBy, sortBy } from '../collections/arrays';
 import type { History } from '../history/history';
 import { createPbqItem } from '../history/items';
 import { isExamSession, type ExamItem } from '../history/session';
@@ -10,6 +10,7 @@ import { PBQ_SIMULATION } from './examFormats';
 
 /** One fault, anywhere in the network. */
 const EXAM_LAB_LEVEL = 2;
+const MAX_TASKS_PER_KIND = 2;
 
 export function getSeenTaskIds({ sessions, drillAttempts }: History): Set<string> {
   const examItems = sessions.filter(isExamSession).flatMap(({ items }) => items);
@@ -19,7 +20,7 @@ export function getSeenTaskIds({ sessions, drillAttempts }: History): Set<string
   ]);
 }
 
-/** Draws a new lab ticket, a configuration task and further tasks of any kind, unseen first. */
+/** Draws a new lab ticket, a configuration task and further tasks, unseen first. */
 export function drawExamTasks(
   tasks: readonly PbqTask[],
   seenTaskIds: ReadonlySet<string>,
@@ -29,7 +30,11 @@ export function drawExamTasks(
     Number(seenTaskIds.has(id)),
   );
   const requiredTasks = candidates.filter(({ kind }) => kind === 'config').slice(0, 1);
-  const drawnTasks = [...new Set([...requiredTasks, ...candidates])].slice(
+  const tasksByKind = groupBy(candidates, ({ kind }) => kind);
+  const eligibleTasks = candidates.filter((task) =>
+    tasksByKind.get(task.kind)?.slice(0, MAX_TASKS_PER_KIND).includes(task),
+  );
+  const drawnTasks = [...new Set([...requiredTasks, ...eligibleTasks])].slice(
     0,
     PBQ_SIMULATION.taskCount - 1,
   );

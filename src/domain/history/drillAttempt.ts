@@ -19,3 +19,7 @@ export type DrillKind = DrillAttempt['kind'];
 export type DrillResult = Omit<DrillAttempt, 'id' | 'attemptedAt'>;
 /** The drills that generate one problem after another and keep a streak. */
 export type EndlessDrillKind = Exclude<DrillKind, 'pbq'>;
+
+export const ENDLESS_DRILL_KINDS = drillAttemptSchema.shape.kind.options.filter(
+  (kind) => kind !== 'pbq',
+);

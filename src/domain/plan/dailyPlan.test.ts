@@ -122,16 +122,20 @@ describe('exams', () => {
     );
   });
 
-  test('a checkpoint that was passed over no longer displaces study', () => {
+  test('a checkpoint that was skipped no longer displaces study', () => {
     const plan = planDay([buildStudy(tenQuestions, -8), buildStudy(tenQuestions, -1)]);
     expect(plan.kinds).toContain('newQuestions');
     expect(plan.extraExam?.kind).toBe('checkpoint');
   });
 
   test('a simulation that exceeds the daily time is offered as an extra', () => {
-    const plan = planDay([], { daysLeft: 9 });
+    const plan = planDay([buildStudy(tenQuestions, -1)], { daysLeft: 9 });
     expect(plan.kinds).not.toContain('simulation');
     expect(plan.extraExam?.kind).toBe('simulation');
+  });
+
+  test('no exam is planned before the first answer', () => {
+    expect(planDay([], { daysLeft: 9 }).extraExam).toBeNull();
   });
 
   test('a simulation taken two days early counts', () => {
@@ -139,7 +143,7 @@ describe('exams', () => {
     expect(planDay([exam], { daysLeft: 9 }).extraExam).toBeNull();
   });
 
-  test('no exam is planned on the eve of the date', () => {
+  test('no exam is planned 1 day before `examDate`', () => {
     expect(planDay([buildStudy(tenQuestions, -20)], { daysLeft: 1 }).extraExam).toBeNull();
   });
 
@@ -183,6 +187,13 @@ describe('progress', () => {
     expect(
       planDay([buildStudy(questions.slice(0, 30), 0)]).findTask('newQuestions')?.remainingCount,
     ).toBe(0);
+  });
+
+  test('every new question that was answered in an exam counts', () => {
+    const task = planDay([buildScoredExam(toAnswers(tenQuestions), NOW_MS)]).findTask(
+      'newQuestions',
+    );
+    expect(task?.remainingCount).toBe(Number(task?.targetCount) - 10);
   });
 
   test('a due card that is graded Again is done for the day', () => {

@@ -16,7 +16,12 @@ const MAX_FLASHCARD_SHARE = 1 / 4;
 /** The share of question time that a backlog of misses cannot take from new questions. */
 const MIN_NEW_QUESTION_SHARE = 1 / 3;
 
-const PRACTICE_ROTATION = [createTask('subnet', 3), createTask('port', 20), createTask('lab')];
+const PRACTICE_ROTATION = [
+  createTask('lab'),
+  createTask('subnet', 3),
+  createTask('pbq'),
+  createTask('port', 20),
+];
 
 export type PlanInput = SnapshotInput & {
   domains: readonly Domain[];
@@ -73,7 +78,7 @@ function getDaysLeft({ settings: { examDate }, nowMs }: PlanInput): number | nul
   return daysLeft !== null && daysLeft >= 0 ? daysLeft : null;
 }
 
-/** Otherwise an exam that the candidate keeps passing over would displace study every day. */
+/** Otherwise an exam that the candidate skips would displace study every day. */
 function hasStudiedSince({ lastSessionAt }: DaySnapshot, dayNumber: number): boolean {
   return lastSessionAt !== undefined && getDayNumber(lastSessionAt) >= dayNumber;
 }

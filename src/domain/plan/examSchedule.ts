@@ -12,7 +12,7 @@ const EXAM_INTERVAL_DAYS = 7;
 const MIN_DAYS_LEFT = 2;
 
 type DueExam = { mode: ExamMode; dueDay: number };
-type ExamHistory = Pick<DaySnapshot, 'dayNumber' | 'scoredExams' | 'firstSessionAt'>;
+type ExamHistory = Pick<DaySnapshot, 'dayNumber' | 'records' | 'scoredExams' | 'firstSessionAt'>;
 
 /** -Infinity without an exam. */
 function getLastExamDay(exams: readonly ScoredExam[]): number {
@@ -35,12 +35,17 @@ function findWeeklyExam(history: ExamHistory, mode: ExamMode): DueExam | null {
   return dueDay <= history.dayNumber ? { mode, dueDay } : null;
 }
 
+function hasAnswers({ records }: ExamHistory): boolean {
+  return records.some(({ results }) => results.some(({ item }) => item.response));
+}
+
 /** `daysLeft` is null without an upcoming exam date. */
 export function findDueExam(
   history: ExamHistory,
   daysLeft: number | null,
   hasNewQuestions: boolean,
 ): DueExam | null {
+  if (!hasAnswers(history)) return null;
   if (daysLeft === null)
     return findWeeklyExam(history, hasNewQuestions ? 'checkpoint' : 'simulation');
   if (daysLeft < MIN_DAYS_LEFT) return null;

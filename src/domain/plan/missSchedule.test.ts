@@ -7,7 +7,6 @@ function buildResults(outcomes: Record<number, boolean>) {
   return Object.entries(outcomes).map(([dayNumber, isCorrect]) => ({
     item: { ...createQuestionItem(buildQuestion()), isCorrect },
     countedAt: new Date(1970, 0, 1 + Number(dayNumber), 23, 59).toISOString(),
-    isFromExam: false,
   }));
 }
 

@@ -2,7 +2,7 @@ import { sumBy } from '../collections/arrays';
 import type { Question } from '../content/question';
 import { EXAM_FORMATS } from '../exam/examFormats';
 
-/** The time allowed for one question, card, problem, ticket or exam. */
+/** The time allowed for one question, card, problem, PBQ, ticket or exam. */
 const UNIT_SECONDS = {
   misses: 60,
   newQuestions: 60,
@@ -10,6 +10,7 @@ const UNIT_SECONDS = {
   flashcards: 25,
   port: 9,
   subnet: 80,
+  pbq: 300,
   lab: 600,
   checkpoint: 60 * EXAM_FORMATS.checkpoint.minuteCount,
   simulation: 60 * EXAM_FORMATS.simulation.minuteCount,
@@ -20,7 +21,7 @@ export type TaskKind = keyof typeof UNIT_SECONDS;
 export type PlanTask = {
   kind: TaskKind;
   targetCount: number;
-  /** Empty for a drill, lab or exam, which draws its own content. */
+  /** Empty for a drill, PBQ, lab or exam, which draws its own content. */
   questions: readonly Question[];
 };
 

@@ -44,7 +44,7 @@ function summarizeAnswers(resultLog: ResultLog, startAt: Timestamp, endAt: Times
     const result = recentResults.find(({ item, countedAt }) => countedAt <= endAt && item.response);
     if (!result) continue;
     answeredIds.add(questionId);
-    if (result === results[0] && !result.isFromExam) newQuestionCount += 1;
+    if (result === results[0]) newQuestionCount += 1;
   }
   return { answeredIds, newQuestionCount };
 }
@@ -76,6 +76,7 @@ export function deriveDayActivity({
       newQuestions: newQuestionCount,
       port: countWhere(attempts, ({ kind }) => kind === 'port'),
       subnet: countWhere(attempts, ({ kind }) => kind === 'subnet'),
+      pbq: countWhere(attempts, ({ kind }) => kind === 'pbq'),
       lab: countWhere(labs, ({ submittedAt }) => submittedAt !== null && isToday(submittedAt)),
       checkpoint: exams.length,
       simulation: countWhere(exams, ({ mode }) => mode === 'simulation'),

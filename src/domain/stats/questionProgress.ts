@@ -58,6 +58,25 @@ export function deriveQuestionProgress(sessions: readonly Session[]): QuestionPr
   return progress;
 }
 
+/** The `lastItem` of one question, without deriving the statistics of the others. */
+export function findLastItem(
+  sessions: readonly Session[],
+  questionId: string,
+): QuestionItem | undefined {
+  let lastItem: QuestionItem | undefined;
+  let lastScoredAt = '';
+  for (const session of sessions.filter(isCountedSession)) {
+    for (const item of session.items) {
+      if (item.kind !== 'question' || item.questionId !== questionId) continue;
+      const scoredAt = getScoredAt(item, session);
+      if (item.isCorrect === null || scoredAt < lastScoredAt) continue;
+      lastItem = item;
+      lastScoredAt = scoredAt;
+    }
+  }
+  return lastItem;
+}
+
 function mergeStats(earlier: QuestionStat | undefined, later: QuestionStat): QuestionStat {
   if (!earlier) return later;
   const latest = later.lastScoredAt >= earlier.lastScoredAt ? later : earlier;

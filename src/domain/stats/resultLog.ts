@@ -5,7 +5,7 @@ import type { Timestamp } from '../time/timestamp';
 import { getScoredAt, isCountedSession } from './questionProgress';
 
 /** `countedAt` is the time of a guided answer, or the time at which an exam was submitted. */
-export type QuestionResult = { item: QuestionItem; countedAt: Timestamp; isFromExam: boolean };
+export type QuestionResult = { item: QuestionItem; countedAt: Timestamp };
 
 /** Each question's results by question id, oldest first. No list is empty. */
 export type ResultLog = ReadonlyMap<string, readonly QuestionResult[]>;
@@ -17,11 +17,10 @@ export function deriveResultLog(sessions: readonly Session[]): ResultLog {
   const unorderedIds = new Set<string>();
   let latestAt = '';
   for (const session of sessions.filter(isCountedSession)) {
-    const isFromExam = isExamSession(session);
-    const submittedAt = isFromExam ? session.submittedAt : null;
+    const submittedAt = isExamSession(session) ? session.submittedAt : null;
     for (const item of session.items) {
       if (item.kind !== 'question' || item.isCorrect === null || !item.wasShown) continue;
-      const result = { item, countedAt: submittedAt ?? getScoredAt(item, session), isFromExam };
+      const result = { item, countedAt: submittedAt ?? getScoredAt(item, session) };
       const results = resultLog.get(item.questionId);
       if (results) results.push(result);
       else resultLog.set(item.questionId, [result]);

@@ -27,3 +27,7 @@ export function getAccuracyPercent(tally: Tally | undefined, minAttemptCount = 1
   if (!tally || tally.attemptCount < minAttemptCount) return null;
   return (100 * tally.correctCount) / tally.attemptCount;
 }
+
+export function hasEnoughAttempts(tally: Tally | undefined): boolean {
+  return (tally?.attemptCount ?? 0) >= MIN_ATTEMPT_COUNT;
+}

@@ -11,12 +11,13 @@ function isInScope(question: Question, { domainIds, objectiveIds, topics }: Scop
   );
 }
 
-export function filterQuestions(
+export function filterByScope(questions: readonly Question[], scope: Scope): Question[] {
+  return questions.filter((question) => isInScope(question, scope));
+}
+
+export function filterByDifficulty(
   questions: readonly Question[],
-  scope: Scope,
   isHardOnly: boolean,
-): Question[] {
-  return questions.filter(
-    (question) => isInScope(question, scope) && (!isHardOnly || isHardQuestion(question)),
-  );
+): readonly Question[] {
+  return isHardOnly ? questions.filter(isHardQuestion) : questions;
 }

@@ -57,7 +57,7 @@ export function ExamsScreen() {
         <>
           <SectionHeader
             title="Recent"
-            link={{ label: 'All', onPress: () => navigation.navigate('ExamHistory') }}
+            link={{ label: 'History', onPress: () => navigation.navigate('ExamHistory') }}
           />
           <RecentExams exams={exams} nowMs={nowMs} />
         </>

@@ -51,7 +51,7 @@ export function SimulationCard({ lastScorePercent, onStart }: Props) {
       <Switch
         background="hero"
         label="Include PBQs"
-        caption={`${PBQ_SIMULATION.taskCount} hands-on tasks, then ${PBQ_SIMULATION.questionCount} questions`}
+        caption={`${PBQ_SIMULATION.taskCount} performance-based questions, then ${PBQ_SIMULATION.questionCount} multiple choice`}
         value={includesPbqs}
         onChange={(value) => updateSettings({ includesPbqs: value })}
       />

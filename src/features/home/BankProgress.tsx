@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { questions } from '../../catalog/questions';
 import { RESERVE_COUNT } from '../../domain/plan/reserve';
+import { formatInteger } from '../../domain/text/format';
 import type { TodayPlan } from '../../state/readinessSelectors';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
-type Props = { plan: TodayPlan; seenPercent: number };
+type Props = { plan: TodayPlan; seenCount: number };
 
 function explainNoNewQuestions({ isExamDay, unseenCount }: TodayPlan): string | null {
   if (isExamDay) return 'Just a light warm-up today. Good luck!';
@@ -15,18 +16,14 @@ function explainNoNewQuestions({ isExamDay, unseenCount }: TodayPlan): string | 
   return null;
 }
 
-export function BankProgress({ plan, seenPercent }: Props) {
+export function BankProgress({ plan, seenCount }: Props) {
   const note = explainNoNewQuestions(plan);
   return (
     <View style={styles.section}>
-      <Row>
-        <Text variant="caption" color="textSecondary">
-          {Math.floor(seenPercent)}% of the bank seen
-        </Text>
-        <Stack isFlexible>
-          <ProgressBar percent={seenPercent} height={4} />
-        </Stack>
-      </Row>
+      <Text variant="caption" color="textSecondary">
+        {formatInteger(seenCount)} of {formatInteger(questions.length)} questions seen
+      </Text>
+      <ProgressBar percent={(100 * seenCount) / questions.length} height={4} />
       {note !== null && (
         <Text variant="caption" color="textSecondary">
           {note}

@@ -1,11 +1,12 @@
 import { domains } from '../../catalog/blueprint';
 import type { Session } from '../../domain/history/session';
-import { getAccuracyPercent } from '../../domain/stats/tally';
+import { getAccuracyPercent, hasEnoughAttempts, MIN_ATTEMPT_COUNT } from '../../domain/stats/tally';
 import { DomainScoreRow } from '../../flows/DomainScoreRow';
 import { useAppNavigation } from '../../routes';
 import { selectAccuracy } from '../../state/selectors';
 import { Card } from '../../ui/Card';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { Text } from '../../ui/Text';
 
 export function DomainReadiness({ sessions }: { sessions: readonly Session[] }) {
   const navigation = useAppNavigation();
@@ -23,9 +24,14 @@ export function DomainReadiness({ sessions }: { sessions: readonly Session[] }) 
             key={domain.id}
             domain={domain}
             percent={getAccuracyPercent(byDomainId.get(domain.id))}
+            isProvisional={!hasEnoughAttempts(byDomainId.get(domain.id))}
           />
         ))}
       </Card>
+      <Text variant="caption" color="textSecondary" align="center">
+        Accuracy on all your answers, repeats included. A bar is gray below {MIN_ATTEMPT_COUNT}{' '}
+        answers.
+      </Text>
     </>
   );
 }

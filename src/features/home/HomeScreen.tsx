@@ -3,11 +3,12 @@ import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import { examCode } from '../../catalog/blueprint';
 import { PausedExamCard } from '../../components/PausedExamCard';
-import { isLabSession } from '../../domain/history/session';
+import { isLabSession, type ExamMode } from '../../domain/history/session';
 import { formatCountdown } from '../../domain/plan/countdown';
+import { useExamDateFlow } from '../../flows/useExamDateFlow';
 import { useExamFlow } from '../../flows/useExamFlow';
 import { useAppNavigation } from '../../routes';
-import { useFocusedHistory, useStoreState } from '../../state/hooks';
+import { useFocusedHistory } from '../../state/hooks';
 import { selectCardStates, selectProgress, selectUnfinishedExam } from '../../state/selectors';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Columns } from '../../ui/Columns';
@@ -16,6 +17,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { useLayout } from '../../ui/useLayout';
 import { DomainReadiness } from './DomainReadiness';
+import { ExamDatePrompt } from './ExamDatePrompt';
 import { HomeHero } from './HomeHero';
 import { QueueCounts } from './QueueCounts';
 import { TodaySection } from './TodaySection';
@@ -25,7 +27,7 @@ export function HomeScreen() {
   const { isNarrow } = useLayout();
   const { nowMs, ...history } = useFocusedHistory();
   const { sessions } = history;
-  const examDate = useStoreState(({ settings }) => settings.examDate);
+  const { examDate, openPicker, sheet } = useExamDateFlow();
   const hasResults = selectProgress(sessions).statsByQuestionId.size > 0;
   const hasPlan =
     hasResults ||
@@ -36,6 +38,12 @@ export function HomeScreen() {
   const unfinishedExam = selectUnfinishedExam(sessions);
   const { startExam, resumeExam, dialog } = useExamFlow(unfinishedExam);
   const openReview = () => navigation.navigate('Review');
+
+  /** A simulation starts from its card, which has the PBQ option. */
+  function openPlannedExam(mode: ExamMode): void {
+    if (mode === 'simulation') navigation.navigate('ExamsTab');
+    else startExam(mode);
+  }
 
   return (
     <Screen
@@ -61,7 +69,16 @@ export function HomeScreen() {
               <PausedExamCard exam={unfinishedExam} onResume={resumeExam} />
             )}
             <HomeHero history={history} nowMs={nowMs} hasResults={hasResults} />
-            {hasPlan && <TodaySection history={history} nowMs={nowMs} onStartExam={startExam} />}
+            {hasPlan ? (
+              <TodaySection
+                history={history}
+                nowMs={nowMs}
+                onStartExam={openPlannedExam}
+                onSetExamDate={openPicker}
+              />
+            ) : (
+              <ExamDatePrompt onPress={openPicker} />
+            )}
           </>
         }
         second={
@@ -73,12 +90,16 @@ export function HomeScreen() {
                 { label: 'Review weak areas', icon: Target, onPress: openReview },
               ].map((button) => ({ ...button, variant: 'secondary', isSmall: true }))}
             />
-            <QueueCounts sessions={sessions} onPress={openReview} />
+            <QueueCounts
+              sessions={sessions}
+              onPress={(queueName) => navigation.navigate('Review', { queueName })}
+            />
             <DomainReadiness sessions={sessions} />
           </>
         }
       />
       {dialog}
+      {sheet}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { REVIEW_QUEUE_IDENTITIES } from '../../components/reviewQueueIdentity';
 import type { Session } from '../../domain/history/session';
-import { REVIEW_QUEUE_NAMES } from '../../domain/review/reviewQueues';
+import { REVIEW_QUEUE_NAMES, type ReviewQueueName } from '../../domain/review/reviewQueues';
 import { selectReviewQueues } from '../../state/selectors';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -10,7 +10,7 @@ import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/useLayout';
 
-type Props = { sessions: readonly Session[]; onPress: () => void };
+type Props = { sessions: readonly Session[]; onPress: (queueName: ReviewQueueName) => void };
 
 export function QueueCounts({ sessions, onPress }: Props) {
   const { isNarrow } = useLayout();
@@ -18,6 +18,7 @@ export function QueueCounts({ sessions, onPress }: Props) {
     const { title, icon, tone } = REVIEW_QUEUE_IDENTITIES[name];
     const questionCount = selectReviewQueues(sessions)[name].length;
     return {
+      name,
       title,
       label: `${title}: ${questionCount}`,
       icon: <Icon icon={icon} color={tone} size={18} />,
@@ -32,14 +33,14 @@ export function QueueCounts({ sessions, onPress }: Props) {
   if (isNarrow) {
     return (
       <ListCard>
-        {queues.map(({ title, label, icon, count }) => (
+        {queues.map(({ name, title, label, icon, count }) => (
           <ListRow
             key={title}
             aria-label={label}
             leading={icon}
             title={title}
             trailing={count}
-            onPress={onPress}
+            onPress={() => onPress(name)}
           />
         ))}
       </ListCard>
@@ -47,7 +48,7 @@ export function QueueCounts({ sessions, onPress }: Props) {
   }
   return (
     <Row gap={8} align="stretch">
-      {queues.map(({ title, label, icon, count }) => (
+      {queues.map(({ name, title, label, icon, count }) => (
         <Card
           key={title}
           aria-label={label}
@@ -55,7 +56,7 @@ export function QueueCounts({ sessions, onPress }: Props) {
           paddingHorizontal={12}
           paddingVertical={12}
           isFlexible
-          onPress={onPress}
+          onPress={() => onPress(name)}
         >
           <Row gap={4} justify="space-between">
             {count}

@@ -18,6 +18,7 @@ const TITLE_FORMATTERS: Record<TaskKind, (count: number) => string> = {
   flashcards: (count) => `${formatCount(count, 'flashcard')} due`,
   port: (count) => formatCount(count, 'port question'),
   subnet: (count) => formatCount(count, 'subnetting problem'),
+  pbq: (count) => formatCount(count, 'PBQ activity', 'PBQ activities'),
   lab: (count) => formatCount(count, 'lab ticket'),
   checkpoint: () => EXAM_FORMATS.checkpoint.title,
   simulation: () => EXAM_FORMATS.simulation.title,

@@ -7,7 +7,7 @@ import type { EvidenceGap, Outlook, Readiness } from '../../domain/readiness/rea
 import { formatCount, formatList } from '../../domain/text/format';
 
 export const OUTLOOK_TITLES: Record<Outlook, string> = {
-  below: 'Not there yet',
+  below: 'Not yet',
   near: 'Getting close',
   marginal: 'Around target',
   above: 'Above target',

@@ -31,6 +31,7 @@ export function useTaskFlow(sessions: readonly Session[], startExam: (mode: Exam
       lab: () => resumeOrStartLab({ level: getPlannedLabLevel(selectLabStats(sessions)) }),
       checkpoint: () => startExam('checkpoint'),
       simulation: () => startExam('simulation'),
+      pbq: () => navigation.navigate('PbqList'),
     };
     starters[kind]();
   };

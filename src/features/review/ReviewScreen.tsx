@@ -1,3 +1,4 @@
+import type { RouteProp } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { domains } from '../../catalog/blueprint';
@@ -5,11 +6,12 @@ import {
   BOOKMARK_QUEUE_IDENTITY,
   REVIEW_QUEUE_IDENTITIES,
 } from '../../components/reviewQueueIdentity';
+import { sortBy } from '../../domain/collections/arrays';
 import { EMPTY_SCOPE } from '../../domain/history/session';
 import { MAX_REVIEW_QUESTION_COUNT } from '../../domain/review/reviewQueues';
-import { filterQuestions } from '../../domain/study/scope';
+import { filterByScope } from '../../domain/study/scope';
 import { useStudyFlow } from '../../flows/useStudyFlow';
-import { useAppNavigation } from '../../routes';
+import { useAppNavigation, type HomeStackParams } from '../../routes';
 import { useFocusedHistory } from '../../state/hooks';
 import {
   selectAvailableQuestions,
@@ -29,14 +31,17 @@ const DOMAIN_FILTERS = [
   ...domains.map(({ id, shortName }) => ({ value: id, label: shortName })),
 ];
 
-export function ReviewScreen() {
+export function ReviewScreen({ route }: { route: RouteProp<HomeStackParams, 'Review'> }) {
   const navigation = useAppNavigation();
   const history = useFocusedHistory();
   const { startPractice, startReview } = useStudyFlow();
   const [domainId, setDomainId] = useState<string | null>(null);
   const header = <BackHeader title="Review" onBack={navigation.goBack} />;
+  const queueNames = sortBy(QUEUE_NAMES_BY_URGENCY, (name) =>
+    Number(name !== route.params?.queueName),
+  );
   const allQueues = [
-    ...QUEUE_NAMES_BY_URGENCY.map((name) => ({
+    ...queueNames.map((name) => ({
       identity: REVIEW_QUEUE_IDENTITIES[name],
       questions: selectReviewQueues(history.sessions)[name],
     })),
@@ -59,9 +64,9 @@ export function ReviewScreen() {
   const scope = { ...EMPTY_SCOPE, domainIds: domainId ? [domainId] : [] };
   const queues = allQueues.map((queue) => ({
     ...queue,
-    questions: filterQuestions(queue.questions, scope, false),
+    questions: filterByScope(queue.questions, scope),
   }));
-  const mostUrgentQueue = queues.find(({ questions }) => questions.length > 0);
+  const primaryQueue = queues.find(({ questions }) => questions.length > 0);
   return (
     <Screen header={header}>
       <FilterChips
@@ -79,7 +84,7 @@ export function ReviewScreen() {
             identity={queue.identity}
             queuedCount={queue.questions.length}
             sessionQuestionCount={sessionQuestions.length}
-            isPrimary={queue === mostUrgentQueue}
+            isPrimary={queue === primaryQueue}
             onStart={() => startReview(sessionQuestions)}
           />
         );

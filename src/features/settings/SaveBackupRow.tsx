@@ -21,10 +21,14 @@ const WARNINGS = {
   },
 };
 
+/** The share sheet does not report whether the user saved the file or canceled. */
+const SHARED_MESSAGE = 'File created. It is saved only if you chose a place for it.';
+
 export function SaveBackupRow() {
   const { shareBackup } = useActions();
   const isHistoryIncomplete = useStoreState((state) => state.isHistoryIncomplete);
   const [isBusy, setIsBusy] = useState(false);
+  const [wasShared, setWasShared] = useState(false);
   const [warningKind, setWarningKind] = useState<keyof typeof WARNINGS | null>(null);
   const warning = warningKind && WARNINGS[warningKind];
   const closeDialog = () => setWarningKind(null);
@@ -32,7 +36,9 @@ export function SaveBackupRow() {
   // An open dialog stays until sharing ends: iOS cannot present the sheet while a modal closes.
   async function saveBackup() {
     setIsBusy(true);
-    setWarningKind((await shareBackup()) ? null : 'failed');
+    const isShared = await shareBackup();
+    setWasShared(isShared);
+    setWarningKind(isShared ? null : 'failed');
     setIsBusy(false);
   }
 
@@ -47,6 +53,7 @@ export function SaveBackupRow() {
       <ListRow
         leading={<IconTile icon={Share} tone="teal" />}
         title="Save a backup"
+        subtitle={wasShared ? SHARED_MESSAGE : undefined}
         trailing={isBusy ? <Spinner label="Preparing the backup" /> : undefined}
         onPress={handlePress}
       />

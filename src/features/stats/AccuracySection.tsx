@@ -8,7 +8,7 @@ import { NOT_ENOUGH_DATA } from '../../components/stats/scoreAppearance';
 import { ScoreBarRow } from '../../components/stats/ScoreBarRow';
 import type { Domain } from '../../domain/content/blueprint';
 import type { Accuracy } from '../../domain/stats/accuracy';
-import { getAccuracyPercent, MIN_ATTEMPT_COUNT } from '../../domain/stats/tally';
+import { getAccuracyPercent, hasEnoughAttempts, MIN_ATTEMPT_COUNT } from '../../domain/stats/tally';
 import { DomainScoreRow } from '../../flows/DomainScoreRow';
 import { useStudyFlow } from '../../flows/useStudyFlow';
 import { Card } from '../../ui/Card';
@@ -28,6 +28,7 @@ function DomainAccuracy({ domain, accuracy }: { domain: Domain; accuracy: Accura
           <DomainScoreRow
             domain={domain}
             percent={getAccuracyPercent(accuracy.byDomainId.get(domain.id))}
+            isProvisional={!hasEnoughAttempts(accuracy.byDomainId.get(domain.id))}
           />
         </Stack>
         <RowAccessory

@@ -5,11 +5,12 @@ import { CONFIDENCE_LABELS } from '../../components/question/ConfidenceSelector'
 import { formatPercent } from '../../components/stats/scoreAppearance';
 import { CONFIDENCE_LEVELS, type Confidence } from '../../domain/history/items';
 import { getAccuracyPercent, MIN_ATTEMPT_COUNT, type Tally } from '../../domain/stats/tally';
-import { formatCount, formatInteger } from '../../domain/text/format';
+import { formatCount } from '../../domain/text/format';
 import { Card } from '../../ui/Card';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useLayout } from '../../ui/useLayout';
 
 const BAR_WIDTH = 64;
 const BAR_OPACITIES: Record<Confidence, number> = { low: 0.45, medium: 0.72, high: 1 };
@@ -17,6 +18,8 @@ const scaleBarHeight = scaleLinear([0, 100], [4, 100]);
 
 function CalibrationBar({ level, tally }: { level: Confidence; tally: Tally }) {
   const { colors } = useUnistyles().theme;
+  // Every narrow column breaks its count alike, which keeps the bars on one baseline.
+  const { isNarrow } = useLayout();
   const percent = getAccuracyPercent(tally);
   const height = scaleBarHeight(percent ?? 0);
   return (
@@ -36,7 +39,7 @@ function CalibrationBar({ level, tally }: { level: Confidence; tally: Tally }) {
           width={BAR_WIDTH}
           height={height}
           rx={Math.min(10, height / 2)}
-          fill={percent === null ? colors.border : colors.primary}
+          fill={percent ? colors.primary : colors.border}
           opacity={BAR_OPACITIES[level]}
         />
       </Svg>
@@ -44,8 +47,8 @@ function CalibrationBar({ level, tally }: { level: Confidence; tally: Tally }) {
         <Text variant="caption" weight="semibold">
           {CONFIDENCE_LABELS[level]}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {formatInteger(tally.attemptCount)}
+        <Text variant="caption" color="textSecondary" align="center">
+          {formatCount(tally.attemptCount, 'answer').replace(' ', isNarrow ? '\n' : ' ')}
         </Text>
       </Stack>
     </Stack>

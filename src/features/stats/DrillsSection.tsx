@@ -1,7 +1,7 @@
 import { DRILL_IDENTITIES } from '../../components/drillIdentity';
-import { formatPercent } from '../../components/stats/scoreAppearance';
 import { formatAnswerTime, type DrillStats, type SpeedTrend } from '../../domain/drills/drillStats';
-import type { DrillAttempt, EndlessDrillKind } from '../../domain/history/drillAttempt';
+import { ENDLESS_DRILL_KINDS, type EndlessDrillKind } from '../../domain/history/drillAttempt';
+import type { History } from '../../domain/history/history';
 import { getAccuracyPercent } from '../../domain/stats/tally';
 import { formatCount } from '../../domain/text/format';
 import { useAppNavigation } from '../../routes';
@@ -9,20 +9,13 @@ import { selectDrillStats } from '../../state/drillSelectors';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListCard } from '../../ui/ListCard';
-import { Chevron, ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/useLayout';
+import { PbqStatsRow } from './PbqStatsRow';
+import { PercentRow } from './PercentRow';
 
-const DRILL_KINDS: readonly EndlessDrillKind[] = [
-  'port',
-  'subnet',
-  'route',
-  'sizing',
-  'ipv6',
-  'acronym',
-];
 const TREND_LABELS: Record<SpeedTrend, string> = {
   faster: 'getting faster',
   steady: 'steady pace',
@@ -31,29 +24,25 @@ const TREND_LABELS: Record<SpeedTrend, string> = {
 
 type EntryProps = { kind: EndlessDrillKind; stats: DrillStats; onPress: () => void };
 
-function StreakCard({
-  kind,
-  label,
-  stats: { streak, bestStreak },
-  onPress,
-}: EntryProps & { label: string }) {
+function StreakCard({ kind, stats: { streak, bestStreak }, onPress }: EntryProps) {
   const { isNarrow } = useLayout();
   const { title, icon, tone } = DRILL_IDENTITIES[kind];
   return (
     <Card
+      gap={4}
       isFlexible={!isNarrow}
       paddingVertical={12}
       paddingHorizontal={12}
       aria-label={`${title} streak ${streak}, best ${bestStreak}`}
       onPress={onPress}
     >
-      <Row>
-        <IconTile icon={icon} tone={tone} size="large" />
-        <Stack gap={0} isFlexible>
-          <Text variant="label" weight="semibold">{`${label} ${streak}`}</Text>
-          <Text variant="caption" color="textSecondary">{`Best ${bestStreak}`}</Text>
-        </Stack>
+      <Row gap={8}>
+        <IconTile icon={icon} tone={tone} />
+        <Text variant="label" weight="semibold" isFlexible>
+          {title}
+        </Text>
       </Row>
+      <Text variant="caption" color="textSecondary">{`Streak ${streak} · best ${bestStreak}`}</Text>
     </Card>
   );
 }
@@ -67,47 +56,38 @@ function describeSpeed({ tally, medianDurationMs, speedTrend }: DrillStats): str
 
 function DrillStatsRow({ kind, stats, onPress }: EntryProps) {
   const { title, icon, tone } = DRILL_IDENTITIES[kind];
-  const percent = getAccuracyPercent(stats.tally);
   return (
-    <ListRow
+    <PercentRow
       title={title}
       subtitle={describeSpeed(stats)}
       leading={<IconTile icon={icon} tone={tone} />}
-      trailing={
-        <Row gap={4}>
-          {percent !== null && (
-            <Text variant="control" isTabular>
-              {formatPercent(percent)}
-            </Text>
-          )}
-          <Chevron />
-        </Row>
-      }
+      percent={getAccuracyPercent(stats.tally)}
       onPress={onPress}
     />
   );
 }
 
-export function DrillsSection({ attempts }: { attempts: readonly DrillAttempt[] }) {
+export function DrillsSection({ history }: { history: History }) {
   const navigation = useAppNavigation();
   const { isNarrow } = useLayout();
   const getEntryProps = (kind: EndlessDrillKind): EntryProps => ({
     kind,
-    stats: selectDrillStats(attempts, kind),
+    stats: selectDrillStats(history.drillAttempts, kind),
     onPress: () => navigation.navigate('Drill', { kind }),
   });
   return (
     <>
       <SectionHeader title="Streaks" />
       <Stack gap={8} isHorizontal={!isNarrow}>
-        <StreakCard label="Ports" {...getEntryProps('port')} />
-        <StreakCard label="Subnets" {...getEntryProps('subnet')} />
+        <StreakCard {...getEntryProps('port')} />
+        <StreakCard {...getEntryProps('subnet')} />
       </Stack>
       <SectionHeader title="Drill speed and accuracy" />
       <ListCard>
-        {DRILL_KINDS.map((kind) => (
+        {ENDLESS_DRILL_KINDS.map((kind) => (
           <DrillStatsRow key={kind} {...getEntryProps(kind)} />
         ))}
+        <PbqStatsRow history={history} />
       </ListCard>
     </>
   );

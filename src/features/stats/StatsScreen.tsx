@@ -3,7 +3,7 @@ import { formatPercent } from '../../components/stats/scoreAppearance';
 import { getAccuracyPercent } from '../../domain/stats/tally';
 import { formatInteger } from '../../domain/text/format';
 import { useStudyFlow } from '../../flows/useStudyFlow';
-import { selectSeenPercent } from '../../state/exposureSelectors';
+import { selectSeenCount } from '../../state/exposureSelectors';
 import { useFocusedHistory } from '../../state/hooks';
 import { selectLabStats } from '../../state/labSelectors';
 import { selectAccuracy, selectProgress, selectScoredExams } from '../../state/selectors';
@@ -21,12 +21,12 @@ import { LabSection } from './LabSection';
 import { StudyNextSection } from './StudyNextSection';
 
 export function StatsScreen() {
-  const { sessions, keyReveals, drillAttempts, nowMs } = useFocusedHistory();
+  const { nowMs, ...history } = useFocusedHistory();
+  const { sessions, drillAttempts } = history;
   const { startPractice } = useStudyFlow();
   const accuracy = selectAccuracy(sessions);
   const exams = selectScoredExams(sessions);
   const labStats = selectLabStats(sessions);
-  const seenPercent = selectSeenPercent({ sessions, keyReveals });
   const hasHistory =
     accuracy.overall.attemptCount +
       exams.length +
@@ -48,7 +48,7 @@ export function StatsScreen() {
                       label: 'Accuracy',
                       value: formatPercent(getAccuracyPercent(accuracy.overall)),
                     },
-                    { label: 'Bank seen', value: `${Math.floor(seenPercent)}%` },
+                    { label: 'Questions seen', value: formatInteger(selectSeenCount(history)) },
                   ]}
                 />
               </Card>
@@ -61,7 +61,7 @@ export function StatsScreen() {
               <AccuracySection accuracy={accuracy} />
               <CalibrationSection calibration={selectProgress(sessions).calibration} />
               <LabSection stats={labStats} />
-              <DrillsSection attempts={drillAttempts} />
+              <DrillsSection history={history} />
             </>
           }
         />

@@ -113,8 +113,17 @@ test('the summary retries the missed questions', async () => {
   await pressButton('Next');
   await submitGuidedAnswer({ isCorrect: false });
   await pressButton('Next');
-  await pressButton('Retry 1 missed');
+  await pressButton('Practice 1 missed');
   expect(screen.getByText(stripMarkup(questions[1].scenario))).toBeOnTheScreen();
+});
+
+test('a correct answer names the queues that its question leaves', async () => {
+  await continueSession(questions.slice(0, 1));
+  await submitGuidedAnswer({ isCorrect: false });
+  await pressButton('Next');
+  await pressButton('Practice 1 missed');
+  await submitGuidedAnswer({ isCorrect: true });
+  expect(screen.getByText(/^Removed from Missed/)).toBeOnTheScreen();
 });
 
 test('a wrong answer plays the error haptic', async () => {

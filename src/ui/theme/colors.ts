@@ -7,6 +7,7 @@ const fixedColors = {
   heroAccent: '#6FE7D2',
   heroAccentSubtle: '#6FE7D224',
   heroWarning: '#F5BE5B',
+  heroDanger: '#FF8F98',
   heroTrack: '#FFFFFF29',
   terminalText: '#D9DEF5',
 };

@@ -2,6 +2,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { findQuestions } from '../../../catalog/questions';
 import { EXAM_FORMATS } from '../../../domain/exam/examFormats';
 import { hasLostPoints } from '../../../domain/exam/scoring';
+import { formatCount } from '../../../domain/text/format';
 import { useStudyFlow } from '../../../flows/useStudyFlow';
 import type { RootScreenProps } from '../../../routes';
 import { useActions, useFocusedHistory } from '../../../state/hooks';
@@ -48,7 +49,7 @@ export function ExamResultsScreen({ navigation, route }: RootScreenProps<'ExamRe
       footer={
         missedQuestions.length > 0 ? (
           <Button
-            label={`Practice the ${missedQuestions.length} you missed`}
+            label={`Practice ${formatCount(missedQuestions.length, 'missed question')}`}
             onPress={() => startReview(missedQuestions)}
           />
         ) : (

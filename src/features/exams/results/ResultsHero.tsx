@@ -16,6 +16,7 @@ import { HeroCard } from '../../../ui/HeroCard';
 import { Metrics } from '../../../ui/Metrics';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { useLayout } from '../../../ui/useLayout';
 import { PbqWeightingNote } from '../PbqWeightingNote';
 
 function describeChange(exam: ScoredExam, previousExam: ScoredExam): string {
@@ -31,16 +32,22 @@ export function ResultsHero({
   exam: ScoredExam;
   previousExam: ScoredExam | undefined;
 }) {
+  const { isNarrow } = useLayout();
   const points = sumPoints(exam.items);
   const isLikely = isLikelyPass(exam.scorePercent);
   const isWeighted = hasPbqs(exam.items);
   const missingPoints = getPointsToPass(points);
-  const shortfall = isWeighted
+  const missingPointsText = isWeighted
     ? formatCount(missingPoints, 'more point')
     : `${missingPoints} more correct`;
-  const distanceToPass = isLikely
+  const passEstimateText = isLikely
     ? `You reached the ${PASS_PERCENT}% target.`
-    : `${shortfall} would reach ${PASS_PERCENT}%.`;
+    : `${missingPointsText} would reach ${PASS_PERCENT}%.`;
+  const estimateCaption = (
+    <Text variant="caption" color="heroTextSecondary">
+      {passEstimateText} An estimate only.
+    </Text>
+  );
   return (
     <HeroCard>
       <Row gap={16}>
@@ -52,11 +59,10 @@ export function ResultsHero({
           <Text variant="title" color="heroText">
             {isLikely ? 'Likely' : 'Not yet'}
           </Text>
-          <Text variant="caption" color="heroTextSecondary">
-            {distanceToPass} An estimate only.
-          </Text>
+          {!isNarrow && estimateCaption}
         </Stack>
       </Row>
+      {isNarrow && estimateCaption}
       <Divider color="heroTrack" />
       <Metrics
         isOnHero

@@ -1,9 +1,11 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { findQuestions } from '../../../catalog/questions';
 import { countWhere, groupBy } from '../../../domain/collections/arrays';
 import { CARD_GRADES, type CardGrade } from '../../../domain/history/items';
 import type { FlashcardSession } from '../../../domain/history/session';
 import { formatCount } from '../../../domain/text/format';
 import { formatRelativeDay } from '../../../domain/time/format';
+import { useStudyFlow } from '../../../flows/useStudyFlow';
 import { useFocusedHistory } from '../../../state/hooks';
 import { selectCardStates } from '../../../state/selectors';
 import { Card } from '../../../ui/Card';
@@ -18,6 +20,7 @@ import { GRADE_BUTTONS } from './gradeButtons';
 
 export function FlashcardSummary({ session }: { session: FlashcardSession }) {
   const { sessions, nowMs } = useFocusedHistory();
+  const { startSession } = useStudyFlow();
   const gradedItems = session.items.filter((item) => item.response);
   const skippedCount = session.items.length - gradedItems.length;
   const countGrade = (grade: CardGrade) =>
@@ -25,12 +28,25 @@ export function FlashcardSummary({ session }: { session: FlashcardSession }) {
   const cardStates = selectCardStates(sessions);
   const dueTimes = gradedItems.flatMap((item) => cardStates.get(item.questionId)?.dueAt ?? []);
   const dueTimesByDay = groupBy(dueTimes.sort(), (dueAt) => formatRelativeDay(dueAt, nowMs));
+  const againQuestions = findQuestions(
+    gradedItems.flatMap((item) => (item.response?.grade === 'again' ? item.questionId : [])),
+  );
+  const repeatAction = {
+    label: `Repeat ${formatCount(againQuestions.length, 'card')}`,
+    onPress: () =>
+      startSession({
+        mode: 'flashcards',
+        questions: againQuestions,
+        questionCount: againQuestions.length,
+      }),
+  };
 
   return (
     <SummaryLayout
       successCount={gradedItems.length - countGrade('again')}
       totalCount={gradedItems.length}
       successLabel="recalled"
+      nextAction={againQuestions.length > 0 ? repeatAction : undefined}
       message={
         skippedCount > 0
           ? `You skipped ${formatCount(skippedCount, 'card')}.`

@@ -61,7 +61,7 @@ export function GuidedQuestion({
       header={<SessionHeader session={session} />}
       footer={
         item.response ? (
-          <ResultFooter item={item} onNext={() => leaveItem(target)} />
+          <ResultFooter sessionId={session.id} item={item} onNext={() => leaveItem(target)} />
         ) : (
           <AnswerFooter hasSelection={selectedIds.length > 0} onSubmit={submitAnswer} />
         )

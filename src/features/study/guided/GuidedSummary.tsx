@@ -51,8 +51,8 @@ export function GuidedSummary({ session }: { session: GuidedSession }) {
     label: showsAll ? `Missed ${missedRows.length}` : `All ${allRows.length}`,
     onPress: () => setShowsAll(!showsAll),
   };
-  const retryAction = {
-    label: `Retry ${missedRows.length} missed`,
+  const practiceAction = {
+    label: `Practice ${missedRows.length} missed`,
     onPress: () => startReview(findQuestions(missedRows.map(({ item }) => item.questionId))),
   };
 
@@ -62,7 +62,7 @@ export function GuidedSummary({ session }: { session: GuidedSession }) {
       totalCount={summary.answeredCount}
       successLabel="correct"
       message={describeSession(summary.largestChange, missedRows.length)}
-      nextAction={hasMisses ? retryAction : undefined}
+      nextAction={hasMisses ? practiceAction : undefined}
     >
       <Card paddingHorizontal={8}>
         <Metrics
@@ -73,7 +73,10 @@ export function GuidedSummary({ session }: { session: GuidedSession }) {
           ]}
         />
       </Card>
-      <SectionHeader title="Look again" link={hasMisses ? filterLink : undefined} />
+      <SectionHeader
+        title={showsAll ? 'Your answers' : 'Look again'}
+        link={hasMisses ? filterLink : undefined}
+      />
       <ListCard>
         {rows.map(({ item, itemIndex }) => (
           <ItemResultRow

@@ -1,39 +1,64 @@
 import { useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { ConfidenceSelector } from '../../../components/question/ConfidenceSelector';
-import { REVIEW_QUEUE_IDENTITIES } from '../../../components/reviewQueueIdentity';
 import type { Confidence, QuestionItem } from '../../../domain/history/items';
-import { getQueueNames } from '../../../domain/review/reviewQueues';
-import { formatList } from '../../../domain/text/format';
+import { findLastItem } from '../../../domain/stats/questionProgress';
+import { useInitialStoreState } from '../../../state/hooks';
 import { Button } from '../../../ui/Button';
+import { SIZES } from '../../../ui/theme/themes';
+import { useLayout } from '../../../ui/useLayout';
 import { Verdict } from '../../../ui/Verdict';
+import { describeQueueChange } from './describeQueueChange';
+
+/** The height of a two-line button at the largest text scale. */
+const MAX_SUBMIT_HEIGHT = 66;
 
 type AnswerFooterProps = { hasSelection: boolean; onSubmit: (confidence: Confidence) => void };
 
 export function AnswerFooter({ hasSelection, onSubmit }: AnswerFooterProps) {
+  const { totalTextScale } = useLayout();
   const [confidence, setConfidence] = useState<Confidence | null>(null);
   return (
     <>
       <ConfidenceSelector value={confidence} onChange={setConfidence} />
-      <Button
-        label="Submit"
-        isDisabled={!hasSelection || !confidence}
-        onPress={() => confidence && onSubmit(confidence)}
-      />
+      <View style={styles.submitRow(totalTextScale)}>
+        <Button
+          label="Submit"
+          isDisabled={!hasSelection || !confidence}
+          disabledReason={hasSelection ? 'Choose your confidence' : 'Choose an answer'}
+          isFlexible
+          onPress={() => confidence && onSubmit(confidence)}
+        />
+      </View>
     </>
   );
 }
 
-export function ResultFooter({ item, onNext }: { item: QuestionItem; onNext: () => void }) {
-  const queueTitles = getQueueNames(item).map((name) => REVIEW_QUEUE_IDENTITIES[name].title);
+type ResultFooterProps = { sessionId: string; item: QuestionItem; onNext: () => void };
+
+export function ResultFooter({ sessionId, item, onNext }: ResultFooterProps) {
+  const previousItem = useInitialStoreState(({ history }) =>
+    findLastItem(
+      history.sessions.filter(({ id }) => id !== sessionId),
+      item.questionId,
+    ),
+  );
   return (
     <>
       <Verdict
         isCorrect={item.isCorrect === true}
-        detail={
-          queueTitles.length > 0 ? `Added to ${formatList(queueTitles)}` : 'Nothing to review here'
-        }
+        detail={describeQueueChange(item, previousItem)}
       />
       <Button label="Next" onPress={onNext} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Reserves the height of `disabledReason`, which prevents a layout shift when Submit is enabled.
+  submitRow: (textScale: number) => ({
+    flexDirection: 'row',
+    minHeight: textScale > 1 ? MAX_SUBMIT_HEIGHT : SIZES.button,
+  }),
+});

@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { domains } from '../../../catalog/blueprint';
 import { groupBy, sumBy, toggleElement } from '../../../domain/collections/arrays';
 import type { Question } from '../../../domain/content/question';
@@ -10,8 +10,10 @@ import {
   listVisibleNodes,
   type ScopeNode,
 } from '../../../domain/study/scopeTree';
+import { formatCount } from '../../../domain/text/format';
 import { List } from '../../../ui/List';
 import { ListCardSegment } from '../../../ui/ListCard';
+import { Text } from '../../../ui/Text';
 import { ScopeRow } from './ScopeRow';
 
 const SCOPE_TREE = createScopeTree(domains);
@@ -34,13 +36,19 @@ export const ScopeList = memo(function ScopeList({
     ({ id }: ScopeNode) => setExpandedIds((ids) => toggleElement(ids, id)),
     [],
   );
-  const nodes = listVisibleNodes(SCOPE_TREE, expandedIds);
+  const nodes = useMemo(() => listVisibleNodes(SCOPE_TREE, expandedIds), [expandedIds]);
   const questionsByTopic = groupBy(questions, (question) => question.topic);
   return (
     <List
       rows={nodes}
       getKey={(node) => node.id}
       estimatedRowHeight={44}
+      header={
+        <Text variant="caption" color="textSecondary" align="center">
+          Studying{' '}
+          {selectedTopics.length > 0 ? formatCount(selectedTopics.length, 'topic') : 'all domains'}
+        </Text>
+      }
       renderRow={(node, index) => (
         <ListCardSegment
           isFirst={node.level === 'domain'}

@@ -8,7 +8,12 @@ import {
   getScoreAppearance,
   NOT_ENOUGH_DATA,
 } from '../../../components/stats/scoreAppearance';
-import { getAccuracyPercent, MIN_ATTEMPT_COUNT, type Tally } from '../../../domain/stats/tally';
+import {
+  getAccuracyPercent,
+  hasEnoughAttempts,
+  MIN_ATTEMPT_COUNT,
+  type Tally,
+} from '../../../domain/stats/tally';
 import type { ScopeNode } from '../../../domain/study/scopeTree';
 import { formatCount } from '../../../domain/text/format';
 import { useAppNavigation } from '../../../routes';
@@ -67,7 +72,10 @@ export const ScopeRow = memo(function ScopeRow({
           </Text>
         </Stack>
         {percent !== null && !isNarrow && (
-          <Badge label={formatPercent(percent)} tone={getScoreAppearance(percent).tone} />
+          <Badge
+            label={formatPercent(percent)}
+            tone={hasEnoughAttempts(tally) ? getScoreAppearance(percent).tone : 'neutral'}
+          />
         )}
       </Touchable>
       {node.level === 'topic' ? (

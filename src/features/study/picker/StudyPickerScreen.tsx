@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { getDueQuestions } from '../../../domain/flashcards/schedule';
 import { EMPTY_SCOPE } from '../../../domain/history/session';
-import { filterQuestions } from '../../../domain/study/scope';
+import { filterByDifficulty, filterByScope } from '../../../domain/study/scope';
 import { toggleNode, type ScopeNode } from '../../../domain/study/scopeTree';
 import { useStudyFlow } from '../../../flows/useStudyFlow';
 import { useFocusedHistory } from '../../../state/hooks';
@@ -28,11 +28,11 @@ export function StudyPickerScreen() {
   );
 
   const questions = useMemo(
-    () => filterQuestions(selectAvailableQuestions(sessions), EMPTY_SCOPE, isHardOnly),
+    () => filterByDifficulty(selectAvailableQuestions(sessions), isHardOnly),
     [sessions, isHardOnly],
   );
   const scope = { ...EMPTY_SCOPE, topics };
-  const scopedQuestions = filterQuestions(questions, scope, false);
+  const scopedQuestions = filterByScope(questions, scope);
   const dueCount = getDueQuestions(scopedQuestions, selectCardStates(sessions), nowMs).length;
 
   return (

@@ -1,13 +1,13 @@
 import { useState, type ComponentType } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
-import { formatCountdown } from '../../domain/plan/countdown';
-import type { CalendarProps, DateDialogRequest } from '../../services/datePicker';
-import { useServices } from '../../state/hooks';
-import { Button } from '../../ui/Button';
-import { Overlay } from '../../ui/Overlay';
-import { SheetPanel } from '../../ui/SheetPanel';
-import { Row, Stack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { formatCountdown } from '../domain/plan/countdown';
+import type { CalendarProps, DateDialogRequest } from '../services/datePicker';
+import { useServices } from '../state/hooks';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Overlay } from '../ui/Overlay';
+import { SheetPanel } from '../ui/SheetPanel';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
 
 type Props = DateDialogRequest & { Calendar: ComponentType<CalendarProps>; onClose: () => void };
 
@@ -23,11 +23,11 @@ export function ExamDateSheet({
   const { theme, rt } = useUnistyles();
   const { getNowMs } = useServices();
   const [selectedDate, setSelectedDate] = useState(value);
+  const saveButton = { label: 'Save', onPress: () => onChange(selectedDate) };
   const footer = (
-    <Row gap={8} align="stretch">
-      {clearButton && <Button {...clearButton} variant="secondary" isFlexible />}
-      <Button label="Save" isFlexible onPress={() => onChange(selectedDate)} />
-    </Row>
+    <ButtonRow
+      buttons={clearButton ? [{ ...clearButton, variant: 'secondary' }, saveButton] : [saveButton]}
+    />
   );
   return (
     <Overlay label="Exam date" onClose={onClose}>
