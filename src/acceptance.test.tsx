@@ -67,7 +67,7 @@ test('acceptance 4: a confident wrong answer is explained, and enters both queue
   }
 });
 
-test('acceptance 5: the grid reopens a question with its flag and answer, unexplained', async () => {
+test('acceptance 5: the grid reopens a question with its flag and answer, with no explanation', async () => {
   await renderApp();
   await pressButton('Start checkpoint');
   for (let step = 0; step < 4; step += 1) await pressButton('Next');
@@ -99,7 +99,7 @@ test('acceptance 6: a checkpoint expires, and its unanswered questions are incor
   expect(screen.getByRole('radio', { name: 'Incorrect 29' })).toBeOnTheScreen();
 });
 
-test('acceptance 7: with auto-pause, 2 minutes in the background cost no time', async () => {
+test('acceptance 7: with auto-pause, 2 minutes in the background leave `remainingMs` unchanged', async () => {
   await renderApp();
   await openTab('Exams');
   await pressButton('Start simulation');

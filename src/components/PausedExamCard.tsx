@@ -1,19 +1,12 @@
 import Pause from 'lucide-react-native/icons/pause';
-import { countWhere } from '../domain/collections/arrays';
 import { EXAM_FORMATS } from '../domain/exam/examFormats';
-import { isItemAnswered } from '../domain/exam/examSession';
 import type { ExamSession } from '../domain/history/session';
-import { formatDuration } from '../domain/time/format';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { useLayout } from '../ui/useLayout';
-
-export function describeExamProgress({ items, remainingMs }: ExamSession): string {
-  const answeredCount = countWhere(items, isItemAnswered);
-  return `${answeredCount}/${items.length} answered · ${formatDuration(remainingMs)} left`;
-}
+import { describeExamProgress } from './describeExamProgress';
 
 export function PausedExamCard({ exam, onResume }: { exam: ExamSession; onResume: () => void }) {
   const { isNarrow } = useLayout();

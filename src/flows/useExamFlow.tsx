@@ -1,23 +1,22 @@
 import Pause from 'lucide-react-native/icons/pause';
 import { useState } from 'react';
-import { describeExamProgress } from '../components/PausedExamCard';
+import { describeExamProgress } from '../components/describeExamProgress';
 import { EXAM_FORMATS } from '../domain/exam/examFormats';
 import type { ExamMode, ExamSession } from '../domain/history/session';
 import { useAppNavigation } from '../routes';
-import { useActions, useStoreState } from '../state/hooks';
+import { useActions } from '../state/hooks';
 import { Dialog } from '../ui/Dialog';
 
 /** Starts or resumes an exam. The caller renders `dialog`, which asks about an unfinished one. */
 export function useExamFlow(unfinishedExam: ExamSession | undefined) {
   const navigation = useAppNavigation();
   const actions = useActions();
-  const examActor = useStoreState((state) => state.examActor);
   const [requestedMode, setRequestedMode] = useState<ExamMode | null>(null);
   const closeDialog = () => setRequestedMode(null);
 
   function resumeExam(): void {
     closeDialog();
-    examActor?.send({ type: 'RESUME' });
+    actions.resumeExam();
     navigation.navigate('ExamRunner');
   }
 

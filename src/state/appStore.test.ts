@@ -2,7 +2,7 @@ import { createFakeServices } from '../../testing/fakes/createFakeServices';
 import { createMemoryStorage } from '../../testing/fakes/createMemoryStorage';
 import { findQuestions, questions } from '../catalog/questions';
 import { loadAppStore } from './appStore';
-import { selectVisibleNotice } from './noticeSelectors';
+import { selectVisibleNotice } from './notices';
 import { selectWithheldQuestionIds } from './selectors';
 
 beforeEach(() => {

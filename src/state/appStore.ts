@@ -7,8 +7,9 @@ import { createBackupActions } from './backupActions';
 import { createDrillActions } from './drillActions';
 import { createExamActions } from './examActions';
 import { createLabActions } from './labActions';
+import { setNotice, type NoticeKind } from './notices';
 import { createRecordActions } from './recordActions';
-import { createStoreContext, setNotice, type NoticeKind, type StoreState } from './storeContext';
+import { createStoreContext, type StoreState } from './storeContext';
 import { createStudyActions } from './studyActions';
 
 export type AppStore = Awaited<ReturnType<typeof loadAppStore>>;

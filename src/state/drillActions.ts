@@ -1,6 +1,7 @@
-import type { DrillAttempt, EndlessDrillKind } from '../domain/history/drillAttempt';
+import type { DrillAttempt, DrillResult, EndlessDrillKind } from '../domain/history/drillAttempt';
 import type { Random } from '../domain/random/random';
 import type { Settings } from '../domain/settings/settings';
+import { toTimestamp } from '../domain/time/timestamp';
 import { selectDrillAttempts } from './drillSelectors';
 import type { StoreContext } from './storeContext';
 
@@ -10,15 +11,21 @@ export type GeneratorInput = {
   random: Random;
 };
 
-export function createDrillActions({ store, services }: StoreContext) {
+export function createDrillActions({ store, services, saveRecords }: StoreContext) {
+  const { createUuid, getNowMs, random } = services;
   return {
+    recordDrillAttempt(result: DrillResult): void {
+      const attempt = { ...result, id: createUuid(), attemptedAt: toTimestamp(getNowMs()) };
+      void saveRecords({ drillAttempts: [attempt] });
+    },
+
     /** Reads the store, so it includes an attempt or a setting saved earlier in the same event. */
     getGeneratorInput(kind: EndlessDrillKind): GeneratorInput {
       const { settings, history } = store.getState();
       return {
         settings,
         attempts: selectDrillAttempts(history.drillAttempts, kind),
-        random: services.random,
+        random,
       };
     },
   };

@@ -15,8 +15,9 @@ import {
   type ExamSession,
 } from '../domain/history/session';
 import { selectExposure } from './exposureSelectors';
+import { setNotice } from './notices';
 import { selectOpenStudySession, selectUnfinishedExam } from './selectors';
-import { setNotice, type StoreContext } from './storeContext';
+import type { StoreContext } from './storeContext';
 
 export function createExamActions(context: StoreContext) {
   const { store, services, saveSession } = context;
@@ -67,6 +68,10 @@ export function createExamActions(context: StoreContext) {
       store.getState().examActor?.send({ type: 'PAUSE' });
     },
 
+    resumeExam(): void {
+      store.getState().examActor?.send({ type: 'RESUME' });
+    },
+
     /** Does nothing while another exam is unfinished. */
     startExam(mode: ExamMode): void {
       const { history, settings } = store.getState();
@@ -85,8 +90,8 @@ export function createExamActions(context: StoreContext) {
       });
       const items = [...taskItems, ...draw.questions.map(createQuestionItem)];
       const { shortfallCount } = draw;
-      const origin = context.createSessionOrigin();
-      replaceExamActor(createExamSession({ mode, items, shortfallCount }, origin));
+      const init = context.createSessionInit();
+      replaceExamActor(createExamSession({ mode, items, shortfallCount }, init));
     },
 
     /** Rebuilds the actor from the newest unfinished exam, and abandons any older one. */

@@ -51,14 +51,14 @@ beforeEach(() => {
   jest.useFakeTimers({ now: TEST_NOW_MS });
 });
 
-test('the stored keys of version 1 open whole', async () => {
+test('the stored keys of version 1 open without loss', async () => {
   const storage = createMemoryStorage(Object.entries(STORED_VALUES));
   const { store } = await loadAppStore(createFakeServices({ storage }));
 
   expect(store.getState()).toMatchObject(EXPECTED_STATE);
 });
 
-test('a backup of version 1 restores whole', async () => {
+test('a backup of version 1 restores without loss', async () => {
   expect(await restoreAndRelaunch(BACKUP_TEXT)).toMatchObject(EXPECTED_STATE);
 });
 

@@ -39,7 +39,7 @@ export function createLabActions(context: StoreContext) {
       for (const unfinished of sessions.filter(isLabSession).filter(isUnfinished)) {
         saveSession({ ...unfinished, status: 'abandoned' });
       }
-      const fields = createSessionFields([createLabItem(ticket)], context.createSessionOrigin());
+      const fields = createSessionFields([createLabItem(ticket)], context.createSessionInit());
       saveSession({ ...fields, mode: 'lab' });
       return fields.id;
     },

@@ -1,20 +1,14 @@
-import type { DrillResult } from '../domain/history/drillAttempt';
 import type { Settings } from '../domain/settings/settings';
 import { markUpdated, toTimestamp } from '../domain/time/timestamp';
 import type { StoreContext } from './storeContext';
 
 /** Actions that each write one small record. */
 export function createRecordActions({ store, services, saveRecords }: StoreContext) {
-  const { getNowMs, createUuid } = services;
+  const { getNowMs } = services;
   return {
     updateSettings(changes: Partial<Omit<Settings, 'updatedAt'>>): void {
       const settings = markUpdated({ ...store.getState().settings, ...changes }, getNowMs());
       void saveRecords({ settings });
-    },
-
-    recordDrillAttempt(result: DrillResult): void {
-      const attempt = { ...result, id: createUuid(), attemptedAt: toTimestamp(getNowMs()) };
-      void saveRecords({ drillAttempts: [attempt] });
     },
 
     recordKeyReveal(questionId: string): void {

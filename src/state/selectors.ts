@@ -1,7 +1,8 @@
 import { findQuestion, findQuestions, questions } from '../catalog/questions';
 import { sortBy } from '../domain/collections/arrays';
 import type { Question } from '../domain/content/question';
-import { isScoredExam } from '../domain/exam/scoring';
+import { getQuestionIds } from '../domain/exam/examSession';
+import { listScoredExams } from '../domain/exam/scoring';
 import { deriveCardStates, type CardState } from '../domain/flashcards/schedule';
 import type { History } from '../domain/history/history';
 import {
@@ -33,10 +34,7 @@ export function selectCardStates(sessions: Sessions): Map<string, CardState> {
   return getCachedCardStates(cardSessions, () => deriveCardStates(cardSessions));
 }
 
-/** Oldest first. */
-export const selectScoredExams = memoizeByReference((sessions: Sessions) =>
-  sortBy(sessions.filter(isScoredExam), (exam) => exam.submittedAt),
-);
+export const selectScoredExams = memoizeByReference(listScoredExams);
 
 export const selectReviewQueues = memoizeByReference(
   (sessions: Sessions): Record<ReviewQueueName, Question[]> => {
@@ -70,7 +68,7 @@ export function selectOpenStudySession(sessions: Sessions): StudySession | undef
 /** The questions of the unfinished exam, whose keys must stay hidden. */
 export const selectWithheldQuestionIds = memoizeByReference((sessions: Sessions) => {
   const items = selectUnfinishedExam(sessions)?.items ?? [];
-  return new Set(items.flatMap((item) => (item.kind === 'question' ? item.questionId : [])));
+  return new Set(getQuestionIds(items));
 });
 
 export function selectAvailableQuestions(

@@ -1,16 +1,14 @@
 import type { StoreApi } from 'zustand';
-import { replaceElement, sortBy, upsertElements } from '../domain/collections/arrays';
 import type { ExamActor } from '../domain/exam/examMachine';
-import type { DrillAttempt } from '../domain/history/drillAttempt';
 import type { History } from '../domain/history/history';
-import type { Session, SessionOrigin } from '../domain/history/session';
+import type { Session, SessionInit } from '../domain/history/session';
 import { drawSeed } from '../domain/random/random';
 import type { Settings } from '../domain/settings/settings';
 import { markUpdated } from '../domain/time/timestamp';
 import type { Services } from '../services/services';
 import type { RecordChanges, Repository } from '../storage/repository';
-
-export type NoticeKind = 'saveFailed' | 'readFailed' | 'corruptData' | 'newerData' | 'noQuestions';
+import { applyChanges } from './applyChanges';
+import type { NoticeKind } from './notices';
 
 export type StoreState = {
   history: History;
@@ -24,46 +22,7 @@ export type StoreState = {
 
 export type StoreContext = ReturnType<typeof createStoreContext>;
 
-/** Skips the sort in the usual case, a single attempt that is the newest. */
-function addDrillAttempts(attempts: readonly DrillAttempt[], additions: readonly DrillAttempt[]) {
-  const lastAttemptedAt = attempts.at(-1)?.attemptedAt ?? '';
-  const isOrdered =
-    additions.length === 1 && additions.every(({ attemptedAt }) => attemptedAt >= lastAttemptedAt);
-  const combined = attempts.concat(additions);
-  return isOrdered ? combined : sortBy(combined, ({ attemptedAt }) => attemptedAt);
-}
-
-/** Skips the sort in the usual case, an update of one session that keeps its `startedAt`. */
-function upsertSessions(sessions: readonly Session[], updates: readonly Session[]) {
-  const [update] = updates;
-  if (update && updates.length === 1) {
-    const index = sessions.findIndex(({ id }) => id === update.id);
-    if (sessions[index]?.startedAt === update.startedAt)
-      return replaceElement(sessions, index, update);
-  }
-  const combined = upsertElements(sessions, updates, ({ id }) => id);
-  return sortBy(combined, ({ startedAt }) => startedAt);
-}
-
-/** A collection without changes keeps its reference, and with it its memoized selectors. */
-function applyChanges(history: History, changes: RecordChanges): History {
-  const { sessions, drillAttempts, bookmarks, keyReveals } = changes;
-  const getQuestionId = ({ questionId }: { questionId: string }) => questionId;
-  return {
-    sessions: sessions ? upsertSessions(history.sessions, sessions) : history.sessions,
-    drillAttempts: drillAttempts
-      ? addDrillAttempts(history.drillAttempts, drillAttempts)
-      : history.drillAttempts,
-    bookmarks: bookmarks
-      ? upsertElements(history.bookmarks, bookmarks, getQuestionId)
-      : history.bookmarks,
-    keyReveals: keyReveals
-      ? upsertElements(history.keyReveals, keyReveals, getQuestionId)
-      : history.keyReveals,
-  };
-}
-
-/** What every group of actions works with. */
+/** The dependencies and write functions that all action groups share. */
 export function createStoreContext(
   store: StoreApi<StoreState>,
   repository: Repository,
@@ -92,26 +51,17 @@ export function createStoreContext(
     void saveRecords({ sessions: [updated] });
   }
 
-  function createSessionOrigin(): SessionOrigin {
+  function createSessionInit(): SessionInit {
     const { createUuid, getNowMs, random } = services;
     return { id: createUuid(), nowMs: getNowMs(), shuffleSeed: drawSeed(random) };
   }
 
   return {
     store,
-    repository,
     services,
     saveRecords,
     findSession,
     saveSession,
-    createSessionOrigin,
+    createSessionInit,
   };
-}
-
-export function setNotice(store: StoreApi<StoreState>, kind: NoticeKind, isShown: boolean): void {
-  const { notices } = store.getState();
-  if (notices.includes(kind) === isShown) return;
-  store.setState({
-    notices: isShown ? [...notices, kind] : notices.filter((other) => other !== kind),
-  });
 }

@@ -17,13 +17,14 @@ import { orderGuidedQuestions } from '../domain/study/selectQuestions';
 import {
   answerQuestion,
   gradeCard,
-  leaveItem,
+  advancePastItem,
   revealCard,
   type GuidedAnswer,
 } from '../domain/study/studySession';
 import { selectExposure } from './exposureSelectors';
+import { setNotice } from './notices';
 import { selectAvailableQuestions, selectCardStates, selectProgress } from './selectors';
-import { setNotice, type StoreContext } from './storeContext';
+import type { StoreContext } from './storeContext';
 
 export type StudyRequest = { questionCount: number } & (
   | { mode: 'guided' | 'flashcards'; scope: Scope; isHardOnly: boolean }
@@ -54,11 +55,11 @@ export function createStudyActions(context: StoreContext) {
 
   function createSession(request: StudyRequest, questions: Question[]): StudySession {
     const { mode } = request;
-    const origin = context.createSessionOrigin();
+    const init = context.createSessionInit();
     const scope = 'questions' in request ? EMPTY_SCOPE : request.scope;
     return mode === 'flashcards'
-      ? { ...createSessionFields(questions.map(createFlashcardItem), origin), mode, scope }
-      : { ...createSessionFields(questions.map(createQuestionItem), origin), mode, scope };
+      ? { ...createSessionFields(questions.map(createFlashcardItem), init), mode, scope }
+      : { ...createSessionFields(questions.map(createQuestionItem), init), mode, scope };
   }
 
   function updateSession<T extends Session>(
@@ -91,9 +92,9 @@ export function createStudyActions(context: StoreContext) {
       );
     },
 
-    leaveItem({ sessionId, itemIndex }: ItemTarget) {
+    advancePastItem({ sessionId, itemIndex }: ItemTarget) {
       updateSession(sessionId, isStudySession, (session, nowMs) =>
-        leaveItem(session, { itemIndex, nowMs }),
+        advancePastItem(session, { itemIndex, nowMs }),
       );
     },
 

@@ -14,7 +14,7 @@ import { buildDrillAttempts } from './drillAttempts';
 import {
   buildFlashcardSession,
   buildGuidedSession,
-  buildOrigin,
+  buildSessionInit,
   buildScoredExam,
 } from './sessions';
 
@@ -59,7 +59,7 @@ export function completeTask(
     }
     case 'lab': {
       const items = [scoreLabItem(createLabItem(generateTicket(1, random)))];
-      const fields = createSessionFields(items, buildOrigin(startMs));
+      const fields = createSessionFields(items, buildSessionInit(startMs));
       return appendSession({
         ...fields,
         mode: 'lab',

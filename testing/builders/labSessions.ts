@@ -8,7 +8,7 @@ import type { Ticket } from '../../src/domain/lab/ticket';
 import type { Device } from '../../src/domain/network/network';
 import { createSeededRandom, drawElement, type Random } from '../../src/domain/random/random';
 import { toTimestamp } from '../../src/domain/time/timestamp';
-import { buildOrigin } from './sessions';
+import { buildSessionInit } from './sessions';
 
 const TICKET_DURATION_MS = 220_000;
 const FIX_PROBABILITY = 0.7;
@@ -23,7 +23,10 @@ export function listRepairedDevices(ticket: Ticket): Device[] {
 }
 
 export function buildOpenLab(ticket: Ticket, startMs?: number): LabSession {
-  return { ...createSessionFields([createLabItem(ticket)], buildOrigin(startMs)), mode: 'lab' };
+  return {
+    ...createSessionFields([createLabItem(ticket)], buildSessionInit(startMs)),
+    mode: 'lab',
+  };
 }
 
 function drawScoredItem(random: Random): LabItem {
@@ -37,7 +40,7 @@ function buildScoredLab(item: LabItem, startMs: number): LabSession {
   const response = item.response && { ...item.response, answeredAt: submittedAt };
   const items = [{ ...item, response, durationMs: TICKET_DURATION_MS }];
   return {
-    ...createSessionFields(items, buildOrigin(startMs)),
+    ...createSessionFields(items, buildSessionInit(startMs)),
     mode: 'lab',
     status: 'submitted',
     submittedAt,

@@ -15,7 +15,7 @@ import {
   type ExamSession,
   type FlashcardSession,
   type GuidedSession,
-  type SessionOrigin,
+  type SessionInit,
 } from '../../src/domain/history/session';
 import { createSeededRandom } from '../../src/domain/random/random';
 import { toTimestamp } from '../../src/domain/time/timestamp';
@@ -31,7 +31,7 @@ const createUuid = createSeededUuids(createSeededRandom(3));
 
 export type Answer = { question: Question; isCorrect: boolean; confidence?: Confidence | null };
 
-export function buildOrigin(nowMs = DEFAULT_START_MS): SessionOrigin {
+export function buildSessionInit(nowMs = DEFAULT_START_MS): SessionInit {
   return { id: createUuid(), nowMs, shuffleSeed: 1 };
 }
 
@@ -69,7 +69,7 @@ export function buildGuidedSession(
   startMs = DEFAULT_START_MS,
 ): GuidedSession {
   return {
-    ...createSessionFields(buildAnsweredItems(answers, startMs), buildOrigin(startMs)),
+    ...createSessionFields(buildAnsweredItems(answers, startMs), buildSessionInit(startMs)),
     ...buildSubmission(startMs, answers.length),
     mode: 'guided',
     scope: EMPTY_SCOPE,
@@ -88,7 +88,7 @@ export function buildFlashcardSession(
     response: { grade, gradedAt },
   }));
   return {
-    ...createSessionFields(items, buildOrigin(startMs)),
+    ...createSessionFields(items, buildSessionInit(startMs)),
     ...buildSubmission(startMs, cards.length),
     mode: 'flashcards',
     scope: EMPTY_SCOPE,
@@ -102,7 +102,7 @@ export function buildActiveExam(
 ): ExamSession {
   return createExamSession(
     { mode, items: questions.map(createQuestionItem), shortfallCount: 0 },
-    buildOrigin(startMs),
+    buildSessionInit(startMs),
   );
 }
 
@@ -129,7 +129,7 @@ export function buildScoredExam(
 
 export function buildOpenGuidedSession(questions: readonly Question[]): GuidedSession {
   return {
-    ...createSessionFields(questions.map(createQuestionItem), buildOrigin()),
+    ...createSessionFields(questions.map(createQuestionItem), buildSessionInit()),
     mode: 'guided',
     scope: EMPTY_SCOPE,
   };

@@ -53,7 +53,7 @@ function answerStudyItem(context: CommandContext): void {
     actions.gradeCard(target, grade, 1000);
     model.addAnswers([createAnswerId(session.id, target.itemIndex, grade)]);
   } else if (getElement(session.items, target.itemIndex).response) {
-    actions.leaveItem(target);
+    actions.advancePastItem(target);
   } else {
     const question = getElement(findQuestions([getCurrentQuestionId(session)]), 0);
     const { id } = drawElement(question.options, random);

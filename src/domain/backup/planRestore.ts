@@ -1,6 +1,6 @@
 import { countWhere, sortBy, upsertElements } from '../collections/arrays';
 import { reopenExam } from '../exam/examSession';
-import type { History } from '../history/history';
+import { getQuestionId, type History } from '../history/history';
 import {
   isExamSession,
   isLabSession,
@@ -16,7 +16,6 @@ import type { UserData } from './backup';
 type RestorePlan = History & { settings: Settings | undefined };
 
 const getId = ({ id }: { id: string }) => id;
-const getQuestionId = ({ questionId }: { questionId: string }) => questionId;
 
 function isNewer(record: { updatedAt: Timestamp }, other: { updatedAt: Timestamp }): boolean {
   return record.updatedAt > other.updatedAt;

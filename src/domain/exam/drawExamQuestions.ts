@@ -8,7 +8,7 @@ import { getQuestionStatus, isUnseen, type Exposure } from '../stats/exposure';
 import { interleaveDomains } from '../study/selectQuestions';
 import { allocateByWeight } from './allocation';
 
-const MIN_DEMANDING_PERCENT = 10;
+const MIN_MULTI_OR_HARD_PERCENT = 10;
 
 /** A simulation measures readiness, so it repeats a miss only when unseen questions run out. */
 const DRAW_RANKS = {
@@ -26,19 +26,19 @@ type DrawInput = {
   random: Random;
 };
 
-function isDemanding(question: Question): boolean {
+function isMultiOrHard(question: Question): boolean {
   return question.type === 'multi' || isHardQuestion(question);
 }
 
 /** Swaps in multiple-response or hard questions, each within its domain, up to the quota. */
-function meetDemandingQuota(drawn: Question[], undrawn: readonly Question[]): Question[] {
-  const quota = Math.ceil((drawn.length * MIN_DEMANDING_PERCENT) / 100);
+function enforceMultiOrHardQuota(drawn: Question[], undrawn: readonly Question[]): Question[] {
+  const quota = Math.ceil((drawn.length * MIN_MULTI_OR_HARD_PERCENT) / 100);
   let result = drawn;
-  for (const candidate of undrawn.filter(isDemanding)) {
-    if (countWhere(result, isDemanding) >= quota) break;
+  for (const candidate of undrawn.filter(isMultiOrHard)) {
+    if (countWhere(result, isMultiOrHard) >= quota) break;
     const domainId = getDomainId(candidate.objectiveId);
     const leastPreferredIndex = result
-      .map((question) => getDomainId(question.objectiveId) === domainId && !isDemanding(question))
+      .map((question) => getDomainId(question.objectiveId) === domainId && !isMultiOrHard(question))
       .lastIndexOf(true);
     if (leastPreferredIndex >= 0) result = replaceElement(result, leastPreferredIndex, candidate);
   }
@@ -73,7 +73,7 @@ export function drawExamQuestions(input: DrawInput): {
   );
   const unallocated = candidates.filter((question) => !allocated.includes(question));
   const shortfallCount = questionCount - allocated.length;
-  const drawn = meetDemandingQuota(
+  const drawn = enforceMultiOrHardQuota(
     [...allocated, ...unallocated.slice(0, shortfallCount)],
     unallocated.slice(shortfallCount),
   );

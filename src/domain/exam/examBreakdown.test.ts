@@ -1,6 +1,6 @@
 import { buildQuestions } from '../../../testing/builders/questions';
 import { buildScoredExam } from '../../../testing/builders/sessions';
-import { findCostliestObjectives } from './examBreakdown';
+import { rankObjectivesByLostPoints } from './examBreakdown';
 
 function buildAnswers(objectiveId, count, isCorrect) {
   return buildQuestions(count, objectiveId, { objectiveId }).map((question) => ({
@@ -15,7 +15,7 @@ test('objectives are ranked by lost points, without those that lost none', () =>
     ...buildAnswers('2.1', 5, true),
     ...buildAnswers('3.1', 2, false),
   ]);
-  expect(findCostliestObjectives(items).map(({ objectiveId }) => objectiveId)).toEqual([
+  expect(rankObjectivesByLostPoints(items).map(({ objectiveId }) => objectiveId)).toEqual([
     '3.1',
     '1.1',
   ]);

@@ -120,11 +120,14 @@ test('a paused exam accepts no answer', () => {
 test.each([
   [9000, 0],
   [10_000, 10_000],
-])('after %d ms without a change, the record has lost %d ms', (elapsedMs, expectedMs) => {
-  const exam = startExam();
-  jest.advanceTimersByTime(elapsedMs);
-  expect(exam.getSession().remainingMs).toBe(30 * MINUTE_MS - expectedMs);
-});
+])(
+  'after %d ms without a change, stored `remainingMs` has decreased by %d ms',
+  (elapsedMs, expectedMs) => {
+    const exam = startExam();
+    jest.advanceTimersByTime(elapsedMs);
+    expect(exam.getSession().remainingMs).toBe(30 * MINUTE_MS - expectedMs);
+  },
+);
 
 test('time is attributed to the item on screen, and paused time to none', () => {
   const exam = startExam();

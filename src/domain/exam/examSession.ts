@@ -4,21 +4,21 @@ import {
   type ExamItem,
   type ExamMode,
   type ExamSession,
-  type SessionOrigin,
+  type SessionInit,
 } from '../history/session';
 import { toTimestamp } from '../time/timestamp';
 import { EXAM_FORMATS } from './examFormats';
 
 export function createExamSession(
   { mode, items, shortfallCount }: { mode: ExamMode; items: ExamItem[]; shortfallCount: number },
-  origin: SessionOrigin,
+  init: SessionInit,
 ): ExamSession {
   const timeLimitMs = minutesToMilliseconds(EXAM_FORMATS[mode].minuteCount);
   return {
-    ...createSessionFields(items, origin),
+    ...createSessionFields(items, init),
     mode,
     timeLimitMs,
-    deadlineAt: toTimestamp(origin.nowMs + timeLimitMs),
+    deadlineAt: toTimestamp(init.nowMs + timeLimitMs),
     remainingMs: timeLimitMs,
     shortfallCount,
     scorePercent: null,
@@ -33,6 +33,10 @@ export function reopenExam(session: ExamSession, isAutoPauseEnabled: boolean): E
 
 export function hasPbqs(items: readonly ExamItem[]): boolean {
   return items.some(({ kind }) => kind !== 'question');
+}
+
+export function getQuestionIds(items: readonly ExamItem[]): string[] {
+  return items.flatMap((item) => (item.kind === 'question' ? item.questionId : []));
 }
 
 export function isItemAnswered(item: ExamItem): boolean {

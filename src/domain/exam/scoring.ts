@@ -1,4 +1,4 @@
-import { sumBy } from '../collections/arrays';
+import { sortBy, sumBy } from '../collections/arrays';
 import type { Question } from '../content/question';
 import { isExamSession, type ExamItem, type ExamSession, type Session } from '../history/session';
 import { scoreLabItem } from '../lab/labItem';
@@ -26,6 +26,11 @@ export function isScoredExam(session: Session): session is ScoredExam {
     session.scorePercent !== null &&
     session.submittedAt !== null
   );
+}
+
+/** Oldest first, by `submittedAt`. */
+export function listScoredExams(sessions: readonly Session[]): ScoredExam[] {
+  return sortBy(sessions.filter(isScoredExam), (exam) => exam.submittedAt);
 }
 
 /** An item whose content no longer exists stays unscored, and is worth no points. */
@@ -89,7 +94,7 @@ export function isLikelyPass(scorePercent: number): boolean {
   return scorePercent >= PASS_PERCENT;
 }
 
-/** Rounds for display, but never up to the pass mark: "not yet" must not stand beside 80%. */
+/** Rounds for display. A `percent` below `PASS_PERCENT` never rounds to it. */
 export function roundPercent(percent: number): number {
   const rounded = Math.round(percent);
   return isLikelyPass(percent) ? rounded : Math.min(rounded, PASS_PERCENT - 1);

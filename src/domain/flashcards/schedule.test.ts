@@ -49,7 +49,7 @@ test('the box of one card follows its own grades only', () => {
   ]);
 });
 
-test('the boxes wait 0, 1, 3, 7 and 14 days', () => {
+test('the box intervals are 0, 1, 3, 7 and 14 days', () => {
   expect([1, 2, 3, 4, 5].map(getIntervalDays)).toEqual([0, 1, 3, 7, 14]);
 });
 

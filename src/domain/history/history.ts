@@ -3,7 +3,7 @@ import { timestampSchema } from '../time/timestamp';
 import type { DrillAttempt } from './drillAttempt';
 import type { Session } from './session';
 
-/** A removed bookmark stays as a record, so that an older backup cannot bring it back. */
+/** A removed bookmark is kept as a tombstone, so restoring an older backup does not recreate it. */
 export const bookmarkSchema = z.object({
   questionId: z.string(),
   isBookmarked: z.boolean(),
@@ -32,3 +32,8 @@ export const EMPTY_HISTORY: History = {
   bookmarks: [],
   keyReveals: [],
 };
+
+/** The key of a bookmark or a key reveal. */
+export function getQuestionId({ questionId }: Bookmark | KeyReveal): string {
+  return questionId;
+}

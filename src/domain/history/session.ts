@@ -74,7 +74,7 @@ export type ExamMode = ExamSession['mode'];
 export type ExamItem = ExamSession['items'][number];
 
 /** The values that a new session takes from the device. */
-export type SessionOrigin = { id: string; nowMs: number; shuffleSeed: number };
+export type SessionInit = { id: string; nowMs: number; shuffleSeed: number };
 
 export const EMPTY_SCOPE: Scope = { domainIds: [], objectiveIds: [], topics: [] };
 
@@ -111,7 +111,7 @@ export function markItemShown<Item extends { wasShown: boolean }>(
 
 export function createSessionFields<Item extends { wasShown: boolean }>(
   items: readonly Item[],
-  { id, nowMs, shuffleSeed }: SessionOrigin,
+  { id, nowMs, shuffleSeed }: SessionInit,
 ) {
   return {
     id,

@@ -1,6 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import type { Question } from '../content/question';
-import { isScoredExam, type ScoredExam } from '../exam/scoring';
+import { getQuestionIds } from '../exam/examSession';
+import { listScoredExams, type ScoredExam } from '../exam/scoring';
 import { deriveCardStates, getDueQuestions } from '../flashcards/schedule';
 import { isExamSession, isFlashcardSession, isUnfinished, type Session } from '../history/session';
 import { isUnseen, type Exposure } from '../stats/exposure';
@@ -38,7 +39,7 @@ function findWithheldIds(sessions: readonly Session[], dayStartAt: Timestamp): S
     .filter(isExamSession)
     .filter((exam) => isUnfinished(exam) || (exam.submittedAt ?? exam.updatedAt) >= dayStartAt)
     .flatMap((exam) => exam.items);
-  return new Set(items.flatMap((item) => (item.kind === 'question' ? item.questionId : [])));
+  return new Set(getQuestionIds(items));
 }
 
 function deriveEarlierCardStates(sessions: readonly Session[], dayStartAt: Timestamp) {
@@ -70,7 +71,7 @@ export function takeDaySnapshot(input: SnapshotInput): DaySnapshot {
       isUnseen: isUnseen(input, question.id, dayStartAt),
     })),
     dueCards: getDueQuestions(questions, deriveEarlierCardStates(sessions, dayStartAt), nowMs),
-    scoredExams: sessions.filter(isScoredExam).filter((exam) => exam.submittedAt < dayStartAt),
+    scoredExams: listScoredExams(sessions).filter((exam) => exam.submittedAt < dayStartAt),
     firstSessionAt: sessions[0]?.startedAt,
     lastSessionAt: sessions.at(-1)?.startedAt,
   };

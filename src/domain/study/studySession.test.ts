@@ -1,7 +1,7 @@
 import { buildQuestions } from '../../../testing/builders/questions';
 import { buildOpenGuidedSession, TEST_NOW_MS } from '../../../testing/builders/sessions';
 import { createFlashcardItem } from '../history/items';
-import { answerQuestion, gradeCard, leaveItem, revealCard } from './studySession';
+import { answerQuestion, gradeCard, advancePastItem, revealCard } from './studySession';
 
 const questions = buildQuestions(2, 'question');
 const guidedSession = buildOpenGuidedSession(questions);
@@ -23,18 +23,21 @@ test('a second answer to an item changes nothing', () => {
 });
 
 test('an answer to an item that has left the screen changes nothing', () => {
-  const advanced = leaveItem(guidedSession, FIRST_ITEM);
+  const advanced = advancePastItem(guidedSession, FIRST_ITEM);
   expect(answerQuestion(advanced, questions[0], CORRECT_ANSWER)).toBe(advanced);
 });
 
 test('leaving an item twice advances one step', () => {
-  const advanced = leaveItem(guidedSession, FIRST_ITEM);
-  expect(leaveItem(advanced, FIRST_ITEM)).toMatchObject({ status: 'active', currentIndex: 1 });
+  const advanced = advancePastItem(guidedSession, FIRST_ITEM);
+  expect(advancePastItem(advanced, FIRST_ITEM)).toMatchObject({
+    status: 'active',
+    currentIndex: 1,
+  });
 });
 
 test('leaving the last item submits the session', () => {
-  const advanced = leaveItem(guidedSession, FIRST_ITEM);
-  expect(leaveItem(advanced, { ...FIRST_ITEM, itemIndex: 1 }).status).toBe('submitted');
+  const advanced = advancePastItem(guidedSession, FIRST_ITEM);
+  expect(advancePastItem(advanced, { ...FIRST_ITEM, itemIndex: 1 }).status).toBe('submitted');
 });
 
 test('a card cannot be graded before it is revealed', () => {

@@ -50,7 +50,10 @@ export function answerQuestion(
 }
 
 /** Moves past an answered question, or skips a card. After the last item, ends the session. */
-export function leaveItem(session: StudySession, { itemIndex, nowMs }: ItemCommand): StudySession {
+export function advancePastItem(
+  session: StudySession,
+  { itemIndex, nowMs }: ItemCommand,
+): StudySession {
   return isCurrentItem(session, itemIndex) ? advanceSession(session, nowMs) : session;
 }
 

@@ -8,8 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { useActions, useStoreState } from '../../state/hooks';
-import { selectVisibleNotice } from '../../state/noticeSelectors';
-import type { NoticeKind } from '../../state/storeContext';
+import { selectVisibleNotice, type NoticeKind } from '../../state/notices';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';

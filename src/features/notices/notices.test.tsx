@@ -34,7 +34,7 @@ test.each([
   ['Retry', () => pressButton('Retry')],
   ['the next change', () => pressButton('Next')],
   ['leaving the app', () => setAppState('background')],
-])('the session goes on after a failed write, and %s saves it', async (_, triggerRetry) => {
+])('the session continues after a failed write, and %s saves it', async (_, triggerRetry) => {
   const { services, readStoredHistory } = await renderApp();
   const setItem = jest.spyOn(services.storage, 'setItem').mockImplementation(rejectCall);
   await pressButton('Start a guided session');
@@ -86,7 +86,7 @@ test('after a read error, nothing is written until Go on', async () => {
   await expectAnswerCount(5);
 });
 
-test('a read that takes 10 s overwrites nothing, and the history is whole', async () => {
+test('a read that takes 10 s overwrites nothing, and the history is complete', async () => {
   const { storage, initialValues } = await createFilledStorage();
   const multiGet = (keys: readonly string[]) =>
     new Promise((resolve) => setTimeout(resolve, 10_000)).then(() => storage.multiGet(keys));
@@ -100,7 +100,7 @@ test('a read that takes 10 s overwrites nothing, and the history is whole', asyn
 });
 
 test.each(['getAllKeys', 'multiGet'] as const)(
-  'one rejection of %s overwrites nothing, and the history is whole',
+  'one rejection of %s overwrites nothing, and the history is complete',
   async (methodName) => {
     const { storage, initialValues } = await createFilledStorage();
     jest.spyOn(storage, methodName).mockImplementationOnce(rejectCall);

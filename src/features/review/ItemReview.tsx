@@ -1,7 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Timer from 'lucide-react-native/icons/timer';
 import { findPbqTask } from '../../catalog/pbqTasks';
-import { getItemVerdict } from '../../components/ItemResultRow';
+import { getItemVerdict } from '../../components/itemAppearance';
 import { LabDebrief } from '../../components/lab/debrief/LabDebrief';
 import { PbqResult } from '../../components/pbq/PbqResult';
 import { CONFIDENCE_LABELS } from '../../components/question/ConfidenceSelector';

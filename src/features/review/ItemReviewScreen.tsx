@@ -1,12 +1,10 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { getItemNoun } from '../../components/ItemResultRow';
+import { getItemNoun } from '../../components/itemAppearance';
+import { PrevNextButtons } from '../../components/PrevNextButtons';
 import { isExamSession, isGuidedSession, type Session } from '../../domain/history/session';
 import { getItemSeed } from '../../domain/study/answers';
 import { BookmarkButton } from '../../flows/BookmarkButton';
 import type { RootScreenProps } from '../../routes';
 import { useSession } from '../../state/hooks';
-import { ButtonRow } from '../../ui/ButtonRow';
 import { BackHeader } from '../../ui/headers';
 import { Screen } from '../../ui/Screen';
 import { ItemReview } from './ItemReview';
@@ -19,8 +17,6 @@ export function ItemReviewScreen({ navigation, route }: RootScreenProps<'ItemRev
   const item = session?.items[itemIndex];
   if (!session || !item) return null;
 
-  const previousIndex = itemIndexes[itemIndexes.indexOf(itemIndex) - 1];
-  const nextIndex = itemIndexes[itemIndexes.indexOf(itemIndex) + 1];
   return (
     <Screen
       contentKey={itemIndex}
@@ -32,23 +28,11 @@ export function ItemReviewScreen({ navigation, route }: RootScreenProps<'ItemRev
         />
       }
       footer={
-        <ButtonRow
-          buttons={[
-            {
-              label: 'Prev',
-              icon: ChevronLeft,
-              variant: 'secondary',
-              isDisabled: previousIndex === undefined,
-              onPress: () => navigation.setParams({ itemIndex: previousIndex }),
-            },
-            nextIndex === undefined
-              ? { label: 'Done', onPress: navigation.goBack }
-              : {
-                  label: 'Next',
-                  trailingIcon: ChevronRight,
-                  onPress: () => navigation.setParams({ itemIndex: nextIndex }),
-                },
-          ]}
+        <PrevNextButtons
+          index={itemIndexes.indexOf(itemIndex)}
+          itemCount={itemIndexes.length}
+          finishButton={{ label: 'Done', onPress: navigation.goBack }}
+          onChangeIndex={(index) => navigation.setParams({ itemIndex: itemIndexes[index] })}
         />
       }
     >

@@ -109,7 +109,7 @@ test('the preview warns that one of two open exams will be discarded', async () 
   expect(screen.getByText('Two open exams')).toBeOnTheScreen();
 });
 
-test('a restore whose writes fail says so, and Try again completes it', async () => {
+test('a restore whose writes fail shows an error, and Try again completes it', async () => {
   const { services, readStoredHistory } = await openSettings({ pickFile: pickBackupFile });
   const setItem = jest.spyOn(services.storage, 'setItem').mockImplementation(rejectCall);
   await pressButton('Restore from a backup');
@@ -122,7 +122,7 @@ test('a restore whose writes fail says so, and Try again completes it', async ()
   expect(await readStoredHistory()).toEqual(HISTORY);
 });
 
-test('a backup that cannot be shared says so', async () => {
+test('a backup that cannot be shared shows an error', async () => {
   await openSettings({ shareJsonFile: rejectCall });
   await pressButton('Save a backup');
 

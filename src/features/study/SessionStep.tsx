@@ -17,7 +17,7 @@ type Props = { session: StudySession; renderQuestion: (question: Question) => Re
  * and an exam share questions only after a restore.
  */
 export function SessionStep({ session, renderQuestion }: Props) {
-  const { leaveItem } = useActions();
+  const { advancePastItem } = useActions();
   const questionId = getCurrentQuestionId(session);
   const question = findQuestion(questionId);
   const isWithheld = useIsQuestionWithheld(questionId);
@@ -27,7 +27,7 @@ export function SessionStep({ session, renderQuestion }: Props) {
   return (
     <Screen
       header={<SessionHeader session={session} />}
-      footer={<Button label={question ? 'Skip' : 'Next'} onPress={() => leaveItem(target)} />}
+      footer={<Button label={question ? 'Skip' : 'Next'} onPress={() => advancePastItem(target)} />}
     >
       {question ? <WithheldItem /> : <UnavailableItem />}
     </Screen>

@@ -1,6 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { findQuestions } from '../../../catalog/questions';
 import { EXAM_FORMATS } from '../../../domain/exam/examFormats';
+import { getQuestionIds } from '../../../domain/exam/examSession';
 import { hasLostPoints } from '../../../domain/exam/scoring';
 import { formatCount } from '../../../domain/text/format';
 import { useStudyFlow } from '../../../flows/useStudyFlow';
@@ -26,11 +27,7 @@ export function ExamResultsScreen({ navigation, route }: RootScreenProps<'ExamRe
 
   const earlierExams = exams.slice(0, exams.indexOf(exam));
   const previousExam = earlierExams.filter(({ mode }) => mode === exam.mode).at(-1);
-  const missedQuestions = findQuestions(
-    exam.items
-      .filter(hasLostPoints)
-      .flatMap((item) => (item.kind === 'question' ? item.questionId : [])),
-  );
+  const missedQuestions = findQuestions(getQuestionIds(exam.items.filter(hasLostPoints)));
   const discardResult = () => {
     navigation.goBack();
     discardExam(exam);

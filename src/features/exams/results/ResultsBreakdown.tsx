@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { domains, getObjectiveLabel } from '../../../catalog/blueprint';
 import { PracticeRow } from '../../../components/stats/PracticeRow';
-import { findCostliestObjectives, getDomainPoints } from '../../../domain/exam/examBreakdown';
+import { rankObjectivesByLostPoints, getDomainPoints } from '../../../domain/exam/examBreakdown';
 import { getScorePercent } from '../../../domain/exam/scoring';
 import type { ExamItem } from '../../../domain/history/session';
 import { formatCount, formatPoints } from '../../../domain/text/format';
@@ -17,7 +17,7 @@ export const ResultsBreakdown = memo(function ResultsBreakdown({
   items: readonly ExamItem[];
 }) {
   const { startPractice } = useStudyFlow();
-  const costliestObjectives = findCostliestObjectives(items);
+  const rankedObjectives = rankObjectivesByLostPoints(items);
   return (
     <>
       <Card gap={0} paddingVertical={8}>
@@ -33,11 +33,11 @@ export const ResultsBreakdown = memo(function ResultsBreakdown({
           );
         })}
       </Card>
-      {costliestObjectives.length > 0 && (
+      {rankedObjectives.length > 0 && (
         <>
           <SectionHeader title="Where you lost the most" />
           <ListCard>
-            {costliestObjectives.map(({ objectiveId, lostPoints, possiblePoints }) => (
+            {rankedObjectives.map(({ objectiveId, lostPoints, possiblePoints }) => (
               <PracticeRow
                 key={objectiveId}
                 title={getObjectiveLabel(objectiveId)}

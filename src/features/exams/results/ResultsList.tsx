@@ -25,7 +25,7 @@ const FILTERS: Record<FilterName, (item: ExamItem) => boolean> = {
   Flagged: (item) => item.isFlagged,
 };
 
-/** The exam's items, under `summary` and a filter that stays in reach. */
+/** The exam's items, under `summary` and a sticky filter. */
 export function ResultsList({ exam, summary }: { exam: ScoredExam; summary: ReactElement }) {
   const navigation = useAppNavigation();
   const listRef = useRef<LegendListRef>(null);

@@ -1,8 +1,7 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import { memo, type Ref } from 'react';
 import type { DeviceViewHandle } from '../../../components/lab/DeviceView';
+import { PrevNextButtons } from '../../../components/PrevNextButtons';
 import { ConfidenceSelector } from '../../../components/question/ConfidenceSelector';
 import { getElement } from '../../../domain/collections/arrays';
 import type { ItemEdit } from '../../../domain/exam/examEdits';
@@ -10,7 +9,6 @@ import type { ExamActor } from '../../../domain/exam/examMachine';
 import { getDisplayedConfidence } from '../../../domain/history/items';
 import { getItemSeed } from '../../../domain/study/answers';
 import { formatCount } from '../../../domain/text/format';
-import { ButtonRow } from '../../../ui/ButtonRow';
 import { Callout } from '../../../ui/Callout';
 import { Screen } from '../../../ui/Screen';
 import { Row } from '../../../ui/Stack';
@@ -48,23 +46,11 @@ export const ActiveExam = memo(function ActiveExam({ actor, deviceViewRef, onOpe
     />
   );
   const stepButtons = (
-    <ButtonRow
-      buttons={[
-        {
-          label: 'Prev',
-          icon: ChevronLeft,
-          variant: 'secondary',
-          isDisabled: currentIndex === 0,
-          onPress: () => openItem(currentIndex - 1),
-        },
-        currentIndex === items.length - 1
-          ? { label: 'Submit exam', onPress: () => onOpenPanel('submit') }
-          : {
-              label: 'Next',
-              trailingIcon: ChevronRight,
-              onPress: () => openItem(currentIndex + 1),
-            },
-      ]}
+    <PrevNextButtons
+      index={currentIndex}
+      itemCount={items.length}
+      finishButton={{ label: 'Submit exam', onPress: () => onOpenPanel('submit') }}
+      onChangeIndex={openItem}
     />
   );
 

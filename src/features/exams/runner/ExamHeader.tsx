@@ -4,6 +4,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import { getElement } from '../../../domain/collections/arrays';
 import type { ExamActor } from '../../../domain/exam/examMachine';
 import { hasPbqs } from '../../../domain/exam/examSession';
+import { useActions } from '../../../state/hooks';
 import { IconButton } from '../../../ui/IconButton';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Row, Stack } from '../../../ui/Stack';
@@ -15,6 +16,7 @@ import { useExamItems } from './useExamItems';
 type Props = { actor: ExamActor; onToggleFlag: () => void; onOpenNavigator?: () => void };
 
 export function ExamHeader({ actor, onToggleFlag, onOpenNavigator }: Props) {
+  const { pauseExam } = useActions();
   const { items, currentIndex } = useExamItems(actor);
   const { isFlagged } = getElement(items, currentIndex);
   const itemNoun = hasPbqs(items) ? 'Item' : 'Question';
@@ -22,7 +24,7 @@ export function ExamHeader({ actor, onToggleFlag, onOpenNavigator }: Props) {
   return (
     <>
       <Row gap={8}>
-        <IconButton icon={Pause} label="Pause" onPress={() => actor.send({ type: 'PAUSE' })} />
+        <IconButton icon={Pause} label="Pause" onPress={pauseExam} />
         <Stack gap={0} isFlexible>
           <ExamTimer actor={actor} />
           <Text variant="caption" color="textSecondary">

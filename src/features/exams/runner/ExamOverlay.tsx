@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import type { ExamActor } from '../../../domain/exam/examMachine';
 import { isItemAnswered } from '../../../domain/exam/examSession';
+import { useActions } from '../../../state/hooks';
 import { DialogPanel } from '../../../ui/Dialog';
 import { Overlay } from '../../../ui/Overlay';
 import { ItemCounts } from './ItemCounts';
@@ -30,6 +31,7 @@ type Props = {
 };
 
 export function ExamOverlay({ actor, panel, onChangePanel, onPauseAndLeave, onItemReset }: Props) {
+  const { discardExam } = useActions();
   const { items, currentIndex } = useExamItems(actor);
   const closePanel = () => onChangePanel(null);
   const title = PANEL_TITLES[panel];
@@ -37,7 +39,7 @@ export function ExamOverlay({ actor, panel, onChangePanel, onPauseAndLeave, onIt
   const discardButton = {
     label: 'Discard exam',
     variant: 'danger',
-    onPress: () => actor.send({ type: 'DISCARD' }),
+    onPress: () => discardExam(actor.getSnapshot().context.session),
   } as const;
 
   function resetItem() {

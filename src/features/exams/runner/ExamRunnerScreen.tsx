@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { DeviceViewHandle } from '../../../components/lab/DeviceView';
 import type { ExamActor } from '../../../domain/exam/examMachine';
 import { useAppNavigation } from '../../../routes';
-import { useServices, useStoreState } from '../../../state/hooks';
+import { useActions, useServices, useStoreState } from '../../../state/hooks';
 import { Hideable } from '../../../ui/Hideable';
 import { Screen } from '../../../ui/Screen';
 import { ActiveExam } from './ActiveExam';
@@ -23,6 +23,7 @@ function useKeepAwake(isEnabled: boolean): void {
 
 function ExamRunner({ actor }: { actor: ExamActor }) {
   const navigation = useAppNavigation();
+  const { pauseExam } = useActions();
   const status = useSelector(actor, ({ context }) => context.session.status);
   const sessionId = useSelector(actor, ({ context }) => context.session.id);
   const isLabItem = useSelector(
@@ -57,7 +58,7 @@ function ExamRunner({ actor }: { actor: ExamActor }) {
 
   function pauseAndLeave() {
     setIsLeaving(true);
-    actor.send({ type: 'PAUSE' });
+    pauseExam();
   }
 
   if (status !== 'active' && status !== 'paused') return <Screen>{null}</Screen>;

@@ -2,7 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { getItemNoun } from '../../../components/ItemResultRow';
+import { getItemNoun } from '../../../components/itemAppearance';
 import { isItemAnswered } from '../../../domain/exam/examSession';
 import type { ExamItem } from '../../../domain/history/session';
 import { Icon } from '../../../ui/Icon';

@@ -24,7 +24,7 @@ export function FlashcardStep({
   session: FlashcardSession;
   question: Question;
 }) {
-  const { revealCard, gradeCard, leaveItem } = useActions();
+  const { revealCard, gradeCard, advancePastItem } = useActions();
   const playHaptic = useHaptics();
   const getElapsedMs = useStopwatch();
   const box = useStoreState(({ history }) =>
@@ -33,7 +33,7 @@ export function FlashcardStep({
   const target = { sessionId: session.id, itemIndex: session.currentIndex };
   const isRevealed = getElement(session.items, session.currentIndex).revealedAt !== null;
   const revealAnswer = () => revealCard(target);
-  const skipCard = () => leaveItem(target);
+  const skipCard = () => advancePastItem(target);
 
   const gradeButtons = CARD_GRADES.map((grade) => {
     const dayCount = getIntervalDays(getNextBox(box, grade));

@@ -31,7 +31,7 @@ export function GuidedQuestion({
   session: GuidedSession;
   question: Question;
 }) {
-  const { answerQuestion, leaveItem } = useActions();
+  const { answerQuestion, advancePastItem } = useActions();
   const getElapsedMs = useStopwatch();
   const isMotionReduced = useReducedMotion();
   const { isShort } = useLayout();
@@ -61,7 +61,7 @@ export function GuidedQuestion({
       header={<SessionHeader session={session} />}
       footer={
         item.response ? (
-          <ResultFooter sessionId={session.id} item={item} onNext={() => leaveItem(target)} />
+          <ResultFooter sessionId={session.id} item={item} onNext={() => advancePastItem(target)} />
         ) : (
           <AnswerFooter hasSelection={selectedIds.length > 0} onSubmit={submitAnswer} />
         )

@@ -24,7 +24,7 @@ export function PickerFooter({
 }: Props) {
   const [requestedCount, setRequestedCount] = useState(10);
   const questionCount = Math.min(requestedCount, availableCount);
-  const isShort = questionCount > 0 && questionCount < requestedCount;
+  const hasTooFewQuestions = questionCount > 0 && questionCount < requestedCount;
   return (
     <>
       <Row gap={16}>
@@ -45,7 +45,7 @@ export function PickerFooter({
             ? `Start ${formatCount(questionCount, itemNoun)}`
             : 'Nothing in this selection'
         }
-        caption={isShort ? 'All that this selection has' : undefined}
+        caption={hasTooFewQuestions ? 'All that this selection has' : undefined}
         isDisabled={questionCount === 0}
         onPress={() => onStart(questionCount)}
       />
