@@ -40,7 +40,7 @@ export function StatsScreen() {
         <Columns
           first={
             <>
-              <Card paddingHorizontal={8}>
+              <Card>
                 <Metrics
                   metrics={[
                     { label: 'Answers', value: formatInteger(accuracy.overall.attemptCount) },

@@ -56,7 +56,7 @@ export function ResultsHero({
           <Text variant="caption" color="heroTextSecondary">
             Pass estimate
           </Text>
-          <Text variant="title" color="heroText">
+          <Text variant={isNarrow ? 'heading' : 'title'} color="heroText">
             {isLikely ? 'Likely' : 'Not yet'}
           </Text>
           {!isNarrow && estimateCaption}

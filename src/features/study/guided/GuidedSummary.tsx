@@ -64,7 +64,7 @@ export function GuidedSummary({ session }: { session: GuidedSession }) {
       message={describeSession(summary.largestChange, missedRows.length)}
       nextAction={hasMisses ? practiceAction : undefined}
     >
-      <Card paddingHorizontal={8}>
+      <Card>
         <Metrics
           metrics={[
             { label: 'Time', value: formatDuration(summary.durationMs) },
