@@ -1,4 +1,12 @@
-import { memo, useCallback, useMemo, useState } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useCallback,
+  useMemo,
+  useState,
+  type ComponentProps,
+} from 'react';
 import { domains } from '../../../catalog/blueprint';
 import { groupBy, sumBy, toggleElement } from '../../../domain/collections/arrays';
 import type { Question } from '../../../domain/content/question';
@@ -17,6 +25,14 @@ import { Text } from '../../../ui/Text';
 import { ScopeRow } from './ScopeRow';
 
 const SCOPE_TREE = createScopeTree(domains);
+
+/** Keeps `renderRow` stable: a new one makes the list render and measure every row again. */
+const SelectedTopicsContext = createContext<readonly string[]>([]);
+
+function SelectableRow(props: Omit<ComponentProps<typeof ScopeRow>, 'isChecked'>) {
+  const selectedTopics = use(SelectedTopicsContext);
+  return <ScopeRow {...props} isChecked={getCheckedState(props.node, selectedTopics)} />;
+}
 
 type Props = {
   questions: readonly Question[];
@@ -37,34 +53,41 @@ export const ScopeList = memo(function ScopeList({
     [],
   );
   const nodes = useMemo(() => listVisibleNodes(SCOPE_TREE, expandedIds), [expandedIds]);
-  const questionsByTopic = groupBy(questions, (question) => question.topic);
+  const questionsByTopic = useMemo(() => groupBy(questions, ({ topic }) => topic), [questions]);
+  const renderRow = useCallback(
+    (node: ScopeNode, index: number) => (
+      <ListCardSegment
+        isFirst={node.level === 'domain'}
+        isLast={(nodes[index + 1]?.level ?? 'domain') === 'domain'}
+      >
+        <SelectableRow
+          node={node}
+          questionCount={sumBy(node.topics, (topic) => questionsByTopic.get(topic)?.length ?? 0)}
+          tally={getNodeTally(node, accuracy)}
+          isExpanded={expandedIds.includes(node.id)}
+          onToggleChecked={onToggleChecked}
+          onToggleExpanded={toggleExpanded}
+        />
+      </ListCardSegment>
+    ),
+    [nodes, questionsByTopic, accuracy, expandedIds, onToggleChecked, toggleExpanded],
+  );
   return (
-    <List
-      rows={nodes}
-      getKey={(node) => node.id}
-      estimatedRowHeight={44}
-      header={
-        <Text variant="caption" color="textSecondary" align="center">
-          Studying{' '}
-          {selectedTopics.length > 0 ? formatCount(selectedTopics.length, 'topic') : 'all domains'}
-        </Text>
-      }
-      renderRow={(node, index) => (
-        <ListCardSegment
-          isFirst={node.level === 'domain'}
-          isLast={(nodes[index + 1]?.level ?? 'domain') === 'domain'}
-        >
-          <ScopeRow
-            node={node}
-            questionCount={sumBy(node.topics, (topic) => questionsByTopic.get(topic)?.length ?? 0)}
-            tally={getNodeTally(node, accuracy)}
-            isChecked={getCheckedState(node, selectedTopics)}
-            isExpanded={expandedIds.includes(node.id)}
-            onToggleChecked={onToggleChecked}
-            onToggleExpanded={toggleExpanded}
-          />
-        </ListCardSegment>
-      )}
-    />
+    <SelectedTopicsContext value={selectedTopics}>
+      <List
+        rows={nodes}
+        getKey={(node) => node.id}
+        estimatedRowHeight={44}
+        header={
+          <Text variant="caption" color="textSecondary" align="center">
+            Studying{' '}
+            {selectedTopics.length > 0
+              ? formatCount(selectedTopics.length, 'topic')
+              : 'all domains'}
+          </Text>
+        }
+        renderRow={renderRow}
+      />
+    </SelectedTopicsContext>
   );
 });
