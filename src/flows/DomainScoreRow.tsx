@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { getDomainIdentity } from '../components/domainIdentity';
+import { getDomainAppearance } from '../components/domainAppearance';
 import { ScoreBarRow } from '../components/stats/ScoreBarRow';
 import type { Domain } from '../domain/content/blueprint';
 import { IconTile } from '../ui/IconTile';
@@ -19,7 +19,7 @@ export const DomainScoreRow = memo(function DomainScoreRow({ domain, ...score }:
     <ScoreBarRow
       {...score}
       title={domain.name}
-      leading={<IconTile {...getDomainIdentity(domain)} />}
+      leading={<IconTile {...getDomainAppearance(domain)} />}
       onPress={() => startPractice({ domainIds: [domain.id] })}
     />
   );

@@ -1,4 +1,6 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -17,13 +19,20 @@ type Props = Pick<
   maxTitleLineCount?: number;
   subtitle?: string;
   leading?: ReactNode;
-  /** A row that can be pressed has a chevron by default. */
+  /** A row that can be pressed has a chevron by default, which follows `aria-expanded` if set. */
   trailing?: ReactNode;
   onPress?: () => void;
 };
 
-export function Chevron() {
-  return <Icon icon={ChevronRight} color="textSecondary" size={18} />;
+export function Chevron({ isExpanded }: { isExpanded?: boolean }) {
+  const toggleIcon = isExpanded ? ChevronUp : ChevronDown;
+  return (
+    <Icon
+      icon={isExpanded === undefined ? ChevronRight : toggleIcon}
+      color="textSecondary"
+      size={18}
+    />
+  );
 }
 
 export function ListRow({
@@ -33,7 +42,8 @@ export function ListRow({
   subtitle,
   leading,
   onPress,
-  trailing = onPress && <Chevron />,
+  'aria-expanded': isExpanded,
+  trailing = onPress && <Chevron isExpanded={isExpanded} />,
   ...touchableProps
 }: Props) {
   const content = (
@@ -58,7 +68,7 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row} {...touchableProps}>
+    <Touchable aria-expanded={isExpanded} onPress={onPress} style={styles.row} {...touchableProps}>
       {content}
     </Touchable>
   ) : (

@@ -6,7 +6,7 @@ type Props = { metrics: readonly { value: string; label: string }[]; isOnHero?: 
 
 /** A row of figures, each above its label. Where a figure would wrap, each has its own line. */
 export function Metrics({ metrics, isOnHero = false }: Props) {
-  const isList = useLayout().isCrowded;
+  const isList = useLayout().isNarrowWithLargeText;
   return (
     <Stack gap={4} isHorizontal={!isList}>
       {metrics.map(({ value, label }) => {

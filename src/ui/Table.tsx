@@ -10,7 +10,8 @@ import {
   REGULAR_FONT_SIZE,
 } from './tableLayout';
 import { Text } from './Text';
-import { useLayout, useMeasuredWidth } from './useLayout';
+import { useLayout } from './useLayout';
+import { useMeasuredWidth } from './useMeasuredWidth';
 
 type Props = {
   columns: readonly string[];

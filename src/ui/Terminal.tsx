@@ -2,7 +2,8 @@ import { Text as NativeText, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { MONOSPACE_ADVANCE } from '../domain/text/textWidth';
 import type { ColorName } from './theme/colors';
-import { useLayout, useMeasuredWidth } from './useLayout';
+import { useLayout } from './useLayout';
+import { useMeasuredWidth } from './useMeasuredWidth';
 
 const PADDING = 12;
 const BASE_FONT_SIZE = 12.5;

@@ -1,28 +1,17 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { IconTile } from './IconTile';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { DURATIONS_MS } from './theme/themes';
-import { useHaptics } from './UiProvider';
 import { useAnimatedNumber } from './useAnimatedNumber';
-import { useAnnouncement } from './useAnnouncement';
+import { useResultAnnouncement } from './useResultAnnouncement';
 
 export function getVerdictAppearance(isCorrect: boolean) {
   return isCorrect
     ? ({ icon: Check, tone: 'success', label: 'Correct' } as const)
     : ({ icon: X, tone: 'danger', label: 'Incorrect' } as const);
-}
-
-/** Plays the haptic of a result and reads `message` aloud, once, when the caller mounts. */
-export function useResultAnnouncement(isCorrect: boolean, message: string): void {
-  const playHaptic = useHaptics();
-  useEffect(() => {
-    playHaptic(isCorrect ? 'success' : 'error');
-  }, [playHaptic, isCorrect, message]);
-  useAnnouncement(message);
 }
 
 /** The result of an answer just given: an icon, a word, a color, a haptic and an announcement. */

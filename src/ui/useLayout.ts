@@ -1,6 +1,4 @@
-import { useState } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
-import { SIZES } from './theme/themes';
+import { useWindowDimensions } from 'react-native';
 import { useTextScale } from './UiProvider';
 
 const MIN_WIDE_WIDTH = 700;
@@ -20,21 +18,10 @@ export function useLayout() {
     isLandscapePhone,
     /** A small phone or large text: rows of controls should stack. */
     isNarrow,
-    /** Narrow because of large text: decoration should give way to it. */
-    isCrowded: isNarrow && totalTextScale > 1,
+    /** Narrow because of large text: decorative icons are omitted. */
+    isNarrowWithLargeText: isNarrow && totalTextScale > 1,
     /** Little height is left beside a keypad or a tall footer. */
     isShort: height < MIN_FULL_HEIGHT,
     totalTextScale,
-  };
-}
-
-/** Measures a view. Until its first layout, the width is that of a screen's reading column. */
-export function useMeasuredWidth() {
-  const windowWidth = useWindowDimensions().width;
-  const [measuredWidth, setMeasuredWidth] = useState(0);
-  const columnWidth = Math.min(windowWidth - 2 * SIZES.screenMargin, SIZES.readingWidth);
-  return {
-    width: measuredWidth || columnWidth,
-    onLayout: (event: LayoutChangeEvent) => setMeasuredWidth(event.nativeEvent.layout.width),
   };
 }

@@ -1,5 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -32,9 +30,6 @@ function OtherOptions({ options }: { options: readonly QuestionOption[] }) {
     <ListCard>
       <ListRow
         title={`Why not the other ${options.length === 1 ? 'one' : options.length}?`}
-        trailing={
-          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={18} />
-        }
         aria-expanded={isExpanded}
         isSelection
         onPress={() => setIsExpanded(!isExpanded)}

@@ -13,8 +13,8 @@ export const CONFIDENCE_LABELS: Record<Confidence, string> = {
 type Props = { value: Confidence | null; onChange: (confidence: Confidence) => void };
 
 export function ConfidenceSelector({ value, onChange }: Props) {
-  const { isLandscapePhone, isCrowded } = useLayout();
-  const isInline = !isLandscapePhone && !isCrowded;
+  const { isLandscapePhone, isNarrowWithLargeText } = useLayout();
+  const isInline = !isLandscapePhone && !isNarrowWithLargeText;
   return (
     <Stack gap={isInline ? 12 : 4} isHorizontal={isInline} align={isInline ? 'center' : 'stretch'}>
       <Text variant="badge" color="textSecondary">

@@ -1,5 +1,4 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import Lock from 'lucide-react-native/icons/lock';
 import { EmptyState } from '../../ui/EmptyState';
 
 export const UNAVAILABLE_TITLE = 'Question unavailable';
@@ -10,16 +9,6 @@ export function UnavailableItem() {
       icon={FileX}
       title={UNAVAILABLE_TITLE}
       message="An update removed it from the bank. Results that you already have stay as they were scored."
-    />
-  );
-}
-
-export function WithheldItem() {
-  return (
-    <EmptyState
-      icon={Lock}
-      title="In your paused exam"
-      message="The answer stays hidden until you finish or discard that exam."
     />
   );
 }

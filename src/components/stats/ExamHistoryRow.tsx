@@ -4,7 +4,7 @@ import { getTimeUsedMs } from '../../domain/exam/examSession';
 import type { ScoredExam } from '../../domain/exam/scoring';
 import { formatRelativeDay } from '../../domain/time/format';
 import { ListRow } from '../../ui/ListRow';
-import { formatPercent } from './scoreAppearance';
+import { formatPercent } from './formatPercent';
 import { RowScoreRing } from './scoreRings';
 
 type Props = { exam: ScoredExam; nowMs: number; onPress: () => void };

@@ -10,11 +10,11 @@ type Props = { title: string; subtitle: string; leading?: ReactNode; onPress: ()
 
 /** A row that starts practice on its subject. */
 export function PracticeRow({ leading, ...props }: Props) {
-  const { isCrowded } = useLayout();
+  const { isNarrowWithLargeText } = useLayout();
   return (
     <ListRow
       {...props}
-      leading={!isCrowded && leading}
+      leading={!isNarrowWithLargeText && leading}
       aria-label={`Practice ${props.title}, ${props.subtitle}`}
       trailing={
         <View style={styles.playMark}>

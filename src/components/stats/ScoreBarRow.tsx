@@ -6,7 +6,8 @@ import { Text } from '../../ui/Text';
 import { SIZES } from '../../ui/theme/themes';
 import { Touchable } from '../../ui/Touchable';
 import { useLayout } from '../../ui/useLayout';
-import { formatPercent, getScoreAppearance } from './scoreAppearance';
+import { formatPercent } from './formatPercent';
+import { getScoreAppearance } from './scoreAppearance';
 
 type Props = {
   title: string;
@@ -29,7 +30,7 @@ export function ScoreBarRow({
   leading,
   onPress,
 }: Props) {
-  const { isCrowded } = useLayout();
+  const { isNarrowWithLargeText } = useLayout();
   const variant = leading ? 'control' : 'caption';
   const spokenValue = valueLabel ?? (percent === null ? 'no answers' : formatPercent(percent));
   return (
@@ -38,7 +39,7 @@ export function ScoreBarRow({
       onPress={onPress}
       style={styles.row}
     >
-      {!isCrowded && leading}
+      {!isNarrowWithLargeText && leading}
       <Stack gap={4} isFlexible>
         <Row gap={8} align="flex-end">
           <Text variant={variant} weight="medium" isFlexible>

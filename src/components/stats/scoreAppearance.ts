@@ -1,5 +1,5 @@
 import { scaleThreshold } from 'd3-scale';
-import { PASS_PERCENT, roundPercent } from '../../domain/exam/scoring';
+import { PASS_PERCENT } from '../../domain/exam/scoring';
 import type { ColorName, Tone } from '../../ui/theme/colors';
 
 type ScoreAppearance = {
@@ -20,7 +20,3 @@ export const getScoreAppearance = scaleThreshold<number, ScoreAppearance>(
     { level: 'high', color: 'chartHigh', heroColor: 'heroAccent', tone: 'success' },
   ],
 );
-
-export function formatPercent(percent: number | null): string {
-  return percent === null ? '–' : `${roundPercent(percent)}%`;
-}

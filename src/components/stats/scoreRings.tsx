@@ -2,7 +2,8 @@ import { PASS_PERCENT, roundPercent } from '../../domain/exam/scoring';
 import { ProgressRing } from '../../ui/ProgressRing';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/useLayout';
-import { formatPercent, getScoreAppearance } from './scoreAppearance';
+import { formatPercent } from './formatPercent';
+import { getScoreAppearance } from './scoreAppearance';
 
 /** The small ring that leads a list row. */
 export function RowScoreRing({ percent }: { percent: number }) {

@@ -5,7 +5,7 @@ import { createRange } from '../../domain/collections/arrays';
 import { getPointAt, type Box, type Segment } from '../../domain/topology/geometry';
 import { LABEL_FONT_SIZES, LABEL_LINE_HEIGHT } from '../../domain/topology/labelPlacement';
 import type { TopologyLayout } from '../../domain/topology/layoutTopology';
-import { getIdentityTone } from '../../ui/theme/colors';
+import { getCategoryTone } from '../../ui/theme/colors';
 
 const DOT_SPACING = 16;
 const BASELINE_OFFSET = 11;
@@ -36,7 +36,7 @@ export const TopologyCanvas = memo(function TopologyCanvas({ layout, width }: Pr
 
   function getBackgroundColor(nodeId: string): string {
     const zoneIndex = zones.findIndex(({ nodeIds }) => nodeIds.includes(nodeId));
-    return zoneIndex < 0 ? colors.surface : colors[`${getIdentityTone(zoneIndex)}Subtle`];
+    return zoneIndex < 0 ? colors.surface : colors[`${getCategoryTone(zoneIndex)}Subtle`];
   }
 
   return (
@@ -53,7 +53,7 @@ export const TopologyCanvas = memo(function TopologyCanvas({ layout, width }: Pr
           key={index}
           {...toRectProps(box)}
           rx={14}
-          fill={colors[`${getIdentityTone(index)}Subtle`]}
+          fill={colors[`${getCategoryTone(index)}Subtle`]}
         />
       ))}
       {links.map(({ link, segment }, index) => (
@@ -79,10 +79,10 @@ export const TopologyCanvas = memo(function TopologyCanvas({ layout, width }: Pr
       ))}
       {zones.map(({ label, labelBox }, index) => (
         <Fragment key={index}>
-          <Rect {...toRectProps(labelBox)} fill={colors[`${getIdentityTone(index)}Subtle`]} />
+          <Rect {...toRectProps(labelBox)} fill={colors[`${getCategoryTone(index)}Subtle`]} />
           <SvgText
             {...toTextProps(labelBox)}
-            fill={colors[getIdentityTone(index)]}
+            fill={colors[getCategoryTone(index)]}
             fontFamily={semibold}
             fontSize={LABEL_FONT_SIZES.zone}
           >

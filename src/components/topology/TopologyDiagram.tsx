@@ -8,7 +8,7 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { SIZES } from '../../ui/theme/themes';
 import { Touchable } from '../../ui/Touchable';
-import { useMeasuredWidth } from '../../ui/useLayout';
+import { useMeasuredWidth } from '../../ui/useMeasuredWidth';
 import { DEVICE_ICONS } from './deviceIcons';
 import { TopologyCanvas } from './TopologyCanvas';
 

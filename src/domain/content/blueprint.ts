@@ -13,7 +13,7 @@ const domainSchema = z.strictObject({
   id: z.string(),
   name: z.string(),
   shortName: z.string(),
-  /** A key of the icon table in `components/domainIdentity.ts`. */
+  /** A key of the icon table in `components/domainAppearance.ts`. */
   icon: z.string(),
   weightPercent: z.int().positive(),
   objectives: z.array(objectiveSchema).min(1),

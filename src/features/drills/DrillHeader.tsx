@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Flame from 'lucide-react-native/icons/flame';
 import { View } from 'react-native';
-import { DRILL_IDENTITIES } from '../../components/drillIdentity';
+import { DRILL_APPEARANCES } from '../../components/drillAppearance';
 import type { EndlessDrillKind } from '../../domain/history/drillAttempt';
 import { useAppNavigation } from '../../routes';
 import { selectDrillStats } from '../../state/drillSelectors';
@@ -33,7 +33,7 @@ export function DrillHeader({
   isAnswered: boolean;
 }) {
   const navigation = useAppNavigation();
-  const { title } = DRILL_IDENTITIES[kind];
+  const { title } = DRILL_APPEARANCES[kind];
   const streakBadge = <StreakBadge kind={kind} />;
   if (!target) {
     return <BackHeader title={title} onBack={navigation.goBack} trailing={streakBadge} />;

@@ -1,7 +1,7 @@
 import Flame from 'lucide-react-native/icons/flame';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { DRILL_IDENTITIES } from '../../components/drillIdentity';
+import { DRILL_APPEARANCES } from '../../components/drillAppearance';
 import { formatAnswerTime } from '../../domain/drills/drillStats';
 import type { EndlessDrillKind } from '../../domain/history/drillAttempt';
 import { useAppNavigation } from '../../routes';
@@ -24,7 +24,7 @@ export function DrillCard({ kind }: Props) {
     useFocusedHistory().drillAttempts,
     kind,
   );
-  const { title, description, icon, tone } = DRILL_IDENTITIES[kind];
+  const { title, description, icon, tone } = DRILL_APPEARANCES[kind];
   const caption =
     medianDurationMs === null
       ? description
@@ -57,7 +57,7 @@ export function DrillCard({ kind }: Props) {
 
 export function DrillRow({ kind }: Props) {
   const navigation = useAppNavigation();
-  const { title, description, icon, tone } = DRILL_IDENTITIES[kind];
+  const { title, description, icon, tone } = DRILL_APPEARANCES[kind];
   return (
     <ListRow
       title={title}

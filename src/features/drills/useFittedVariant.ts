@@ -1,7 +1,8 @@
 import { estimateTextWidth, getMonospaceWidth } from '../../domain/text/textWidth';
 import { SIZES, themes, type TextVariant } from '../../ui/theme/themes';
 import { getFontStyle } from '../../ui/theme/typography';
-import { useLayout, useMeasuredWidth } from '../../ui/useLayout';
+import { useLayout } from '../../ui/useLayout';
+import { useMeasuredWidth } from '../../ui/useMeasuredWidth';
 
 const DESCENDING_VARIANTS: readonly TextVariant[] = [
   'display',

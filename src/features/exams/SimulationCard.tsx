@@ -1,4 +1,4 @@
-import { formatPercent } from '../../components/stats/scoreAppearance';
+import { formatPercent } from '../../components/stats/formatPercent';
 import { EXAM_FORMATS, PBQ_SIMULATION } from '../../domain/exam/examFormats';
 import { useActions, useStoreState } from '../../state/hooks';
 import { Button } from '../../ui/Button';

@@ -2,7 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Scale from 'lucide-react-native/icons/scale';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { formatPercent } from '../../components/stats/scoreAppearance';
+import { formatPercent } from '../../components/stats/formatPercent';
 import { RANGE_COVERAGE } from '../../domain/readiness/forecast';
 import { MAX_ANSWER_AGE_DAYS, type Readiness } from '../../domain/readiness/readiness';
 import { formatInteger } from '../../domain/text/format';

@@ -1,4 +1,4 @@
-import { REVIEW_QUEUE_IDENTITIES } from '../../components/reviewQueueIdentity';
+import { REVIEW_QUEUE_APPEARANCES } from '../../components/reviewQueueAppearance';
 import type { Session } from '../../domain/history/session';
 import { REVIEW_QUEUE_NAMES, type ReviewQueueName } from '../../domain/review/reviewQueues';
 import { selectReviewQueues } from '../../state/selectors';
@@ -15,7 +15,7 @@ type Props = { sessions: readonly Session[]; onPress: (queueName: ReviewQueueNam
 export function QueueCounts({ sessions, onPress }: Props) {
   const { isNarrow } = useLayout();
   const queues = REVIEW_QUEUE_NAMES.map((name) => {
-    const { title, icon, tone } = REVIEW_QUEUE_IDENTITIES[name];
+    const { title, icon, tone } = REVIEW_QUEUE_APPEARANCES[name];
     const questionCount = selectReviewQueues(sessions)[name].length;
     return {
       name,

@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import { formatPercent } from '../../components/stats/scoreAppearance';
+import { formatPercent } from '../../components/stats/formatPercent';
 import { HeroScoreRing } from '../../components/stats/scoreRings';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/Stack';

@@ -1,5 +1,5 @@
 import { domains } from '../../catalog/blueprint';
-import { formatPercent } from '../../components/stats/scoreAppearance';
+import { formatPercent } from '../../components/stats/formatPercent';
 import { sumBy } from '../../domain/collections/arrays';
 import { roundPercent } from '../../domain/exam/scoring';
 import type { Forecast } from '../../domain/readiness/forecast';

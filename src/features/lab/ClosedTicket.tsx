@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../routes';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { BackHeader } from '../../ui/headers';
 import { Screen } from '../../ui/Screen';
-import { useResultAnnouncement } from '../../ui/Verdict';
+import { useResultAnnouncement } from '../../ui/useResultAnnouncement';
 
 /** The topic of the first fault that is not fixed, or else of the first fault. */
 function getSuggestedTopic({ ticket, grade }: LabItem): string {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { findPbqTask } from '../../catalog/pbqTasks';
-import { WithheldItem } from '../../components/question/UnavailableItem';
+import { WithheldItem } from '../../components/question/WithheldItem';
 import type { PbqAnswer } from '../../domain/pbq/answer';
 import { findNextTaskId } from '../../domain/pbq/bestScores';
 import { scorePbq } from '../../domain/pbq/scorePbq';

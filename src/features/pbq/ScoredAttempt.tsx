@@ -1,6 +1,6 @@
 import { PartScoreHero } from '../../components/PartScoreHero';
 import { PbqResult } from '../../components/pbq/PbqResult';
-import { formatPercent } from '../../components/stats/scoreAppearance';
+import { formatPercent } from '../../components/stats/formatPercent';
 import type { PbqAnswer } from '../../domain/pbq/answer';
 import type { PbqScore } from '../../domain/pbq/scorePbq';
 import type { PbqTask } from '../../domain/pbq/task';
@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../routes';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { BackHeader } from '../../ui/headers';
 import { Screen } from '../../ui/Screen';
-import { useResultAnnouncement } from '../../ui/Verdict';
+import { useResultAnnouncement } from '../../ui/useResultAnnouncement';
 
 export type Submission = { answer: PbqAnswer | null; score: PbqScore; durationMs: number };
 

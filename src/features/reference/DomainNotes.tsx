@@ -1,14 +1,11 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { getObjectiveLabel } from '../../catalog/blueprint';
-import { getDomainIdentity } from '../../components/domainIdentity';
+import { getDomainAppearance } from '../../components/domainAppearance';
 import { sumBy } from '../../domain/collections/arrays';
 import type { Domain } from '../../domain/content/blueprint';
 import { formatCount } from '../../domain/text/format';
-import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
@@ -23,10 +20,7 @@ export function DomainNotes({ domain, onOpenNote }: Props) {
       <ListRow
         title={domain.name}
         subtitle={formatCount(noteCount, 'note')}
-        leading={<IconTile {...getDomainIdentity(domain)} />}
-        trailing={
-          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={18} />
-        }
+        leading={<IconTile {...getDomainAppearance(domain)} />}
         aria-expanded={isExpanded}
         isSelection
         onPress={() => setIsExpanded(!isExpanded)}
@@ -38,7 +32,7 @@ export function DomainNotes({ domain, onOpenNote }: Props) {
               role="heading"
               variant="caption"
               weight="semibold"
-              color={getDomainIdentity(domain).tone}
+              color={getDomainAppearance(domain).tone}
             >
               {getObjectiveLabel(id)}
             </Text>

@@ -17,7 +17,8 @@ import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useLayout, useMeasuredWidth } from '../../ui/useLayout';
+import { useLayout } from '../../ui/useLayout';
+import { useMeasuredWidth } from '../../ui/useMeasuredWidth';
 
 const COLUMN_COUNT = 3;
 

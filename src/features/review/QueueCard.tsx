@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
-import type { QueueIdentity } from '../../components/reviewQueueIdentity';
+import type { QueueAppearance } from '../../components/reviewQueueAppearance';
 import { formatCount } from '../../domain/text/format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -12,7 +12,7 @@ import { Text } from '../../ui/Text';
 export const EMPTY_QUEUE_MESSAGE = 'Nothing to review.';
 
 type Props = {
-  identity: QueueIdentity;
+  appearance: QueueAppearance;
   queuedCount: number;
   sessionQuestionCount: number;
   isPrimary: boolean;
@@ -20,7 +20,7 @@ type Props = {
 };
 
 export function QueueCard({
-  identity,
+  appearance,
   queuedCount,
   sessionQuestionCount,
   isPrimary,
@@ -28,15 +28,15 @@ export function QueueCard({
 }: Props) {
   const isEmpty = queuedCount === 0;
   return (
-    <Card role="group" aria-label={identity.title}>
+    <Card role="group" aria-label={appearance.title}>
       <Row>
-        <IconTile icon={identity.icon} tone={identity.tone} size="large" />
+        <IconTile icon={appearance.icon} tone={appearance.tone} size="large" />
         <Stack gap={0} isFlexible>
           <Text role="heading" variant="label" weight="semibold">
-            {identity.title}
+            {appearance.title}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {identity.description}
+            {appearance.description}
           </Text>
         </Stack>
         <Text variant="figure" isTabular>

@@ -3,9 +3,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { domains } from '../../catalog/blueprint';
 import {
-  BOOKMARK_QUEUE_IDENTITY,
-  REVIEW_QUEUE_IDENTITIES,
-} from '../../components/reviewQueueIdentity';
+  BOOKMARK_QUEUE_APPEARANCE,
+  REVIEW_QUEUE_APPEARANCES,
+} from '../../components/reviewQueueAppearance';
 import { sortBy } from '../../domain/collections/arrays';
 import { EMPTY_SCOPE } from '../../domain/history/session';
 import { MAX_REVIEW_QUESTION_COUNT } from '../../domain/review/reviewQueues';
@@ -42,10 +42,10 @@ export function ReviewScreen({ route }: { route: RouteProp<HomeStackParams, 'Rev
   );
   const allQueues = [
     ...queueNames.map((name) => ({
-      identity: REVIEW_QUEUE_IDENTITIES[name],
+      appearance: REVIEW_QUEUE_APPEARANCES[name],
       questions: selectReviewQueues(history.sessions)[name],
     })),
-    { identity: BOOKMARK_QUEUE_IDENTITY, questions: selectBookmarkedQuestions(history) },
+    { appearance: BOOKMARK_QUEUE_APPEARANCE, questions: selectBookmarkedQuestions(history) },
   ];
 
   if (allQueues.every(({ questions }) => questions.length === 0)) {
@@ -80,8 +80,8 @@ export function ReviewScreen({ route }: { route: RouteProp<HomeStackParams, 'Rev
         const sessionQuestions = available.slice(0, MAX_REVIEW_QUESTION_COUNT);
         return (
           <QueueCard
-            key={queue.identity.title}
-            identity={queue.identity}
+            key={queue.appearance.title}
+            appearance={queue.appearance}
             queuedCount={queue.questions.length}
             sessionQuestionCount={sessionQuestions.length}
             isPrimary={queue === primaryQueue}

@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import Svg, { Rect } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 import { CONFIDENCE_LABELS } from '../../components/question/ConfidenceSelector';
-import { formatPercent } from '../../components/stats/scoreAppearance';
+import { formatPercent } from '../../components/stats/formatPercent';
 import { CONFIDENCE_LEVELS, type Confidence } from '../../domain/history/items';
 import { getAccuracyPercent, MIN_ATTEMPT_COUNT, type Tally } from '../../domain/stats/tally';
 import { formatCount } from '../../domain/text/format';

@@ -1,4 +1,4 @@
-import { DRILL_IDENTITIES } from '../../components/drillIdentity';
+import { DRILL_APPEARANCES } from '../../components/drillAppearance';
 import { formatAnswerTime, type DrillStats, type SpeedTrend } from '../../domain/drills/drillStats';
 import { ENDLESS_DRILL_KINDS, type EndlessDrillKind } from '../../domain/history/drillAttempt';
 import type { History } from '../../domain/history/history';
@@ -26,7 +26,7 @@ type EntryProps = { kind: EndlessDrillKind; stats: DrillStats; onPress: () => vo
 
 function StreakCard({ kind, stats: { streak, bestStreak }, onPress }: EntryProps) {
   const { isNarrow } = useLayout();
-  const { title, icon, tone } = DRILL_IDENTITIES[kind];
+  const { title, icon, tone } = DRILL_APPEARANCES[kind];
   return (
     <Card
       gap={4}
@@ -55,7 +55,7 @@ function describeSpeed({ tally, medianDurationMs, speedTrend }: DrillStats): str
 }
 
 function DrillStatsRow({ kind, stats, onPress }: EntryProps) {
-  const { title, icon, tone } = DRILL_IDENTITIES[kind];
+  const { title, icon, tone } = DRILL_APPEARANCES[kind];
   return (
     <PercentRow
       title={title}

@@ -2,12 +2,13 @@ import { scaleLinear } from 'd3-scale';
 import { Fragment } from 'react';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
-import { formatPercent, LOW_SCORE_PERCENT } from '../../components/stats/scoreAppearance';
+import { formatPercent } from '../../components/stats/formatPercent';
+import { LOW_SCORE_PERCENT } from '../../components/stats/scoreAppearance';
 import { getElement } from '../../domain/collections/arrays';
 import { PASS_PERCENT, type ScoredExam } from '../../domain/exam/scoring';
 import { formatShortDate } from '../../domain/time/format';
 import { Card } from '../../ui/Card';
-import { useMeasuredWidth } from '../../ui/useLayout';
+import { useMeasuredWidth } from '../../ui/useMeasuredWidth';
 
 const MAX_POINT_COUNT = 12;
 const HEIGHT = 160;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { formatPercent } from '../../components/stats/scoreAppearance';
+import { formatPercent } from '../../components/stats/formatPercent';
 import { Chevron, ListRow } from '../../ui/ListRow';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';

@@ -1,5 +1,5 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
-import { formatPercent } from '../../components/stats/scoreAppearance';
+import { formatPercent } from '../../components/stats/formatPercent';
 import { getAccuracyPercent } from '../../domain/stats/tally';
 import { formatInteger } from '../../domain/text/format';
 import { useStudyFlow } from '../../flows/useStudyFlow';

@@ -1,6 +1,6 @@
 import { getObjectiveLabel, objectives } from '../../catalog/blueprint';
+import { formatPercent } from '../../components/stats/formatPercent';
 import { PracticeRow } from '../../components/stats/PracticeRow';
-import { formatPercent } from '../../components/stats/scoreAppearance';
 import { RowScoreRing } from '../../components/stats/scoreRings';
 import { findWeakestObjectives, type Accuracy } from '../../domain/stats/accuracy';
 import { MIN_ATTEMPT_COUNT } from '../../domain/stats/tally';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { findQuestion } from '../../catalog/questions';
-import { UnavailableItem, WithheldItem } from '../../components/question/UnavailableItem';
+import { UnavailableItem } from '../../components/question/UnavailableItem';
+import { WithheldItem } from '../../components/question/WithheldItem';
 import type { Question } from '../../domain/content/question';
 import type { StudySession } from '../../domain/history/session';
 import { getCurrentQuestionId } from '../../domain/study/studySession';

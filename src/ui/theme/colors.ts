@@ -92,8 +92,8 @@ export const darkColors: typeof lightColors = {
 
 export type ColorName = keyof typeof lightColors;
 
-/** Tones that mark identity, never a status. */
-const IDENTITY_TONES = ['blue', 'teal', 'violet', 'pink', 'orange'] as const;
+/** Tones that mark a category, never a status. */
+const CATEGORY_TONES = ['blue', 'teal', 'violet', 'pink', 'orange'] as const;
 
 /** A foreground color that has a `<tone>Subtle` background with a contrast of at least 4.5. */
 export type Tone =
@@ -103,8 +103,8 @@ export type Tone =
   | 'danger'
   | 'warning'
   | 'heroAccent'
-  | (typeof IDENTITY_TONES)[number];
+  | (typeof CATEGORY_TONES)[number];
 
-export function getIdentityTone(index: number): Tone {
-  return IDENTITY_TONES[index % IDENTITY_TONES.length] ?? 'neutral';
+export function getCategoryTone(index: number): Tone {
+  return CATEGORY_TONES[index % CATEGORY_TONES.length] ?? 'neutral';
 }

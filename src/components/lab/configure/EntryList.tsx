@@ -1,6 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,7 +9,7 @@ import { Badge } from '../../../ui/Badge';
 import { Icon } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
 import { ListCardSegment } from '../../../ui/ListCard';
-import { ListRow } from '../../../ui/ListRow';
+import { Chevron, ListRow } from '../../../ui/ListRow';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { Stack } from '../../../ui/Stack';
 import type { Tone } from '../../../ui/theme/colors';
@@ -46,7 +44,7 @@ function EntryHeader({ title, subtitle, icon, tone, status, isExpanded, onPress 
       trailing={
         <>
           {badge && <Badge {...badge} />}
-          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={18} />
+          <Chevron isExpanded={isExpanded} />
         </>
       }
       isSelection

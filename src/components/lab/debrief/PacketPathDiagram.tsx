@@ -9,7 +9,7 @@ import { IconTile } from '../../../ui/IconTile';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import type { ColorName } from '../../../ui/theme/colors';
-import { useMeasuredWidth } from '../../../ui/useLayout';
+import { useMeasuredWidth } from '../../../ui/useMeasuredWidth';
 import { DEVICE_ICONS } from '../../topology/deviceIcons';
 
 const MIN_HOP_WIDTH = 44;

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { Pressable, ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { findDomainOfObjective, getObjectiveLabel } from '../../../catalog/blueprint';
-import { getDomainIdentity } from '../../../components/domainIdentity';
+import { getDomainAppearance } from '../../../components/domainAppearance';
 import { QuestionStem } from '../../../components/question/QuestionStem';
 import type { Question } from '../../../domain/content/question';
 import { formatList, stripMarkup } from '../../../domain/text/format';
@@ -23,7 +23,7 @@ function CardQuestion({ question }: { question: Question }) {
       <Row>
         <Badge
           label={getObjectiveLabel(question.objectiveId)}
-          icon={domain && getDomainIdentity(domain).icon}
+          icon={domain && getDomainAppearance(domain).icon}
         />
       </Row>
       <QuestionStem question={question} />

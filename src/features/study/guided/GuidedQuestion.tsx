@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { findDomainOfObjective } from '../../../catalog/blueprint';
-import { getDomainIdentity } from '../../../components/domainIdentity';
+import { getDomainAppearance } from '../../../components/domainAppearance';
 import { AnswerFeedback } from '../../../components/question/AnswerFeedback';
 import { OptionList } from '../../../components/question/OptionList';
 import { QuestionStem } from '../../../components/question/QuestionStem';
@@ -68,7 +68,7 @@ export function GuidedQuestion({
       }
     >
       <Row gap={8} isWrapping>
-        {domain && <Badge label={domain.shortName} icon={getDomainIdentity(domain).icon} />}
+        {domain && <Badge label={domain.shortName} icon={getDomainAppearance(domain).icon} />}
         {question.type === 'single' && <Badge tone="primary" label="Choose 1" />}
       </Row>
       <QuestionStem question={question} />

@@ -3,7 +3,7 @@ import { getObjectiveTitle } from '../../../catalog/blueprint';
 import { findQuestions } from '../../../catalog/questions';
 import { CONFIDENCE_LABELS } from '../../../components/question/ConfidenceSelector';
 import { ItemResultRow } from '../../../components/ItemResultRow';
-import { formatPercent } from '../../../components/stats/scoreAppearance';
+import { formatPercent } from '../../../components/stats/formatPercent';
 import type { History } from '../../../domain/history/history';
 import type { GuidedSession } from '../../../domain/history/session';
 import { summarizeSession, type ObjectiveChange } from '../../../domain/study/summarizeSession';

@@ -1,10 +1,10 @@
-import { REVIEW_QUEUE_IDENTITIES } from '../../../components/reviewQueueIdentity';
+import { REVIEW_QUEUE_APPEARANCES } from '../../../components/reviewQueueAppearance';
 import type { QuestionItem } from '../../../domain/history/items';
 import { getQueueNames, type ReviewQueueName } from '../../../domain/review/reviewQueues';
 import { formatList } from '../../../domain/text/format';
 
 function formatQueues(names: readonly ReviewQueueName[]): string {
-  return formatList(names.map((name) => REVIEW_QUEUE_IDENTITIES[name].title));
+  return formatList(names.map((name) => REVIEW_QUEUE_APPEARANCES[name].title));
 }
 
 /** `previousItem` is the question's latest result before `item`. */

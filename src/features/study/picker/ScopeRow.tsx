@@ -3,11 +3,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import {
-  formatPercent,
-  getScoreAppearance,
-  NOT_ENOUGH_DATA,
-} from '../../../components/stats/scoreAppearance';
+import { formatPercent } from '../../../components/stats/formatPercent';
+import { getScoreAppearance, NOT_ENOUGH_DATA } from '../../../components/stats/scoreAppearance';
 import {
   getAccuracyPercent,
   hasEnoughAttempts,

@@ -8,14 +8,14 @@ import { useLayout } from '../../../ui/useLayout';
 
 export function StudyHeader() {
   const navigation = useAppNavigation();
-  const { isNarrow, isCrowded } = useLayout();
+  const { isNarrow, isNarrowWithLargeText } = useLayout();
   const openReference = () => navigation.navigate('ReferenceIndex');
   return (
     <TabHeader
       title="Study"
       trailing={
         <>
-          {isCrowded ? (
+          {isNarrowWithLargeText ? (
             <IconButton icon={Library} label="Reference" tone="primary" onPress={openReference} />
           ) : (
             <Button

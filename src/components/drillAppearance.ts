@@ -8,9 +8,9 @@ import WholeWord from 'lucide-react-native/icons/whole-word';
 import type { EndlessDrillKind } from '../domain/history/drillAttempt';
 import type { Tone } from '../ui/theme/colors';
 
-type DrillIdentity = { title: string; description: string; icon: LucideIcon; tone: Tone };
+type DrillAppearance = { title: string; description: string; icon: LucideIcon; tone: Tone };
 
-export const DRILL_IDENTITIES: Record<EndlessDrillKind, DrillIdentity> = {
+export const DRILL_APPEARANCES: Record<EndlessDrillKind, DrillAppearance> = {
   port: { title: 'Ports', description: 'Both directions', icon: EthernetPort, tone: 'blue' },
   subnet: { title: 'Subnetting', description: 'Unlimited problems', icon: Binary, tone: 'teal' },
   route: {

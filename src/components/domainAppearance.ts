@@ -7,7 +7,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { domains } from '../catalog/blueprint';
 import type { Domain } from '../domain/content/blueprint';
-import { getIdentityTone, type Tone } from '../ui/theme/colors';
+import { getCategoryTone, type Tone } from '../ui/theme/colors';
 
 const ICONS_BY_NAME: Record<string, LucideIcon> = {
   activity: Activity,
@@ -17,9 +17,9 @@ const ICONS_BY_NAME: Record<string, LucideIcon> = {
   wrench: Wrench,
 };
 
-export function getDomainIdentity(domain: Domain): { icon: LucideIcon; tone: Tone } {
+export function getDomainAppearance(domain: Domain): { icon: LucideIcon; tone: Tone } {
   return {
     icon: ICONS_BY_NAME[domain.icon] ?? Network,
-    tone: getIdentityTone(domains.indexOf(domain)),
+    tone: getCategoryTone(domains.indexOf(domain)),
   };
 }

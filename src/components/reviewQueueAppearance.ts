@@ -6,9 +6,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReviewQueueName } from '../domain/review/reviewQueues';
 import type { Tone } from '../ui/theme/colors';
 
-export type QueueIdentity = { title: string; description: string; icon: LucideIcon; tone: Tone };
+export type QueueAppearance = { title: string; description: string; icon: LucideIcon; tone: Tone };
 
-export const REVIEW_QUEUE_IDENTITIES: Record<ReviewQueueName, QueueIdentity> = {
+export const REVIEW_QUEUE_APPEARANCES: Record<ReviewQueueName, QueueAppearance> = {
   missed: {
     title: 'Missed',
     description: 'Wrong on your latest try.',
@@ -29,7 +29,7 @@ export const REVIEW_QUEUE_IDENTITIES: Record<ReviewQueueName, QueueIdentity> = {
   },
 };
 
-export const BOOKMARK_QUEUE_IDENTITY: QueueIdentity = {
+export const BOOKMARK_QUEUE_APPEARANCE: QueueAppearance = {
   title: 'Bookmarked',
   description: 'Questions you saved.',
   icon: Bookmark,
