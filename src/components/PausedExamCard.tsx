@@ -3,7 +3,7 @@ import { EXAM_FORMATS } from '../domain/exam/examFormats';
 import type { ExamSession } from '../domain/history/session';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { useLayout } from '../ui/useLayout';
 import { describeExamProgress } from './describeExamProgress';
@@ -13,7 +13,7 @@ export function PausedExamCard({ exam, onResume }: { exam: ExamSession; onResume
   return (
     <Card tone="warning" paddingVertical={4}>
       <ListRow
-        leading={!isNarrow && <Icon icon={Pause} color="warning" size={22} />}
+        leading={!isNarrow && <IconTile icon={Pause} tone="warning" isOnTintedCard />}
         title={`${EXAM_FORMATS[exam.mode].title} paused`}
         subtitle={describeExamProgress(exam)}
         trailing={<Button label="Resume" isSmall onPress={onResume} />}

@@ -43,6 +43,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {TABS.map(({ name, label, icon }, index) => {
           const isSelected = state.routes[state.index]?.name === name;
           const color = isSelected ? 'primary' : 'textSecondary';
+          const labelText = (
+            <Text variant={isLandscapePhone ? 'badge' : 'micro'} color={color}>
+              {label}
+            </Text>
+          );
           return (
             <Touchable
               key={name}
@@ -52,14 +57,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               accessibilityHint={getTabHint(index)}
               isSelection
               onPress={() => openTab(name)}
-              style={styles.tab(isLandscapePhone)}
+              style={styles.tab}
             >
-              <View style={styles.indicator(isSelected)}>
+              <View style={styles.indicator(isSelected, isLandscapePhone)}>
                 <Icon icon={icon} color={color} size={22} />
+                {isLandscapePhone && labelText}
               </View>
-              <Text variant="micro" color={color}>
-                {label}
-              </Text>
+              {!isLandscapePhone && labelText}
             </Touchable>
           );
         })}
@@ -82,19 +86,15 @@ const styles = StyleSheet.create((theme) => ({
     maxWidth: SIZES.readingWidth,
     paddingHorizontal: 8,
   },
-  tab: (isHorizontal: boolean) => ({
-    flex: 1,
-    flexDirection: isHorizontal ? 'row' : 'column',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: isHorizontal ? 6 : 2,
-    paddingVertical: 7,
-  }),
-  indicator: (isSelected: boolean) => ({
-    width: 54,
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingVertical: 7 },
+  indicator: (isSelected: boolean, hasLabel: boolean) => ({
+    flexDirection: 'row',
+    gap: 8,
+    minWidth: 54,
     height: 30,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: hasLabel ? 14 : 0,
     borderRadius: 15,
     overflow: 'hidden',
     backgroundColor: isSelected ? theme.colors.primarySubtle : theme.colors.surface,

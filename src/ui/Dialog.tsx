@@ -16,6 +16,7 @@ type PanelProps = {
   tone?: Tone;
   title: string;
   message: string;
+  /** The main action is first. Side by side it is on the right, as in a screen's footer. */
   buttons: readonly ButtonProps[];
   children?: ReactNode;
 };
@@ -32,7 +33,7 @@ export function DialogPanel({
   return (
     <>
       <View style={styles.panel(isLandscapePhone)}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           <Row>
             <IconTile icon={icon} tone={tone} size="large" />
             <Text role="heading" variant="heading" isFlexible>
@@ -43,8 +44,13 @@ export function DialogPanel({
             {message}
           </Text>
           {children}
-          <ButtonRow buttons={buttons} isStacked={!isLandscapePhone} />
         </ScrollView>
+        <View style={styles.buttons}>
+          <ButtonRow
+            buttons={isLandscapePhone ? [...buttons].reverse() : buttons}
+            isStacked={!isLandscapePhone}
+          />
+        </View>
       </View>
       <View style={styles.bottomInset} />
     </>
@@ -64,7 +70,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
   panel: (isLandscape: boolean) => ({
     width: '90%',
     maxWidth: isLandscape ? 560 : 400,
-    maxHeight: '92%',
     flexShrink: 1,
     marginVertical: 'auto',
     borderRadius: theme.radii.hero,
@@ -73,6 +78,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     overflow: 'hidden',
     backgroundColor: theme.colors.surface,
   }),
-  content: { gap: 16, padding: 20 },
+  content: { gap: 12, paddingHorizontal: 20, paddingTop: 20, paddingBottom: 8 },
+  buttons: { paddingHorizontal: 20, paddingTop: 8, paddingBottom: 16 },
   bottomInset: { height: runtime.insets.bottom + 12 },
 }));

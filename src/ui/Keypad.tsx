@@ -59,7 +59,7 @@ export function Keypad({
   submitLabel,
   onSubmit,
 }: Props) {
-  const { isNarrow } = useLayout();
+  const { isFooterCompact } = useLayout();
   const rows = [...DIGIT_ROWS, [leftSymbol, '0', ...rightSymbols]];
   return (
     <View style={styles.column(0)}>
@@ -78,7 +78,12 @@ export function Keypad({
               onPress={() => onInsert(shortcut)}
               style={styles.shortcut}
             >
-              <Text variant={isNarrow ? 'micro' : 'control'} color="primary" isMonospace>
+              <Text
+                variant={isFooterCompact ? 'micro' : 'caption'}
+                weight="semibold"
+                color="primary"
+                isMonospace
+              >
                 {shortcut}
               </Text>
             </Touchable>
@@ -112,7 +117,7 @@ export function Keypad({
           <IconKey icon={Delete} label="Delete" onPress={onDelete} onLongPress={onClear} />
           {onNextField && <IconKey icon={ArrowDown} label="Next field" onPress={onNextField} />}
           <Touchable onPress={onSubmit} style={styles.key(1, 'primary')}>
-            <Text variant={isNarrow ? 'badge' : 'button'} color="onPrimary">
+            <Text variant={isFooterCompact ? 'badge' : 'button'} color="onPrimary">
               {submitLabel}
             </Text>
           </Touchable>
@@ -140,7 +145,7 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: 'center',
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: 6,
+    paddingHorizontal: 2,
     borderRadius: theme.radii.field,
     backgroundColor: theme.colors.primarySubtle,
   },

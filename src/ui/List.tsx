@@ -3,6 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from './theme/themes';
+import { useScrollDivider } from './useScrollDivider';
 
 // LegendList takes plain style objects only.
 const LIST_STYLE = { flex: 1 };
@@ -39,27 +40,32 @@ export function List<Row>({
   isFirstRowSticky = false,
   listRef,
 }: Props<Row>) {
+  const { divider, onScroll } = useScrollDivider();
   return (
-    <View style={styles.column}>
-      <LegendList
-        ref={listRef}
-        data={rows}
-        keyExtractor={getKey}
-        renderItem={({ item, index }) => renderRow(item, index)}
-        extraData={renderRow}
-        estimatedItemSize={estimatedRowHeight}
-        stickyHeaderIndices={isFirstRowSticky ? FIRST_ROW_INDEXES : undefined}
-        recycleItems={false}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        ListHeaderComponent={header && <View style={styles.section}>{header}</View>}
-        ListFooterComponent={footer && <View style={styles.section}>{footer}</View>}
-        ListEmptyComponent={emptyState}
-        style={LIST_STYLE}
-        contentContainerStyle={CONTENT_STYLE}
-      />
-    </View>
+    <>
+      {divider}
+      <View style={styles.column}>
+        <LegendList
+          ref={listRef}
+          data={rows}
+          keyExtractor={getKey}
+          renderItem={({ item, index }) => renderRow(item, index)}
+          extraData={renderRow}
+          estimatedItemSize={estimatedRowHeight}
+          stickyHeaderIndices={isFirstRowSticky ? FIRST_ROW_INDEXES : undefined}
+          recycleItems={false}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          onScroll={onScroll}
+          ListHeaderComponent={header && <View style={styles.section}>{header}</View>}
+          ListFooterComponent={footer && <View style={styles.section}>{footer}</View>}
+          ListEmptyComponent={emptyState}
+          style={LIST_STYLE}
+          contentContainerStyle={CONTENT_STYLE}
+        />
+      </View>
+    </>
   );
 }
 

@@ -6,9 +6,11 @@ import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-conte
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from './theme/themes';
 import { useLayout } from './useLayout';
+import { useScrollDivider } from './useScrollDivider';
 
 const FILL_STYLE = { flex: 1 };
 const SIDE_FOOTER_WIDTH = 320;
+const SCROLL_THROTTLE_MS = 16;
 
 type Props = {
   header?: ReactNode;
@@ -25,6 +27,25 @@ type Props = {
   contentKey?: string | number;
   scrollRef?: Ref<ScrollView>;
 };
+
+function ScrollContent({ scrollRef, children }: Pick<Props, 'scrollRef' | 'children'>) {
+  const { divider, onScroll } = useScrollDivider();
+  return (
+    <>
+      {divider}
+      <ScrollView
+        ref={scrollRef}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        onScroll={onScroll}
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
+        contentContainerStyle={styles.scrollContent}
+      >
+        {children}
+      </ScrollView>
+    </>
+  );
+}
 
 /** Owns the safe areas, scrolling and the keyboard. */
 export function Screen({
@@ -49,15 +70,9 @@ export function Screen({
       <View style={styles.main(hasBottomFooter ? 0 : bottomInset)}>
         {header && <View style={styles.header(maxWidth)}>{header}</View>}
         {layout === 'scroll' && (
-          <ScrollView
-            key={contentKey}
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.scrollContent}
-          >
+          <ScrollContent key={contentKey} scrollRef={scrollRef}>
             <View style={styles.content(maxWidth, false)}>{children}</View>
-          </ScrollView>
+          </ScrollContent>
         )}
         {layout === 'fixed' && <View style={styles.content(maxWidth, true)}>{children}</View>}
         {layout === 'list' && children}

@@ -32,10 +32,10 @@ export function SheetPanel({ title, trailing, footer, onClose, children }: Props
         {trailing}
         <IconButton icon={X} label="Close" onPress={onClose} />
       </View>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.section}>
-        {children}
+      <ScrollView tabIndex={0}>
+        <View style={styles.section(!footer)}>{children}</View>
       </ScrollView>
-      {footer && <View style={styles.section}>{footer}</View>}
+      {footer && <View style={styles.section(true)}>{footer}</View>}
     </View>
   );
 }
@@ -48,7 +48,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
     marginTop: 'auto',
     gap: 12,
     paddingTop: 16,
-    paddingBottom: Math.max(runtime.insets.bottom, 16),
     borderTopLeftRadius: theme.radii.hero,
     borderTopRightRadius: theme.radii.hero,
     backgroundColor: theme.colors.surface,
@@ -59,5 +58,9 @@ const styles = StyleSheet.create((theme, runtime) => ({
     gap: 8,
     paddingHorizontal: SIZES.screenMargin,
   },
-  section: { gap: 12, paddingHorizontal: SIZES.screenMargin },
+  section: (isLast: boolean) => ({
+    gap: 12,
+    paddingHorizontal: SIZES.screenMargin,
+    paddingBottom: isLast ? Math.max(runtime.insets.bottom, 16) : 0,
+  }),
 }));

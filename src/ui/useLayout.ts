@@ -20,6 +20,8 @@ export function useLayout() {
     isNarrow,
     /** Narrow because of large text: decorative icons are omitted. */
     isNarrowWithLargeText: isNarrow && totalTextScale > 1,
+    /** Large text in a narrow footer, which includes the footer beside the content in landscape. */
+    isFooterCompact: (isNarrow || isLandscapePhone) && totalTextScale > 1,
     /** Little height is left beside a keypad or a tall footer. */
     isShort: height < MIN_FULL_HEIGHT,
     totalTextScale,

@@ -2,6 +2,9 @@ import { useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+/** Keeps a scroll target clear of the header's divider. */
+const TOP_MARGIN = 8;
+
 export function useScrollTo() {
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
@@ -9,12 +12,15 @@ export function useScrollTo() {
 
   /** Not animated, because focusing a text input cancels a scroll animation. */
   function scrollToOffset(y: number) {
-    scrollRef.current?.scrollTo({ y: Math.max(y, 0), animated: false });
+    scrollRef.current?.scrollTo({ y: Math.max(y - TOP_MARGIN, 0), animated: false });
   }
 
   /** An `onLayout` handler for a direct child of the screen's content. */
   function scrollToLayout({ nativeEvent }: LayoutChangeEvent) {
-    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced });
+    scrollRef.current?.scrollTo({
+      y: Math.max(nativeEvent.layout.y - TOP_MARGIN, 0),
+      animated: !isMotionReduced,
+    });
   }
 
   /** Like `scrollToLayout`, but not animated, and only for the first layout event. */

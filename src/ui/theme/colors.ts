@@ -55,7 +55,7 @@ export const darkColors: typeof lightColors = {
   ...fixedColors,
   background: '#0B0E1C',
   surface: '#161B30',
-  surfaceRaised: '#0B0E1C',
+  surfaceRaised: '#323A60',
   surfaceMuted: '#222844',
   border: '#2A3150',
   controlBorder: '#6F7799',
