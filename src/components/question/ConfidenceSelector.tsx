@@ -13,14 +13,14 @@ export const CONFIDENCE_LABELS: Record<Confidence, string> = {
 type Props = { value: Confidence | null; onChange: (confidence: Confidence) => void };
 
 export function ConfidenceSelector({ value, onChange }: Props) {
-  const { isLandscapePhone, isNarrowWithLargeText } = useLayout();
+  const { isLandscapePhone, isNarrow, isNarrowWithLargeText } = useLayout();
   const isInline = !isLandscapePhone && !isNarrowWithLargeText;
   return (
-    <Stack gap={isInline ? 12 : 4} isHorizontal={isInline} align={isInline ? 'center' : 'stretch'}>
+    <Stack gap={isInline ? 8 : 4} isHorizontal={isInline} align={isInline ? 'center' : 'stretch'}>
       <Text variant="badge" color="textSecondary">
         Confidence
       </Text>
-      <Row role="radiogroup" aria-label="Confidence" gap={8} isFlexible={isInline}>
+      <Row role="radiogroup" aria-label="Confidence" gap={isNarrow ? 4 : 8} isFlexible={isInline}>
         {CONFIDENCE_LEVELS.map((level) => (
           <Chip
             key={level}

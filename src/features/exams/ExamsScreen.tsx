@@ -1,3 +1,4 @@
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Timer from 'lucide-react-native/icons/timer';
 import { PausedExamCard } from '../../components/PausedExamCard';
 import { EXAM_FORMATS } from '../../domain/exam/examFormats';
@@ -10,6 +11,8 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { TabHeader } from '../../ui/headers';
 import { IconTile } from '../../ui/IconTile';
+import { ListCard } from '../../ui/ListCard';
+import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Row, Stack } from '../../ui/Stack';
@@ -43,6 +46,7 @@ export function ExamsScreen() {
   const { startExam, resumeExam, dialog } = useExamFlow(unfinishedExam);
   const exams = selectScoredExams(sessions);
   const lastSimulation = exams.filter(({ mode }) => mode === 'simulation').at(-1);
+  const historyLink = { label: 'History', onPress: () => navigation.navigate('ExamHistory') };
   return (
     <Screen header={<TabHeader title="Exams" />}>
       {unfinishedExam?.status === 'paused' && (
@@ -53,14 +57,17 @@ export function ExamsScreen() {
         onStart={() => startExam('simulation')}
       />
       <CheckpointCard onStart={() => startExam('checkpoint')} />
-      {exams.length > 0 && (
-        <>
-          <SectionHeader
-            title="Recent"
-            link={{ label: 'History', onPress: () => navigation.navigate('ExamHistory') }}
+      <SectionHeader title="Recent" link={exams.length > 0 ? historyLink : undefined} />
+      {exams.length > 0 ? (
+        <RecentExams exams={exams} nowMs={nowMs} />
+      ) : (
+        <ListCard>
+          <ListRow
+            leading={<IconTile icon={ChartNoAxesColumn} tone="neutral" />}
+            title="No results yet"
+            subtitle="Finish an exam to see your score here."
           />
-          <RecentExams exams={exams} nowMs={nowMs} />
-        </>
+        </ListCard>
       )}
       {dialog}
     </Screen>

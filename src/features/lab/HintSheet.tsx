@@ -1,14 +1,14 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { getElement } from '../../domain/collections/arrays';
 import type { LabItem } from '../../domain/history/items';
 import { stripMarkup } from '../../domain/text/format';
 import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
+import { Divider } from '../../ui/Divider';
 import { Overlay } from '../../ui/Overlay';
 import { RichText } from '../../ui/RichText';
 import { SheetPanel } from '../../ui/SheetPanel';
-import { Stack } from '../../ui/Stack';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
 type Props = { item: LabItem; onReveal: (faultIndex: number) => void; onClose: () => void };
@@ -28,23 +28,22 @@ export function HintSheet({ item: { ticket, hintCounts }, onReveal, onClose }: P
         {ticket.faults.map(({ hints }, faultIndex) => {
           const hintCount = getElement(hintCounts, faultIndex);
           return (
-            <Stack key={faultIndex} gap={8}>
+            <Fragment key={faultIndex}>
+              {faultIndex > 0 && <Divider />}
               <RichText
                 text={getElement(ticket.symptoms, faultIndex)}
                 variant="label"
-                color="textSecondary"
+                weight="semibold"
               />
-              <Stack gap={8}>
-                {hints.slice(0, hintCount).map((hint, index) => (
-                  <Callout
-                    key={hint}
-                    icon={Lightbulb}
-                    tone="warning"
-                    title={`Hint ${index + 1}`}
-                    message={hint}
-                  />
-                ))}
-              </Stack>
+              {hints.slice(0, hintCount).map((hint, index) => (
+                <Callout
+                  key={hint}
+                  icon={Lightbulb}
+                  tone="warning"
+                  title={`Hint ${index + 1}`}
+                  message={hint}
+                />
+              ))}
               {hintCount < hints.length && (
                 <Button
                   label={`Show hint ${hintCount + 1} of ${hints.length}`}
@@ -53,7 +52,7 @@ export function HintSheet({ item: { ticket, hintCounts }, onReveal, onClose }: P
                   onPress={() => revealHint(faultIndex, getElement(hints, hintCount))}
                 />
               )}
-            </Stack>
+            </Fragment>
           );
         })}
       </SheetPanel>

@@ -40,7 +40,7 @@ export function PracticeTopicButton({ topic }: { topic: string }) {
           message={`You are on ${openSession.currentIndex + 1} of ${openSession.items.length}. Practicing this topic ends that session and keeps your answers.`}
           buttons={[
             { label: 'End it and practice', onPress: startTopicPractice },
-            { label: 'Keep my session', variant: 'secondary', onPress: closeDialog },
+            { label: 'Keep my session', variant: 'plain', onPress: closeDialog },
           ]}
           onClose={closeDialog}
         />

@@ -9,8 +9,7 @@ import { useStoreState } from '../../state/hooks';
 import { Callout } from '../../ui/Callout';
 import { Card } from '../../ui/Card';
 import { DialogPanel } from '../../ui/Dialog';
-import { Metrics } from '../../ui/Metrics';
-import { Row } from '../../ui/Stack';
+import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useLayout } from '../../ui/useLayout';
@@ -39,20 +38,22 @@ function SummaryRow({ label, value }: { label: string; value: string }) {
   );
 }
 
-/** In landscape, a list would push the buttons off the screen. */
 function BackupContents({ summary }: { summary: HistorySummary }) {
   const { isLandscapePhone } = useLayout();
-  const metrics = SUMMARY_ROWS.map(({ label, field }) => ({
-    label,
-    value: formatInteger(summary[field]),
-  }));
+  const columns = isLandscapePhone
+    ? [SUMMARY_ROWS.slice(0, 3), SUMMARY_ROWS.slice(3)]
+    : [SUMMARY_ROWS];
   return (
-    <Card gap={8} paddingVertical={12}>
-      {isLandscapePhone ? (
-        <Metrics metrics={metrics} />
-      ) : (
-        metrics.map((metric) => <SummaryRow key={metric.label} {...metric} />)
-      )}
+    <Card paddingVertical={12}>
+      <Row gap={24} align="flex-start">
+        {columns.map((rows, index) => (
+          <Stack key={index} gap={4} isFlexible>
+            {rows.map(({ label, field }) => (
+              <SummaryRow key={field} label={label} value={formatInteger(summary[field])} />
+            ))}
+          </Stack>
+        ))}
+      </Row>
     </Card>
   );
 }

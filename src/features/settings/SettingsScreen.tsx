@@ -9,6 +9,7 @@ import { IconTile } from '../../ui/IconTile';
 import { ListCard } from '../../ui/ListCard';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl, type Segment } from '../../ui/SegmentedControl';
+import { Stack } from '../../ui/Stack';
 import { Switch } from '../../ui/Switch';
 import { Text } from '../../ui/Text';
 import { DailyTimeRow } from './DailyTimeRow';
@@ -53,25 +54,29 @@ export function SettingsScreen() {
           onChange={(isHapticsEnabled) => updateSettings({ isHapticsEnabled })}
         />
       </ListCard>
-      <Card gap={8}>
-        <Text variant="label" weight="semibold">
-          Text size
-        </Text>
-        <SegmentedControl
-          label="Text size"
-          segments={TEXT_SCALE_SEGMENTS}
-          value={settings.textScale}
-          onChange={(textScale) => updateSettings({ textScale })}
-        />
-        <Text variant="label" weight="semibold">
-          Appearance
-        </Text>
-        <SegmentedControl
-          label="Appearance"
-          segments={APPEARANCE_SEGMENTS}
-          value={settings.appearance}
-          onChange={(appearance) => updateSettings({ appearance })}
-        />
+      <Card gap={16}>
+        <Stack gap={8}>
+          <Text variant="label" weight="semibold">
+            Text size
+          </Text>
+          <SegmentedControl
+            label="Text size"
+            segments={TEXT_SCALE_SEGMENTS}
+            value={settings.textScale}
+            onChange={(textScale) => updateSettings({ textScale })}
+          />
+        </Stack>
+        <Stack gap={8}>
+          <Text variant="label" weight="semibold">
+            Appearance
+          </Text>
+          <SegmentedControl
+            label="Appearance"
+            segments={APPEARANCE_SEGMENTS}
+            value={settings.appearance}
+            onChange={(appearance) => updateSettings({ appearance })}
+          />
+        </Stack>
       </Card>
       <ListCard>
         <SaveBackupRow />

@@ -16,7 +16,7 @@ export function LabSection({ stats: { overall, byFaultKind } }: { stats: LabStat
   return (
     <>
       <SectionHeader title="Troubleshooting lab" />
-      <Card gap={0} paddingVertical={12}>
+      <Card gap={4} paddingVertical={12}>
         <Text variant="caption" color="textSecondary">
           {overall.correctCount} of {formatCount(overall.attemptCount, 'ticket')} fixed. Tap a fault
           to practice it.

@@ -54,11 +54,11 @@ export function StatsScreen() {
               </Card>
               <StudyNextSection accuracy={accuracy} />
               <ExamScoresSection exams={exams} nowMs={nowMs} />
+              <AccuracySection accuracy={accuracy} />
             </>
           }
           second={
             <>
-              <AccuracySection accuracy={accuracy} />
               <CalibrationSection calibration={selectProgress(sessions).calibration} />
               <LabSection stats={labStats} />
               <DrillsSection history={history} />

@@ -48,7 +48,11 @@ function EditablePrompt({ prompt, commandLine }: PromptProps) {
 }
 
 /** Fills the rest of the window, so that a tap below the output opens the keyboard. */
-function StaticPrompt({ prompt, commandLine: { input, setIsTyping } }: PromptProps) {
+function StaticPrompt({
+  prompt,
+  commandLine: { input, setIsTyping },
+  hasOutput,
+}: PromptProps & { hasOutput: boolean }) {
   return (
     <Touchable
       aria-label={`Type a command: ${prompt} ${input}`}
@@ -63,6 +67,11 @@ function StaticPrompt({ prompt, commandLine: { input, setIsTyping } }: PromptPro
         </Text>
         █
       </Text>
+      {!hasOutput && input === '' && (
+        <Text variant="caption" color="heroTextSecondary">
+          Build a command from the suggestions, or tap here to type one.
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -74,7 +83,6 @@ export function TerminalWindow({ lines, ...promptProps }: PromptProps & { lines:
   useEffect(() => {
     scrollRef.current?.scrollToEnd({ animated: false });
   }, [input, lines]);
-  const Prompt = isTyping ? EditablePrompt : StaticPrompt;
   return (
     <View style={styles.window}>
       <ScrollView
@@ -86,7 +94,11 @@ export function TerminalWindow({ lines, ...promptProps }: PromptProps & { lines:
         contentContainerStyle={styles.content}
       >
         {lines.length > 0 && <Scrollback lines={lines} />}
-        <Prompt {...promptProps} />
+        {isTyping ? (
+          <EditablePrompt {...promptProps} />
+        ) : (
+          <StaticPrompt {...promptProps} hasOutput={lines.length > 0} />
+        )}
       </ScrollView>
     </View>
   );
@@ -102,6 +114,7 @@ const styles = StyleSheet.create((theme) => ({
   content: { flexGrow: 1 },
   staticPrompt: {
     flexGrow: 1,
+    gap: 8,
     minHeight: SIZES.touchTarget,
     paddingHorizontal: 12,
     paddingVertical: 13,

@@ -9,6 +9,7 @@ import { FieldRow } from '../../../ui/FieldRow';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { getFieldInset, TextField, type TextFieldProps } from '../../../ui/TextField';
+import { useLayout } from '../../../ui/useLayout';
 import { useFittedVariant } from '../useFittedVariant';
 
 const FIELD_TEXTS: Record<SubnetFieldName, { label: string; placeholder?: string }> = {
@@ -17,6 +18,13 @@ const FIELD_TEXTS: Record<SubnetFieldName, { label: string; placeholder?: string
   usableRange: { label: 'Usable range', placeholder: 'first – last' },
   hostCount: { label: 'Usable hosts' },
 };
+
+/** A longer range is clipped or very small beside the verdict icon on a phone. */
+const MAX_LINE_LENGTH = 24;
+
+function wrapRange(text: string): string {
+  return text.length > MAX_LINE_LENGTH ? text.replace(/([-–—])\s*/, '$1\n') : text;
+}
 
 type Props = Omit<TextFieldProps, 'label'> & {
   name: SubnetFieldName;
@@ -38,14 +46,17 @@ export function SubnetField({ name, control, cidr, isChecked, onLayout, ...field
     rules: { validate: validateFormat },
   });
   const grade = isChecked ? gradeSubnetField(cidr, name, field.value) : undefined;
-  const fitting = useFittedVariant(field.value, 'label', true, getFieldInset(isChecked));
+  const { isWide } = useLayout();
+  const displayText = isChecked && !isWide ? wrapRange(field.value) : field.value;
+  const fitting = useFittedVariant(displayText, 'label', true, getFieldInset(isChecked));
   return (
     <FieldRow label={FIELD_TEXTS[name].label} onLayout={onLayout}>
       <Stack gap={4} onLayout={fitting.onLayout}>
         <TextField
           {...fieldProps}
           {...FIELD_TEXTS[name]}
-          value={field.value}
+          value={displayText}
+          multiline={displayText !== field.value}
           variant={fitting.variant}
           editable={!isChecked}
           errorMessage={fieldState.error?.message}

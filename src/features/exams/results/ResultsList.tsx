@@ -75,16 +75,18 @@ export function ResultsList({ exam, summary }: { exam: ScoredExam; summary: Reac
   }
 
   const emptyState = (
-    <EmptyState
-      icon={CircleCheck}
-      title={`Nothing ${filterName.toLowerCase()}`}
-      message="No question in this exam matches the filter."
-      action={{
-        label: 'Show all',
-        variant: 'secondary',
-        onPress: () => setChosenFilterName('All'),
-      }}
-    />
+    <View onLayout={() => void listRef.current?.scrollToEnd({ animated: false })}>
+      <EmptyState
+        icon={CircleCheck}
+        title={`Nothing ${filterName.toLowerCase()}`}
+        message="No question in this exam matches the filter."
+        action={{
+          label: 'Show all',
+          variant: 'secondary',
+          onPress: () => setChosenFilterName('All'),
+        }}
+      />
+    </View>
   );
   return (
     <List<number | 'filter'>

@@ -12,6 +12,7 @@ const ACTIVATION_DISTANCE = 16;
 const SWIPE_DISTANCE = 90;
 const SWIPE_VELOCITY = 700;
 const PERSPECTIVE = 1400;
+const MAX_DECK_HEIGHT = 760;
 const FILL_STYLE = { flex: 1 };
 const FACE_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 
@@ -77,7 +78,7 @@ export function Flashcard({ question, isRevealed, onReveal, onSwipe }: Props) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  deck: { flex: 1, paddingBottom: SIZES.screenMargin },
+  deck: { flex: 1, maxHeight: MAX_DECK_HEIGHT, paddingBottom: SIZES.screenMargin },
   lowerCard: (depth: number) => ({
     position: 'absolute',
     left: 12 * depth,

@@ -10,7 +10,7 @@ import { useStopwatch } from '../../../state/useStopwatch';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { Screen } from '../../../ui/Screen';
-import { Row } from '../../../ui/Stack';
+import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useHaptics } from '../../../ui/UiProvider';
 import { SessionHeader } from '../SessionHeader';
@@ -59,24 +59,26 @@ export function FlashcardStep({
         )
       }
     >
-      <Flashcard
-        question={question}
-        isRevealed={isRevealed}
-        onReveal={revealAnswer}
-        onSwipe={skipCard}
-      />
-      <Row>
-        <Text variant="caption" color="textSecondary" isFlexible>
-          Swipe for the next card
-        </Text>
-        <Button
-          label="Skip"
-          trailingIcon={ChevronRight}
-          variant="secondary"
-          isSmall
-          onPress={skipCard}
+      <Stack justify="center" isFlexible>
+        <Flashcard
+          question={question}
+          isRevealed={isRevealed}
+          onReveal={revealAnswer}
+          onSwipe={skipCard}
         />
-      </Row>
+        <Row>
+          <Text variant="caption" color="textSecondary" isFlexible>
+            Swipe for the next card
+          </Text>
+          <Button
+            label="Skip"
+            trailingIcon={ChevronRight}
+            variant="secondary"
+            isSmall
+            onPress={skipCard}
+          />
+        </Row>
+      </Stack>
     </Screen>
   );
 }

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { formatCount } from '../../../domain/text/format';
 import { Button } from '../../../ui/Button';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { Row, Stack } from '../../../ui/Stack';
+import { Stack } from '../../../ui/Stack';
 import { Switch } from '../../../ui/Switch';
+import { useLayout } from '../../../ui/useLayout';
 
 const COUNT_SEGMENTS = [10, 20, 40].map((value) => ({ value, label: String(value) }));
 
@@ -22,23 +23,28 @@ export function PickerFooter({
   onChangeHardOnly,
   onStart,
 }: Props) {
+  const { isLandscapePhone } = useLayout();
   const [requestedCount, setRequestedCount] = useState(10);
   const questionCount = Math.min(requestedCount, availableCount);
   const hasTooFewQuestions = questionCount > 0 && questionCount < requestedCount;
   return (
     <>
-      <Row gap={16}>
+      <Stack
+        gap={isLandscapePhone ? 8 : 16}
+        isHorizontal={!isLandscapePhone}
+        align={isLandscapePhone ? 'stretch' : 'center'}
+      >
         <SegmentedControl
           label="Count"
           segments={COUNT_SEGMENTS}
           value={requestedCount}
           onChange={setRequestedCount}
-          isContentSized
+          isContentSized={!isLandscapePhone}
         />
-        <Stack isFlexible>
+        <Stack isFlexible={!isLandscapePhone}>
           <Switch label="Include hard only" value={isHardOnly} onChange={onChangeHardOnly} />
         </Stack>
-      </Row>
+      </Stack>
       <Button
         label={
           questionCount > 0
