@@ -1,6 +1,7 @@
 import { createStore, delMany, getMany, keys, set, setMany, type UseStore } from 'idb-keyval';
 import { questions } from '../src/catalog/questions';
-import type { KeyValueStorage } from '../src/services/services';
+import { getElement } from '../src/domain/collections/arrays';
+import type { KeyValueStorage, Services } from '../src/services/services';
 import { createKey } from '../src/storage/keys';
 import type { RecordChanges } from '../src/storage/repository';
 import { buildHistory, HISTORY_SIZES, type HistorySize } from '../testing/builders/history';
@@ -17,6 +18,7 @@ type Scenario = {
   /** Fills the scenario's database whenever it is empty. */
   createEntries?: () => Promise<Entries>;
   storageOverrides?: Partial<KeyValueStorage>;
+  serviceOverrides?: Partial<Services>;
 };
 
 async function encodeRecords(records: RecordChanges): Promise<Entries> {
@@ -48,6 +50,31 @@ const SCENARIOS: Record<string, Scenario> = {
         ],
       }),
   },
+  'hidden-questions': {
+    createEntries: () => {
+      const withheldQuestion = getElement(questions, 0);
+      const removedQuestion = { ...withheldQuestion, id: 'removed-question' };
+      return encodeRecords({
+        sessions: [
+          buildOpenGuidedSession([removedQuestion, withheldQuestion]),
+          buildActiveExam(questions.slice(0, 30), Date.now()),
+        ],
+      });
+    },
+  },
+  'render-failure': {
+    // A drill calls `random` during its first render.
+    serviceOverrides: {
+      random: () => {
+        throw new Error('simulated render failure');
+      },
+    },
+  },
+  'slow-file': {
+    serviceOverrides: {
+      pickFile: async () => ({ sizeBytes: 1, readText: () => new Promise(() => {}) }),
+    },
+  },
   'slow-storage': { storageOverrides: { getAllKeys: () => new Promise(() => {}) } },
   'write-failure': { storageOverrides: { setItem: rejectCall } },
   'read-failure': {
@@ -75,7 +102,7 @@ function createIndexedDbStorage(store: UseStore): KeyValueStorage {
 }
 
 /** Each scenario has its own IndexedDB database. localStorage fills at about 10,000 responses. */
-export async function openScenarioStorage(name: string): Promise<KeyValueStorage> {
+export async function createScenarioServices(name: string): Promise<Partial<Services>> {
   const scenario = SCENARIOS[name];
   if (!scenario)
     throw new Error(`scenario "${name}" is not one of ${Object.keys(SCENARIOS).join(', ')}`);
@@ -83,5 +110,6 @@ export async function openScenarioStorage(name: string): Promise<KeyValueStorage
   if (scenario.createEntries && (await keys(store)).length === 0) {
     await setMany(await scenario.createEntries(), store);
   }
-  return { ...createIndexedDbStorage(store), ...scenario.storageOverrides };
+  const storage = { ...createIndexedDbStorage(store), ...scenario.storageOverrides };
+  return { storage, ...scenario.serviceOverrides };
 }

@@ -33,3 +33,11 @@ test('warning before an incomplete backup', async ({ app }) => {
   await app.tapButton('Save a backup');
   await app.captureScreen('backup-incomplete');
 });
+
+test('busy dialog while a file is read', async ({ app }) => {
+  await app.launchPreview({ scenario: 'slow-file' });
+  await app.tapButton('Settings');
+  await app.tapButton('Restore from a backup');
+  await app.getByText('Checking the file…').waitFor();
+  await app.captureScreen('backup-busy');
+});

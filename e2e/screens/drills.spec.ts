@@ -46,6 +46,24 @@ test('subnetting lab', async ({ app }) => {
   await app.captureScreen('drill-subnet-solution');
 });
 
+test('the longest checked range is not clipped', async ({ app }) => {
+  await app.launchPreview();
+  await openDrill(app, 'Subnetting');
+  const rangeField = app.getByRole('textbox', /^Usable range/);
+  await app.getByRole('textbox', 'Network').fill('192.168.100.128');
+  await app.getByRole('textbox', 'Broadcast').fill('192.168.100.255');
+  await rangeField.fill('192.168.100.129–192.168.100.254');
+  await app.getByRole('textbox', 'Usable hosts').fill('126');
+  await app.tapButton('Check');
+  await expect(rangeField).not.toBeEditable();
+  await rangeField.evaluate((field) => field.scrollIntoView({ block: 'center' }));
+  await app.captureScreen('drill-subnet-longest-range');
+  const hasOverflow = await rangeField.evaluate(
+    (field) => field.scrollWidth > field.clientWidth || field.scrollHeight > field.clientHeight,
+  );
+  expect(hasOverflow).toBe(false);
+});
+
 const CHOICE_DRILL_TITLES = {
   route: 'Route selection',
   sizing: 'Subnet sizing',

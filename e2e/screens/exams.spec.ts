@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { selectAnswer } from '../support/answers';
 import { test } from '../support/fixtures';
 import { openDevice } from '../support/lab';
@@ -34,6 +35,7 @@ test('an exam from start to item review', async ({ app }) => {
   await app.tapButton(/^Simulation, /);
   await app.captureScreen('exam-results');
   await app.tapRole('radio', /^Flagged/);
+  await expect(app.getByText('Nothing flagged')).toBeInViewport();
   await app.captureScreen('exam-results-empty-filter');
   await app.tapRole('radio', /^Incorrect/);
   await app.captureScreen('exam-results-items');

@@ -52,3 +52,15 @@ test('loading', async ({ app, page }) => {
   await app.getByRole('progressbar').waitFor();
   await app.captureScreen('loading');
 });
+
+test.describe('a render failure', () => {
+  test.use({ expectedErrorText: 'simulated render failure' });
+
+  test('error boundary', async ({ app }) => {
+    await app.launchPreview({ scenario: 'render-failure' });
+    await app.openTab('Drills');
+    await app.tapButton(/^Subnetting/);
+    await app.getByText('Something went wrong').waitFor();
+    await app.captureScreen('error-boundary');
+  });
+});

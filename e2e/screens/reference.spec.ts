@@ -8,6 +8,8 @@ test('reference index, note, sheets and glossary', async ({ app }) => {
   await app.captureScreen('reference-index');
   for (const title of ['Ports', 'Connectors', 'Troubleshooting steps']) {
     await app.tapButton(title);
+    // The third heading is in the article's body, which mounts in a deferred render.
+    await app.getByRole('heading').nth(2).waitFor();
     await app.captureScreen(`reference-${title.toLowerCase().replace(' ', '-')}`);
     await app.tapButton('Back');
   }

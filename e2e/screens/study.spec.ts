@@ -55,3 +55,13 @@ test('the longest scenario, option and exhibits', async ({ app }) => {
     await app.tapButton('Next');
   }
 });
+
+test('an unavailable question and a withheld question', async ({ app }) => {
+  await app.launchPreview({ scenario: 'hidden-questions' });
+  await app.tapButton(/^Continue session/);
+  await app.getByText('Question unavailable').waitFor();
+  await app.captureScreen('question-unavailable');
+  await app.tapButton('Next');
+  await app.getByText('In your paused exam').waitFor();
+  await app.captureScreen('question-withheld');
+});
