@@ -69,7 +69,7 @@ export function Dialog({ onClose, ...panelProps }: PanelProps & { onClose: () =>
 const styles = StyleSheet.create((theme, runtime) => ({
   panel: (isLandscape: boolean) => ({
     width: '90%',
-    maxWidth: isLandscape ? 560 : 400,
+    maxWidth: isLandscape ? 640 : 400,
     flexShrink: 1,
     marginVertical: 'auto',
     borderRadius: theme.radii.hero,

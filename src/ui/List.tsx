@@ -57,7 +57,7 @@ export function List<Row>({
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          onScroll={onScroll}
+          onScroll={isFirstRowSticky ? undefined : onScroll}
           ListHeaderComponent={header && <View style={styles.section}>{header}</View>}
           ListFooterComponent={footer && <View style={styles.section}>{footer}</View>}
           ListEmptyComponent={emptyState}

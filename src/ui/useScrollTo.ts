@@ -3,7 +3,7 @@ import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 /** Keeps a scroll target clear of the header's divider. */
-const TOP_MARGIN = 8;
+export const SCROLL_MARGIN = 8;
 
 export function useScrollTo() {
   const scrollRef = useRef<ScrollView>(null);
@@ -12,13 +12,13 @@ export function useScrollTo() {
 
   /** Not animated, because focusing a text input cancels a scroll animation. */
   function scrollToOffset(y: number) {
-    scrollRef.current?.scrollTo({ y: Math.max(y - TOP_MARGIN, 0), animated: false });
+    scrollRef.current?.scrollTo({ y: Math.max(y - SCROLL_MARGIN, 0), animated: false });
   }
 
   /** An `onLayout` handler for a direct child of the screen's content. */
   function scrollToLayout({ nativeEvent }: LayoutChangeEvent) {
     scrollRef.current?.scrollTo({
-      y: Math.max(nativeEvent.layout.y - TOP_MARGIN, 0),
+      y: Math.max(nativeEvent.layout.y - SCROLL_MARGIN, 0),
       animated: !isMotionReduced,
     });
   }

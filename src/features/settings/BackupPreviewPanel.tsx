@@ -44,7 +44,7 @@ function BackupContents({ summary }: { summary: HistorySummary }) {
     ? [SUMMARY_ROWS.slice(0, 3), SUMMARY_ROWS.slice(3)]
     : [SUMMARY_ROWS];
   return (
-    <Card paddingVertical={12}>
+    <Card paddingVertical={isLandscapePhone ? 8 : 12}>
       <Row gap={24} align="flex-start">
         {columns.map((rows, index) => (
           <Stack key={index} gap={4} isFlexible>

@@ -30,7 +30,7 @@ import { SubnetField } from './SubnetField';
 
 const EMPTY_ANSWER: SubnetAnswer = { network: '', broadcast: '', usableRange: '', hostCount: '' };
 /** Keeps the previous field's value visible above the active field. */
-const FIELD_CLEARANCE = 52;
+const FIELD_CLEARANCE = 44;
 const ACTION_APPEARANCE = { variant: 'secondary', isSmall: true } as const;
 
 /** The leading octets, which most answers repeat, and 255. */

@@ -74,6 +74,7 @@ export function ResultsList({ exam, summary }: { exam: ScoredExam; summary: Reac
     );
   }
 
+  // The list measures its footer after `scrollToIndex`, which leaves the footer out of view.
   const emptyState = (
     <View onLayout={() => void listRef.current?.scrollToEnd({ animated: false })}>
       <EmptyState

@@ -84,7 +84,7 @@ export function ExamOverlay({ actor, panel, onChangePanel, onPauseAndLeave, onIt
     reset: (
       <DialogPanel
         icon={RotateCcw}
-        tone="warning"
+        tone="danger"
         title={title}
         message="Your work on it will be cleared. The clock keeps running."
         buttons={[{ label: 'Reset PBQ', variant: 'danger', onPress: resetItem }, cancelButton]}

@@ -18,6 +18,7 @@ import { Badge } from '../../../ui/Badge';
 import { Screen } from '../../../ui/Screen';
 import { Row } from '../../../ui/Stack';
 import { useLayout } from '../../../ui/useLayout';
+import { SCROLL_MARGIN } from '../../../ui/useScrollTo';
 import { SessionHeader } from '../SessionHeader';
 import { AnswerFooter, ResultFooter } from './guidedFooters';
 
@@ -51,7 +52,7 @@ export function GuidedQuestion({
   function scrollToFeedbackOnce({ nativeEvent }: LayoutChangeEvent) {
     if (hasScrolledRef.current) return;
     hasScrolledRef.current = true;
-    const y = nativeEvent.layout.y - (isShort ? 0 : PROMPT_CLEARANCE);
+    const y = nativeEvent.layout.y - (isShort ? SCROLL_MARGIN : PROMPT_CLEARANCE);
     scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }
 

@@ -23,14 +23,14 @@ export function PickerFooter({
   onChangeHardOnly,
   onStart,
 }: Props) {
-  const { isLandscapePhone } = useLayout();
+  const { isLandscapePhone, isNarrow } = useLayout();
   const [requestedCount, setRequestedCount] = useState(10);
   const questionCount = Math.min(requestedCount, availableCount);
   const hasTooFewQuestions = questionCount > 0 && questionCount < requestedCount;
   return (
     <>
       <Stack
-        gap={isLandscapePhone ? 8 : 16}
+        gap={isLandscapePhone || isNarrow ? 8 : 16}
         isHorizontal={!isLandscapePhone}
         align={isLandscapePhone ? 'stretch' : 'center'}
       >
