@@ -13,6 +13,10 @@ const CONTENT_STYLE = {
   paddingTop: 4,
 };
 const FIRST_ROW_INDEXES = [0];
+// Only LegendList's native scroll view accepts these props.
+const KEYBOARD_PROPS = Platform.select({
+  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
+});
 
 type Props<Row> = {
   rows: readonly Row[];
@@ -55,8 +59,7 @@ export function List<Row>({
           stickyHeaderIndices={isFirstRowSticky ? FIRST_ROW_INDEXES : undefined}
           recycleItems={false}
           tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          {...KEYBOARD_PROPS}
           onScroll={isFirstRowSticky ? undefined : onScroll}
           ListHeaderComponent={header && <View style={styles.section}>{header}</View>}
           ListFooterComponent={footer && <View style={styles.section}>{footer}</View>}
