@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { getOptionElement, selectAnswer, submitGuidedAnswer } from '../testing/answers';
 import { buildHistory, HISTORY_SIZES } from '../testing/builders/history';
 import { buildOpenGuidedSession } from '../testing/builders/sessions';
+import { checkAnswer, CORRECT_ANSWER, openDrill, SUBNET_DRAWS } from '../testing/drills';
 import {
   advanceTime,
   openTab,
@@ -112,6 +113,15 @@ test('acceptance 7: with auto-pause, 2 minutes in the background leave `remainin
   await pressButton('Resume');
 
   expect(screen.getByRole('timer')).toHaveTextContent('89:55');
+});
+
+test('acceptance 8: for 192.168.10.77/26, all four fields are marked correct', async () => {
+  await openDrill(/^Subnetting/, SUBNET_DRAWS);
+  expect(screen.getByText('192.168.10.77/26')).toBeOnTheScreen();
+  await checkAnswer(CORRECT_ANSWER);
+
+  for (const label of Object.keys(CORRECT_ANSWER))
+    expect(screen.getByLabelText(`${label}, correct`)).toBeOnTheScreen();
 });
 
 test('acceptance 9: one of the two required options is incorrect', async () => {
