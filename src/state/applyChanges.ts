@@ -13,13 +13,15 @@ function addDrillAttempts(attempts: readonly DrillAttempt[], additions: readonly
   return isOrdered ? combined : sortBy(combined, ({ attemptedAt }) => attemptedAt);
 }
 
-/** Skips the sort in the usual case, an update of one session that keeps its `startedAt`. */
+/** Skips the sort in the usual cases: one session that keeps its `startedAt`, or is the newest. */
 function upsertSessions(sessions: readonly Session[], updates: readonly Session[]) {
   const [update] = updates;
   if (update && updates.length === 1) {
     const index = sessions.findIndex(({ id }) => id === update.id);
     if (sessions[index]?.startedAt === update.startedAt)
       return replaceElement(sessions, index, update);
+    if (index === -1 && update.startedAt >= (sessions.at(-1)?.startedAt ?? ''))
+      return sessions.concat(update);
   }
   const combined = upsertElements(sessions, updates, ({ id }) => id);
   return sortBy(combined, ({ startedAt }) => startedAt);

@@ -1,4 +1,4 @@
-import type { DrillAttempt, DrillResult, EndlessDrillKind } from '../domain/history/drillAttempt';
+import type { DrillResult, EndlessDrillKind } from '../domain/history/drillAttempt';
 import type { Random } from '../domain/random/random';
 import type { Settings } from '../domain/settings/settings';
 import { toTimestamp } from '../domain/time/timestamp';
@@ -7,7 +7,7 @@ import type { StoreContext } from './storeContext';
 
 export type GeneratorInput = {
   settings: Settings;
-  attempts: readonly DrillAttempt[];
+  attempts: readonly DrillResult[];
   random: Random;
 };
 

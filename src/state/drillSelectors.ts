@@ -1,21 +1,19 @@
-import { groupBy } from '../domain/collections/arrays';
-import { deriveDrillStats, type DrillStats } from '../domain/drills/drillStats';
-import type { DrillAttempt, EndlessDrillKind } from '../domain/history/drillAttempt';
-import { memoizeByReference } from './memoize';
+import { deriveDrillLog, deriveDrillLogs, mergeDrillLogs } from '../domain/drills/drillLog';
+import { getDrillStats, type DrillStats } from '../domain/drills/drillStats';
+import type { DrillKind, DrillResult, EndlessDrillKind } from '../domain/history/drillAttempt';
+import { memoizeByPrefix, memoizeByReference } from './memoize';
 
-type Attempts = readonly DrillAttempt[];
+type Attempts = readonly DrillResult[];
 
-const NO_ATTEMPTS: Attempts = [];
+const EMPTY_LOG = deriveDrillLog([]);
 
-const groupAttemptsByKind = memoizeByReference((attempts: Attempts) =>
-  groupBy(attempts, ({ kind }) => kind),
-);
-const getMemoizedStats = memoizeByReference(deriveDrillStats);
+export const selectDrillLogs = memoizeByPrefix(deriveDrillLogs, mergeDrillLogs);
+const getMemoizedStats = memoizeByReference(getDrillStats);
 
-export function selectDrillAttempts(attempts: Attempts, kind: EndlessDrillKind): Attempts {
-  return groupAttemptsByKind(attempts).get(kind) ?? NO_ATTEMPTS;
+export function selectDrillAttempts(attempts: Attempts, kind: DrillKind): Attempts {
+  return (selectDrillLogs(attempts).get(kind) ?? EMPTY_LOG).attempts;
 }
 
 export function selectDrillStats(attempts: Attempts, kind: EndlessDrillKind): DrillStats {
-  return getMemoizedStats(selectDrillAttempts(attempts, kind));
+  return getMemoizedStats(selectDrillLogs(attempts).get(kind) ?? EMPTY_LOG);
 }

@@ -3,7 +3,7 @@ import { domains } from '../catalog/blueprint';
 import { findPbqTask, pbqTasks } from '../catalog/pbqTasks';
 import { findQuestion, questions } from '../catalog/questions';
 import { drawExamQuestions } from '../domain/exam/drawExamQuestions';
-import { drawExamTasks, getSeenTaskIds } from '../domain/exam/drawExamTasks';
+import { drawExamTasks } from '../domain/exam/drawExamTasks';
 import { EXAM_FORMATS, PBQ_SIMULATION } from '../domain/exam/examFormats';
 import { createExamMachine, type ExamActor } from '../domain/exam/examMachine';
 import { createExamSession, reopenExam } from '../domain/exam/examSession';
@@ -16,6 +16,7 @@ import {
 } from '../domain/history/session';
 import { selectExposure } from './exposureSelectors';
 import { setNotice } from './notices';
+import { selectSeenTaskIds } from './pbqSelectors';
 import { selectOpenStudySession, selectUnfinishedExam } from './selectors';
 import type { StoreContext } from './storeContext';
 
@@ -78,7 +79,7 @@ export function createExamActions(context: StoreContext) {
       if (selectUnfinishedExam(history.sessions)) return;
       const includesPbqs = mode === 'simulation' && settings.includesPbqs;
       const taskItems = includesPbqs
-        ? drawExamTasks(pbqTasks, getSeenTaskIds(history), services.random)
+        ? drawExamTasks(pbqTasks, selectSeenTaskIds(history), services.random)
         : [];
       const draw = drawExamQuestions({
         mode,

@@ -1,28 +1,38 @@
 import { questions } from '../catalog/questions';
-import { countWhere } from '../domain/collections/arrays';
+import type { Question } from '../domain/content/question';
 import type { History } from '../domain/history/history';
-import { isFlashcardSession } from '../domain/history/session';
-import { deriveRevealTimes } from '../domain/readiness/freshAnswers';
+import { deriveRevealTimes, mergeRevealTimes } from '../domain/readiness/freshAnswers';
 import { isUnseen, type Exposure } from '../domain/stats/exposure';
 import { deriveResultLog, mergeResultLogs } from '../domain/stats/resultLog';
-import { createDependencyCache, memoizeByPrefix } from './memoize';
+import { createDependencyCache, memoizeByPrefix, memoizeByReference } from './memoize';
+import { selectCardSessions } from './selectors';
 
 type Records = Pick<History, 'sessions' | 'keyReveals'>;
 
 const selectResultLog = memoizeByPrefix(deriveResultLog, mergeResultLogs);
-const getCachedRevealTimes = createDependencyCache<Exposure['revealTimes']>();
+const selectCardRevealTimes = memoizeByPrefix(
+  (sessions: History['sessions']) => deriveRevealTimes(sessions, []),
+  mergeRevealTimes,
+);
+const selectKeyRevealTimes = memoizeByReference((keyReveals: History['keyReveals']) =>
+  deriveRevealTimes([], keyReveals),
+);
+const getCachedExposure = createDependencyCache<Exposure>();
 
 export function selectExposure({ sessions, keyReveals }: Records): Exposure {
-  const cardSessions = sessions.filter(isFlashcardSession);
-  return {
+  return getCachedExposure([sessions, keyReveals], () => ({
     resultLog: selectResultLog(sessions),
-    revealTimes: getCachedRevealTimes([keyReveals, ...cardSessions], () =>
-      deriveRevealTimes(cardSessions, keyReveals),
+    revealTimes: mergeRevealTimes(
+      selectCardRevealTimes(selectCardSessions(sessions)),
+      selectKeyRevealTimes(keyReveals),
     ),
-  };
+  }));
 }
 
+export const listUnseenQuestions = memoizeByReference((exposure: Exposure): Question[] =>
+  questions.filter(({ id }) => isUnseen(exposure, id)),
+);
+
 export function selectSeenCount(records: Records): number {
-  const exposure = selectExposure(records);
-  return countWhere(questions, ({ id }) => !isUnseen(exposure, id));
+  return questions.length - listUnseenQuestions(selectExposure(records)).length;
 }

@@ -1,13 +1,9 @@
 import type { LabItem } from '../domain/history/items';
-import {
-  isLabSession,
-  isUnfinished,
-  type LabSession,
-  type Session,
-} from '../domain/history/session';
+import { isLabSession, type LabSession, type Session } from '../domain/history/session';
 import { deriveLabStats } from '../domain/lab/labStats';
 import { isScoredExam } from '../domain/exam/scoring';
-import { memoizeByReference } from './memoize';
+import { memoizeByPrefix, memoizeByReference } from './memoize';
+import { selectUnfinishedSessions } from './selectors';
 
 type Item = Session['items'][number];
 
@@ -18,10 +14,15 @@ function listAttemptedItems(session: Session): LabItem[] {
   return examItems.filter((item) => item.kind === 'lab').filter(({ response }) => response);
 }
 
+const selectAttemptedItems = memoizeByPrefix(
+  (sessions: readonly Session[]) => sessions.flatMap(listAttemptedItems),
+  (earlier, later) => earlier.concat(later),
+);
+
 export const selectLabStats = memoizeByReference((sessions: readonly Session[]) =>
-  deriveLabStats(sessions.flatMap(listAttemptedItems)),
+  deriveLabStats(selectAttemptedItems(sessions)),
 );
 
 export function selectUnfinishedLab(sessions: readonly Session[]): LabSession | undefined {
-  return sessions.filter(isLabSession).filter(isUnfinished).at(-1);
+  return selectUnfinishedSessions(sessions).filter(isLabSession).at(-1);
 }

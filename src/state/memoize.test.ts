@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createRange, replaceElement } from '../domain/collections/arrays';
 import { createDependencyCache, memoizeByPrefix } from './memoize';
 
@@ -32,7 +33,26 @@ describe('memoizeByPrefix', () => {
     const { selectCopy, derivedLengths } = createCopySelector();
     selectCopy(createRange(1000));
     selectCopy(createRange(1001));
-    expect(derivedLengths).toEqual([960, 40, 41]);
+    expect(derivedLengths).toEqual([0, 997, 3, 1, 3]);
+  });
+
+  test('keeps its prefix when calls alternate with and without the last element', () => {
+    const { selectCopy, derivedLengths } = createCopySelector();
+    for (const length of [1000, 999, 1000]) selectCopy(createRange(length));
+    expect(derivedLengths).toEqual([0, 997, 3, 2, 3]);
+  });
+
+  test('equals `derive` after any sequence of truncations and appends', () => {
+    fc.assert(
+      fc.property(fc.array(fc.tuple(fc.nat(30), fc.array(fc.nat(3)))), (edits) => {
+        const { selectCopy } = createCopySelector();
+        let elements: number[] = [];
+        for (const [keptCount, additions] of edits) {
+          elements = [...elements.slice(0, keptCount), ...additions];
+          expect(selectCopy(elements)).toEqual(elements);
+        }
+      }),
+    );
   });
 
   test('reflects a change inside the cached prefix', () => {

@@ -1,4 +1,5 @@
-const MIN_SUFFIX_LENGTH = 32;
+/** Covers the sessions that can be unfinished at once: study, exam and lab. */
+const SUFFIX_LENGTH = 3;
 
 /** Caches one result for each argument, for as long as that object is reachable. */
 export function memoizeByReference<Argument extends object, Result extends object>(
@@ -31,19 +32,26 @@ export function createDependencyCache<Result>() {
 }
 
 /**
- * Memoizes `derive` for a list that mostly changes near its end. It caches the result for a prefix
- * and derives only the remaining `MIN_SUFFIX_LENGTH` to twice as many elements.
+ * Memoizes `derive` for a list that mostly changes at its end. It caches the result for all but the
+ * last `SUFFIX_LENGTH` elements, and extends it with `merge` as the list grows. A change inside
+ * that prefix costs one pass over the whole list.
  * `merge(derive(a), derive(b))` must equal `derive([...a, ...b])`, and must not mutate its arguments.
  */
 export function memoizeByPrefix<Element, Result extends object>(
   derive: (elements: readonly Element[]) => Result,
   merge: (earlier: Result, later: Result) => Result,
 ): (elements: readonly Element[]) => Result {
-  const getPrefixResult = createDependencyCache<Result>();
+  let prefix: readonly Element[] = [];
+  let prefixResult = derive(prefix);
   return memoizeByReference((elements: readonly Element[]) => {
-    const blockCount = Math.max(Math.floor(elements.length / MIN_SUFFIX_LENGTH) - 1, 0);
-    const prefix = elements.slice(0, blockCount * MIN_SUFFIX_LENGTH);
-    const prefixResult = getPrefixResult(prefix, () => derive(prefix));
+    const nextPrefix = elements.slice(0, -SUFFIX_LENGTH);
+    if (prefix.length === 0 || !hasPrefix(elements, prefix)) {
+      prefixResult = derive(nextPrefix);
+      prefix = nextPrefix;
+    } else if (nextPrefix.length > prefix.length) {
+      prefixResult = merge(prefixResult, derive(nextPrefix.slice(prefix.length)));
+      prefix = nextPrefix;
+    }
     return merge(prefixResult, derive(elements.slice(prefix.length)));
   });
 }

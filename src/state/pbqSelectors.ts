@@ -1,14 +1,26 @@
+import { listShownTaskIds } from '../domain/exam/drawExamTasks';
 import type { History } from '../domain/history/history';
-import { getBestScores } from '../domain/pbq/bestScores';
-import { memoizeByReference } from './memoize';
+import { getBestScores, mergeBestScores, type BestScores } from '../domain/pbq/bestScores';
+import { selectDrillAttempts } from './drillSelectors';
+import { memoizeByPrefix, memoizeByReference } from './memoize';
 import { selectUnfinishedExam } from './selectors';
 
-const getScoreSelector = memoizeByReference((drillAttempts: History['drillAttempts']) =>
-  memoizeByReference((sessions: History['sessions']) => getBestScores(drillAttempts, sessions)),
+const selectBestExamScores = memoizeByPrefix(
+  (sessions: History['sessions']) => getBestScores([], sessions),
+  mergeBestScores,
+);
+const selectShownTaskIds = memoizeByPrefix(listShownTaskIds, (earlier, later) =>
+  earlier.concat(later),
 );
 
-export function selectBestPbqScores({ drillAttempts, sessions }: History): Map<string, number> {
-  return getScoreSelector(drillAttempts)(sessions);
+export function selectBestPbqScores({ drillAttempts, sessions }: History): BestScores {
+  const practiceScores = getBestScores(selectDrillAttempts(drillAttempts, 'pbq'), []);
+  return mergeBestScores(practiceScores, selectBestExamScores(sessions));
+}
+
+export function selectSeenTaskIds({ drillAttempts, sessions }: History): Set<string> {
+  const attemptedIds = selectDrillAttempts(drillAttempts, 'pbq').map(({ itemKey }) => itemKey);
+  return new Set([...attemptedIds, ...selectShownTaskIds(sessions)]);
 }
 
 /** The PBQ tasks of the unfinished exam, whose solutions must stay hidden. */

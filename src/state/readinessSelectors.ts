@@ -6,8 +6,7 @@ import { createDailyPlan, type DailyPlan, type PlanInput } from '../domain/plan/
 import { deriveDayActivity, getTaskProgress } from '../domain/plan/taskProgress';
 import { findFreshAnswers } from '../domain/readiness/freshAnswers';
 import { assessReadiness, type Readiness } from '../domain/readiness/readiness';
-import { isUnseen } from '../domain/stats/exposure';
-import { selectExposure } from './exposureSelectors';
+import { listUnseenQuestions, selectExposure } from './exposureSelectors';
 import { createDependencyCache } from './memoize';
 
 const getCachedPlan = createDependencyCache<DailyPlan>();
@@ -20,7 +19,7 @@ export function selectReadiness(
 ): Readiness {
   const exposure = selectExposure({ sessions, keyReveals });
   const freshAnswers = findFreshAnswers(exposure.resultLog, exposure.revealTimes);
-  const freshQuestions = questions.filter(({ id }) => isUnseen(exposure, id));
+  const freshQuestions = listUnseenQuestions(exposure);
   return assessReadiness({ freshAnswers, freshQuestions, domains, nowMs });
 }
 

@@ -1,5 +1,5 @@
 import type { Question } from '../domain/content/question';
-import { orderCards } from '../domain/flashcards/schedule';
+import { drawCards } from '../domain/flashcards/schedule';
 import { createFlashcardItem, createQuestionItem, type CardGrade } from '../domain/history/items';
 import {
   createSessionFields,
@@ -7,13 +7,12 @@ import {
   isFlashcardSession,
   isGuidedSession,
   isStudySession,
-  isUnfinished,
   type Scope,
   type Session,
   type StudySession,
 } from '../domain/history/session';
 import { filterByDifficulty, filterByScope } from '../domain/study/scope';
-import { orderGuidedQuestions } from '../domain/study/selectQuestions';
+import { drawGuidedQuestions } from '../domain/study/selectQuestions';
 import {
   answerQuestion,
   gradeCard,
@@ -23,7 +22,12 @@ import {
 } from '../domain/study/studySession';
 import { selectExposure } from './exposureSelectors';
 import { setNotice } from './notices';
-import { selectAvailableQuestions, selectCardStates, selectProgress } from './selectors';
+import {
+  selectAvailableQuestions,
+  selectCardStates,
+  selectProgress,
+  selectUnfinishedSessions,
+} from './selectors';
 import type { StoreContext } from './storeContext';
 
 export type StudyRequest = { questionCount: number } & (
@@ -37,20 +41,29 @@ export function createStudyActions(context: StoreContext) {
   const { store, saveSession } = context;
   const { getNowMs, random } = context.services;
 
-  function orderQuestions(request: StudyRequest): Question[] {
+  function drawQuestions(request: StudyRequest): Question[] {
+    const { questionCount } = request;
     const { sessions, keyReveals } = store.getState().history;
-    if ('questions' in request) return selectAvailableQuestions(sessions, request.questions);
+    if ('questions' in request) {
+      return selectAvailableQuestions(sessions, request.questions).slice(0, questionCount);
+    }
     const available = selectAvailableQuestions(sessions);
     const candidates = filterByScope(
       filterByDifficulty(available, request.isHardOnly),
       request.scope,
     );
     if (request.mode === 'guided') {
-      return orderGuidedQuestions(candidates, selectExposure({ sessions, keyReveals }), random);
+      const exposure = selectExposure({ sessions, keyReveals });
+      return drawGuidedQuestions(candidates, questionCount, exposure, random);
     }
     const progress = selectProgress(sessions);
     const cardStates = selectCardStates(sessions);
-    return orderCards(candidates, { cardStates, progress, nowMs: getNowMs(), random });
+    return drawCards(candidates, questionCount, {
+      cardStates,
+      progress,
+      nowMs: getNowMs(),
+      random,
+    });
   }
 
   function createSession(request: StudyRequest, questions: Question[]): StudySession {
@@ -74,11 +87,11 @@ export function createStudyActions(context: StoreContext) {
   return {
     /** Ends any open study session, keeping its answers. Returns null if no question matches. */
     startStudySession(request: StudyRequest): StudySession | null {
-      const questions = orderQuestions(request).slice(0, request.questionCount);
+      const questions = drawQuestions(request);
       setNotice(store, 'noQuestions', questions.length === 0);
       if (questions.length === 0) return null;
       const { sessions } = store.getState().history;
-      for (const openSession of sessions.filter(isStudySession).filter(isUnfinished)) {
+      for (const openSession of selectUnfinishedSessions(sessions).filter(isStudySession)) {
         saveSession({ ...openSession, status: 'abandoned' });
       }
       const session = createSession(request, questions);

@@ -16,14 +16,14 @@ export function sumBy<T>(elements: readonly T[], getValue: (element: T) => numbe
 }
 
 export function countWhere<T>(elements: readonly T[], predicate: (element: T) => boolean): number {
-  return sumBy(elements, (element) => (predicate(element) ? 1 : 0));
+  return elements.filter(predicate).length;
 }
 
 /** Returns a stably sorted copy, ascending by key. */
 export function sortBy<T>(elements: readonly T[], getKey: (element: T) => number | string): T[] {
   return elements
     .map((element) => ({ element, key: getKey(element) }))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0))
     .map(({ element }) => element);
 }
 

@@ -1,9 +1,12 @@
 import { buildDrillResult } from '../../../testing/drillProblems';
 import { createRange } from '../collections/arrays';
-import { deriveDrillStats, formatAnswerTime } from './drillStats';
+import { deriveDrillLog } from './drillLog';
+import { formatAnswerTime, getDrillStats } from './drillStats';
 
 const CORRECT = buildDrillResult();
 const PARTLY_CORRECT = buildDrillResult({ correctFieldCount: 3, fieldCount: 4, durationMs: 1 });
+
+const deriveDrillStats = (attempts) => getDrillStats(deriveDrillLog(attempts));
 
 function buildTimedResults(count: number, durationMs: number) {
   return createRange(count).map(() => buildDrillResult({ durationMs }));

@@ -1,6 +1,7 @@
 import { getElement, sortBy } from '../collections/arrays';
 import type { DrillResult } from '../history/drillAttempt';
-import { addAttempt, createTally, type Tally } from '../stats/tally';
+import type { Tally } from '../stats/tally';
+import type { DrillLog } from './drillLog';
 
 /** The answer time is the median of this many of the latest correct answers. */
 const SPEED_WINDOW_SIZE = 20;
@@ -38,23 +39,16 @@ function getSpeedTrend(durationsMs: readonly number[]): SpeedTrend | null {
   return latestMs < earlierMs ? 'faster' : 'slower';
 }
 
-/** `attempts` are those of one drill, oldest first. An assisted attempt counts in no statistic. */
-export function deriveDrillStats(attempts: readonly DrillResult[]): DrillStats {
-  const tally = createTally();
-  const durationsMs: number[] = [];
-  let streak = 0;
-  let bestStreak = 0;
-  for (const attempt of attempts) {
-    if (attempt.isAssisted) continue;
-    const isCorrect = isFullyCorrect(attempt);
-    addAttempt(tally, isCorrect);
-    if (isCorrect) durationsMs.push(attempt.durationMs);
-    streak = isCorrect ? streak + 1 : 0;
-    bestStreak = Math.max(bestStreak, streak);
-  }
-  const medianDurationMs =
-    durationsMs.length > 0 ? getMedian(durationsMs.slice(-SPEED_WINDOW_SIZE)) : null;
-  return { tally, streak, bestStreak, medianDurationMs, speedTrend: getSpeedTrend(durationsMs) };
+export function getDrillStats({
+  tally,
+  streak,
+  bestStreak,
+  correctDurationsMs,
+}: DrillLog): DrillStats {
+  const latestDurationsMs = correctDurationsMs.slice(-SPEED_WINDOW_SIZE);
+  const medianDurationMs = latestDurationsMs.length > 0 ? getMedian(latestDurationsMs) : null;
+  const speedTrend = getSpeedTrend(correctDurationsMs);
+  return { tally, streak, bestStreak, medianDurationMs, speedTrend };
 }
 
 /** Tenths of a second below 10 s, and whole seconds from there. */

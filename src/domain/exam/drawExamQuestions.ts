@@ -1,9 +1,9 @@
-import { countWhere, getElement, replaceElement, sortBy } from '../collections/arrays';
+import { countWhere, getElement, groupBy, replaceElement, sortBy } from '../collections/arrays';
 import { getDomainId, type Domain } from '../content/blueprint';
 import { isHardQuestion, type Question } from '../content/question';
 import type { ExamMode } from '../history/session';
 import { takeReserve } from '../plan/reserve';
-import { shuffleElements, type Random } from '../random/random';
+import { drawSample, type Random } from '../random/random';
 import { getQuestionStatus, isUnseen, type Exposure } from '../stats/exposure';
 import { interleaveDomains } from '../study/selectQuestions';
 import { allocateByWeight } from './allocation';
@@ -47,14 +47,15 @@ function enforceMultiOrHardQuota(drawn: Question[], undrawn: readonly Question[]
 
 /** Most preferred first. A checkpoint takes the reserve of the last simulations last. */
 function rankCandidates({ mode, domains, questions, exposure, random }: DrawInput): Question[] {
-  const shuffled = shuffleElements(questions, random);
+  const shuffled = drawSample(questions, questions.length, random);
   const unseenQuestions = shuffled.filter(({ id }) => isUnseen(exposure, id));
   const reserve = new Set(mode === 'checkpoint' ? takeReserve(unseenQuestions, domains) : []);
-  return sortBy(shuffled, (question) =>
+  const groupsByRank = groupBy(shuffled, (question) =>
     reserve.has(question)
       ? RESERVE_RANK
       : DRAW_RANKS[mode][getQuestionStatus(exposure, question.id)],
   );
+  return sortBy([...groupsByRank], ([rank]) => rank).flatMap(([, group]) => group);
 }
 
 /** Draws by domain weight, from unseen and missed questions first. */
@@ -66,16 +67,17 @@ export function drawExamQuestions(input: DrawInput): {
   const candidates = rankCandidates(input);
   const weights = domains.map((domain) => domain.weightPercent);
   const counts = allocateByWeight(weights, questionCount);
-  const allocated = domains.flatMap((domain, index) =>
-    candidates
-      .filter((question) => getDomainId(question.objectiveId) === domain.id)
-      .slice(0, getElement(counts, index)),
+  const candidatesByDomainId = groupBy(candidates, ({ objectiveId }) => getDomainId(objectiveId));
+  const allocated = new Set(
+    domains.flatMap(
+      ({ id }, index) => candidatesByDomainId.get(id)?.slice(0, getElement(counts, index)) ?? [],
+    ),
   );
-  const unallocated = candidates.filter((question) => !allocated.includes(question));
-  const shortfallCount = questionCount - allocated.length;
+  const unallocated = candidates.filter((question) => !allocated.has(question));
+  const shortfallCount = questionCount - allocated.size;
   const drawn = enforceMultiOrHardQuota(
     [...allocated, ...unallocated.slice(0, shortfallCount)],
     unallocated.slice(shortfallCount),
   );
-  return { questions: interleaveDomains(drawn, random), shortfallCount };
+  return { questions: interleaveDomains(drawn, drawn.length, random), shortfallCount };
 }

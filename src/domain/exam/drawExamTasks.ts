@@ -1,7 +1,6 @@
 import { groupBy, sortBy } from '../collections/arrays';
-import type { History } from '../history/history';
 import { createPbqItem } from '../history/items';
-import { isExamSession, type ExamItem } from '../history/session';
+import { isExamSession, type ExamItem, type Session } from '../history/session';
 import { generateTicket } from '../lab/generateTicket';
 import { createLabItem } from '../lab/labItem';
 import type { PbqTask } from '../pbq/task';
@@ -12,12 +11,12 @@ import { PBQ_SIMULATION } from './examFormats';
 const EXAM_LAB_LEVEL = 2;
 const MAX_TASKS_PER_KIND = 2;
 
-export function getSeenTaskIds({ sessions, drillAttempts }: History): Set<string> {
-  const examItems = sessions.filter(isExamSession).flatMap(({ items }) => items);
-  return new Set([
-    ...drillAttempts.filter(({ kind }) => kind === 'pbq').map(({ itemKey }) => itemKey),
-    ...examItems.flatMap((item) => (item.kind === 'pbq' && item.wasShown ? item.taskId : [])),
-  ]);
+/** The PBQ tasks that any exam has shown, scored or not. */
+export function listShownTaskIds(sessions: readonly Session[]): string[] {
+  return sessions
+    .filter(isExamSession)
+    .flatMap(({ items }) => items.filter((item) => item.kind === 'pbq'))
+    .flatMap(({ taskId, wasShown }) => (wasShown ? taskId : []));
 }
 
 /** Draws a new lab ticket, a configuration task and further tasks, unseen first. */

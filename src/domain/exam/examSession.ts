@@ -4,6 +4,7 @@ import {
   type ExamItem,
   type ExamMode,
   type ExamSession,
+  type Session,
   type SessionInit,
 } from '../history/session';
 import { toTimestamp } from '../time/timestamp';
@@ -35,7 +36,7 @@ export function hasPbqs(items: readonly ExamItem[]): boolean {
   return items.some(({ kind }) => kind !== 'question');
 }
 
-export function getQuestionIds(items: readonly ExamItem[]): string[] {
+export function getQuestionIds(items: readonly Session['items'][number][]): string[] {
   return items.flatMap((item) => (item.kind === 'question' ? item.questionId : []));
 }
 

@@ -13,12 +13,12 @@ import { CARD_GRADES } from '../history/items';
 import { createSeededRandom } from '../random/random';
 import { deriveQuestionProgress } from '../stats/questionProgress';
 import {
-  deriveCardBox,
   deriveCardStates,
+  drawCards,
+  getCardBox,
   getDueQuestions,
   getIntervalDays,
   getNextBox,
-  orderCards,
 } from './schedule';
 
 const question = buildQuestion();
@@ -44,7 +44,8 @@ test('the box of one card follows its own grades only', () => {
     buildFlashcardSession([{ question, grade: 'easy' }], TEST_NOW_MS),
     buildFlashcardSession([{ question: otherQuestion, grade: 'good' }], TEST_NOW_MS + 60_000),
   ];
-  expect([question.id, 'other', 'ungraded'].map((id) => deriveCardBox(sessions, id))).toEqual([
+  const cardStates = deriveCardStates(sessions);
+  expect([question.id, 'other', 'ungraded'].map((id) => getCardBox(cardStates, id))).toEqual([
     3, 2, 1,
   ]);
 });
@@ -73,13 +74,13 @@ test.each([
   expect(getDueQuestions([question], cardStates, Date.parse(now))).toHaveLength(expectedCount);
 });
 
-test('due cards come first, then new cards of answered questions, then the rest', () => {
+test.each([1, 2, 4, 5])('a draw of %i takes due, answered, new and then other cards', (count) => {
   const [notDue, unseen, answered, due] = buildQuestions(4, 'question');
   const flashcardSession = buildFlashcardSession([
     { question: notDue, grade: 'easy' },
     { question: due, grade: 'again' },
   ]);
-  const ordered = orderCards([notDue, unseen, answered, due], {
+  const drawn = drawCards([notDue, unseen, answered, due], count, {
     cardStates: deriveCardStates([flashcardSession]),
     progress: deriveQuestionProgress([
       buildGuidedSession([{ question: answered, isCorrect: true }]),
@@ -87,5 +88,5 @@ test('due cards come first, then new cards of answered questions, then the rest'
     nowMs: TEST_NOW_MS,
     random: createSeededRandom(1),
   });
-  expect(ordered).toEqual([due, answered, unseen, notDue]);
+  expect(drawn).toEqual([due, answered, unseen, notDue].slice(0, count));
 });

@@ -1,12 +1,15 @@
+import { mergeMaps } from '../collections/maps';
 import { isScoredExam } from '../exam/scoring';
-import type { DrillAttempt } from '../history/drillAttempt';
+import type { DrillResult } from '../history/drillAttempt';
 import type { Session } from '../history/session';
 
-/** Returns the best percentage of each task in practice or a scored exam, indexed by task id. */
+/** The best percentage of each task in practice or a scored exam, indexed by task id. */
+export type BestScores = ReadonlyMap<string, number>;
+
 export function getBestScores(
-  attempts: readonly DrillAttempt[],
+  attempts: readonly DrillResult[],
   sessions: readonly Session[],
-): Map<string, number> {
+): BestScores {
   const bestScores = new Map<string, number>();
   function addScore(taskId: string, correctPartCount: number, partCount: number): void {
     const percent = (100 * correctPartCount) / partCount;
@@ -23,11 +26,15 @@ export function getBestScores(
   return bestScores;
 }
 
+export function mergeBestScores(earlier: BestScores, later: BestScores): BestScores {
+  return mergeMaps(earlier, later, Math.max);
+}
+
 /** Searches onward from `currentId`, wrapping around: an unattempted task, else an imperfect one, else any. */
 export function findNextTaskId(
   taskIds: readonly string[],
   currentId: string,
-  bestScores: ReadonlyMap<string, number>,
+  bestScores: BestScores,
 ): string | undefined {
   const currentIndex = taskIds.indexOf(currentId);
   const candidateIds = [...taskIds.slice(currentIndex + 1), ...taskIds.slice(0, currentIndex)];

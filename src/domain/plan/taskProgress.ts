@@ -2,6 +2,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { countWhere, getElement } from '../collections/arrays';
 import type { Question } from '../content/question';
+import { getQuestionIds } from '../exam/examSession';
 import { isScoredExam } from '../exam/scoring';
 import type { DrillAttempt } from '../history/drillAttempt';
 import { isFlashcardSession, isLabSession, type Session } from '../history/session';
@@ -36,10 +37,16 @@ function takeLastWhile<T>(elements: readonly T[], predicate: (element: T) => boo
   return elements.slice(startIndex);
 }
 
-function summarizeAnswers(resultLog: ResultLog, startAt: Timestamp, endAt: Timestamp) {
+function summarizeAnswers(
+  sessions: readonly Session[],
+  resultLog: ResultLog,
+  startAt: Timestamp,
+  endAt: Timestamp,
+) {
   const answeredIds = new Set<string>();
   let newQuestionCount = 0;
-  for (const [questionId, results] of resultLog) {
+  for (const questionId of new Set(sessions.flatMap(({ items }) => getQuestionIds(items)))) {
+    const results = resultLog.get(questionId) ?? [];
     const recentResults = takeLastWhile(results, ({ countedAt }) => countedAt >= startAt);
     const result = recentResults.find(({ item, countedAt }) => countedAt <= endAt && item.response);
     if (!result) continue;
@@ -60,8 +67,13 @@ export function deriveDayActivity({
   const endAt = endOfDay(nowMs).toISOString();
   const isToday = (timestamp: Timestamp) => timestamp >= startAt && timestamp <= endAt;
 
-  const { answeredIds, newQuestionCount } = summarizeAnswers(resultLog, startAt, endAt);
   const updatedSessions = sessions.filter(({ updatedAt }) => updatedAt >= startAt);
+  const { answeredIds, newQuestionCount } = summarizeAnswers(
+    updatedSessions,
+    resultLog,
+    startAt,
+    endAt,
+  );
   const gradedCards = updatedSessions
     .filter(isFlashcardSession)
     .flatMap(({ items }) => items.filter(({ response }) => response && isToday(response.gradedAt)));

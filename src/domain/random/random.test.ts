@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { countWhere, createRange } from '../collections/arrays';
-import { createSeededRandom, drawInteger, shuffleElements } from './random';
+import { countWhere, createRange, groupBy } from '../collections/arrays';
+import { createSeededRandom, drawInteger, drawSample, shuffleElements } from './random';
 
 test('equal seeds give equal values', () => {
   expect(createSeededRandom(7)()).toBe(createSeededRandom(7)());
@@ -22,4 +22,21 @@ test('shuffleElements returns a permutation', () => {
       expect(shuffled.sort()).toEqual([...elements].sort());
     }),
   );
+});
+
+test('drawSample returns `count` distinct elements, or all of them', () => {
+  fc.assert(
+    fc.property(fc.nat(20), fc.nat(20), fc.nat(), (length, count, seed) => {
+      const sample = drawSample(createRange(length), count, createSeededRandom(seed));
+      expect(sample).toHaveLength(Math.min(length, count));
+      expect(new Set(sample).size).toBe(sample.length);
+    }),
+  );
+});
+
+test('drawSample draws each ordered pair equally often', () => {
+  const random = createSeededRandom(1);
+  const groups = groupBy(createRange(6000), () => drawSample(['a', 'b', 'c'], 2, random).join());
+  expect(groups.size).toBe(6);
+  for (const { length } of groups.values()) expect(Math.abs(length - 1000)).toBeLessThan(100);
 });

@@ -27,6 +27,19 @@ export function drawElement<T>(elements: readonly T[], random: Random): T {
   return getElement(elements, drawInteger(0, elements.length - 1, random));
 }
 
+/** Draws up to `count` elements without replacement, in random order (partial Fisher–Yates). */
+export function drawSample<T>(elements: readonly T[], count: number, random: Random): T[] {
+  const pool = [...elements];
+  const sample: T[] = [];
+  for (let poolSize = pool.length; poolSize > 0 && sample.length < count; poolSize -= 1) {
+    const index = drawInteger(0, poolSize - 1, random);
+    sample.push(getElement(pool, index));
+    pool[index] = getElement(pool, poolSize - 1);
+  }
+  return sample;
+}
+
+/** Stored sessions derive their option order from a seed, so this algorithm must not change. */
 export function shuffleElements<T>(elements: readonly T[], random: Random): T[] {
   // `sortBy` computes each key once.
   return sortBy(elements, random);

@@ -1,4 +1,4 @@
-import { sortBy } from '../collections/arrays';
+import { countWhere, sortBy } from '../collections/arrays';
 import type { QuestionItem } from '../history/items';
 import type { QuestionProgress } from '../stats/questionProgress';
 
@@ -25,4 +25,15 @@ export function getQueuedQuestionIds(progress: QuestionProgress, name: ReviewQue
     QUEUE_RULES[name](stat.lastItem),
   );
   return sortBy(stats, (stat) => stat.lastScoredAt).map((stat) => stat.questionId);
+}
+
+/** `lastItems` holds the latest item of each question. */
+export function countQueuedItems(
+  lastItems: readonly QuestionItem[],
+): Record<ReviewQueueName, number> {
+  return {
+    missed: countWhere(lastItems, QUEUE_RULES.missed),
+    lowConfidence: countWhere(lastItems, QUEUE_RULES.lowConfidence),
+    confidentlyIncorrect: countWhere(lastItems, QUEUE_RULES.confidentlyIncorrect),
+  };
 }

@@ -1,6 +1,6 @@
-import { groupBy, sortBy } from '../collections/arrays';
+import { sortBy } from '../collections/arrays';
 import { getDomainId, type Objective } from '../content/blueprint';
-import type { QuestionProgress, QuestionStat } from './questionProgress';
+import type { QuestionProgress } from './questionProgress';
 import { getAccuracyPercent, MIN_ATTEMPT_COUNT, sumTallies, type Tally } from './tally';
 
 export type Accuracy = {
@@ -15,20 +15,32 @@ type ObjectiveAccuracy = { objective: Objective; percent: number; attemptCount: 
 
 const STUDY_NEXT_COUNT = 3;
 
+/** Mutates `tallies`: it runs for each answered question. */
+function addTally<Key>(tallies: Map<Key, Tally>, key: Key, { attemptCount, correctCount }: Tally) {
+  const sum = tallies.get(key);
+  if (sum) {
+    sum.attemptCount += attemptCount;
+    sum.correctCount += correctCount;
+  } else {
+    tallies.set(key, { attemptCount, correctCount });
+  }
+}
+
 export function deriveAccuracy(
   progress: QuestionProgress,
   findTopic: (questionId: string) => string | undefined,
 ): Accuracy {
-  const stats = [...progress.statsByQuestionId.values()];
-  function tallyBy<Key>(getKey: (stat: QuestionStat) => Key): Map<Key, Tally> {
-    return new Map([...groupBy(stats, getKey)].map(([key, group]) => [key, sumTallies(group)]));
+  const byDomainId: Accuracy['byDomainId'] = new Map();
+  const byObjectiveId: Accuracy['byObjectiveId'] = new Map();
+  const byTopic: Accuracy['byTopic'] = new Map();
+  for (const stat of progress.statsByQuestionId.values()) {
+    addTally(byObjectiveId, stat.lastItem.objectiveId, stat);
+    addTally(byTopic, findTopic(stat.questionId), stat);
   }
-  return {
-    overall: sumTallies(stats),
-    byDomainId: tallyBy((stat) => getDomainId(stat.lastItem.objectiveId)),
-    byObjectiveId: tallyBy((stat) => stat.lastItem.objectiveId),
-    byTopic: tallyBy((stat) => findTopic(stat.questionId)),
-  };
+  for (const [objectiveId, tally] of byObjectiveId) {
+    addTally(byDomainId, getDomainId(objectiveId), tally);
+  }
+  return { overall: sumTallies(byDomainId.values()), byDomainId, byObjectiveId, byTopic };
 }
 
 /** The "Study next" list: the least accurate objectives that have enough attempts. */

@@ -13,8 +13,8 @@ export function isUnseen(
   questionId: string,
   cutoffAt?: Timestamp,
 ): boolean {
-  const isCounted = (seenAt?: Timestamp) =>
-    seenAt !== undefined && (cutoffAt === undefined || seenAt < cutoffAt);
+  if (cutoffAt === undefined) return !resultLog.has(questionId) && !revealTimes.has(questionId);
+  const isCounted = (seenAt?: Timestamp) => seenAt !== undefined && seenAt < cutoffAt;
   return (
     !isCounted(resultLog.get(questionId)?.[0]?.countedAt) && !isCounted(revealTimes.get(questionId))
   );

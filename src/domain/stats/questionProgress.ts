@@ -1,3 +1,4 @@
+import { mergeMaps } from '../collections/maps';
 import { isScoredExam } from '../exam/scoring';
 import type { Confidence, QuestionItem } from '../history/items';
 import { isStudySession, type Session } from '../history/session';
@@ -12,10 +13,12 @@ export type QuestionStat = Tally & {
 };
 
 export type QuestionProgress = {
-  statsByQuestionId: Map<string, QuestionStat>;
+  statsByQuestionId: ReadonlyMap<string, QuestionStat>;
   /** Accuracy by the confidence that the user picked. Default confidence is left out. */
   calibration: Record<Confidence, Tally>;
 };
+
+type MutableProgress = QuestionProgress & { statsByQuestionId: Map<string, QuestionStat> };
 
 /** A running, paused or abandoned exam counts in no statistic or queue. */
 export function isCountedSession(session: Session): boolean {
@@ -26,7 +29,7 @@ export function getScoredAt(item: QuestionItem, session: Session): Timestamp {
   return item.response?.answeredAt ?? session.submittedAt ?? session.updatedAt;
 }
 
-function addScoredItem(progress: QuestionProgress, item: QuestionItem, scoredAt: Timestamp): void {
+function addScoredItem(progress: MutableProgress, item: QuestionItem, scoredAt: Timestamp): void {
   const { questionId } = item;
   let stat = progress.statsByQuestionId.get(questionId);
   if (!stat) {
@@ -44,7 +47,7 @@ function addScoredItem(progress: QuestionProgress, item: QuestionItem, scoredAt:
 
 /** The one pass over all responses. Other statistics start from its per-question result. */
 export function deriveQuestionProgress(sessions: readonly Session[]): QuestionProgress {
-  const progress: QuestionProgress = {
+  const progress: MutableProgress = {
     statsByQuestionId: new Map(),
     calibration: { low: createTally(), medium: createTally(), high: createTally() },
   };
@@ -77,8 +80,7 @@ export function findLastItem(
   return lastItem;
 }
 
-function mergeStats(earlier: QuestionStat | undefined, later: QuestionStat): QuestionStat {
-  if (!earlier) return later;
+function mergeStats(earlier: QuestionStat, later: QuestionStat): QuestionStat {
   const latest = later.lastScoredAt >= earlier.lastScoredAt ? later : earlier;
   return { ...latest, ...sumTallies([earlier, later]) };
 }
@@ -88,14 +90,10 @@ export function mergeQuestionProgress(
   earlier: QuestionProgress,
   later: QuestionProgress,
 ): QuestionProgress {
-  const statsByQuestionId = new Map(earlier.statsByQuestionId);
-  for (const [questionId, stat] of later.statsByQuestionId) {
-    statsByQuestionId.set(questionId, mergeStats(statsByQuestionId.get(questionId), stat));
-  }
   const sumLevel = (level: Confidence) =>
     sumTallies([earlier.calibration[level], later.calibration[level]]);
   return {
-    statsByQuestionId,
+    statsByQuestionId: mergeMaps(earlier.statsByQuestionId, later.statsByQuestionId, mergeStats),
     calibration: { low: sumLevel('low'), medium: sumLevel('medium'), high: sumLevel('high') },
   };
 }

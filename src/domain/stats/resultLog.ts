@@ -1,4 +1,5 @@
 import { getElement, sortBy } from '../collections/arrays';
+import { mergeMaps } from '../collections/maps';
 import type { QuestionItem } from '../history/items';
 import { isExamSession, type Session } from '../history/session';
 import type { Timestamp } from '../time/timestamp';
@@ -37,15 +38,14 @@ export function deriveResultLog(sessions: readonly Session[]): ResultLog {
   return resultLog;
 }
 
+function mergeResults(earlier: readonly QuestionResult[], later: readonly QuestionResult[]) {
+  const results = earlier.concat(later);
+  const isOrdered =
+    getElement(earlier, earlier.length - 1).countedAt <= getElement(later, 0).countedAt;
+  return isOrdered ? results : sortBy(results, ({ countedAt }) => countedAt);
+}
+
 /** Combines the logs of two consecutive ranges of sessions. */
 export function mergeResultLogs(earlier: ResultLog, later: ResultLog): ResultLog {
-  const resultLog = new Map(earlier);
-  for (const [questionId, laterResults] of later) {
-    const earlierResults = earlier.get(questionId) ?? [];
-    const results = earlierResults.concat(laterResults);
-    const isOrdered =
-      (earlierResults.at(-1)?.countedAt ?? '') <= getElement(laterResults, 0).countedAt;
-    resultLog.set(questionId, isOrdered ? results : sortBy(results, ({ countedAt }) => countedAt));
-  }
-  return resultLog;
+  return mergeMaps(earlier, later, mergeResults);
 }

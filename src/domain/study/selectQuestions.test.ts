@@ -3,20 +3,22 @@ import { buildQuestions } from '../../../testing/builders/questions';
 import { buildGuidedSession } from '../../../testing/builders/sessions';
 import { createSeededRandom } from '../random/random';
 import { deriveResultLog } from '../stats/resultLog';
-import { interleaveDomains, orderGuidedQuestions } from './selectQuestions';
+import { drawGuidedQuestions, interleaveDomains } from './selectQuestions';
 
-test('unseen questions come first, then missed ones, then the rest', () => {
+test.each([1, 2, 3, 4])('a draw of %i takes unseen, missed and then other questions', (count) => {
   const [known, missed, unseen] = buildQuestions(3, 'question');
   const session = buildGuidedSession([
     { question: known, isCorrect: true },
     { question: missed, isCorrect: false },
   ]);
   const exposure = { resultLog: deriveResultLog([session]), revealTimes: new Map() };
-  expect(orderGuidedQuestions([known, missed, unseen], exposure, createSeededRandom(1))).toEqual([
-    unseen,
-    missed,
-    known,
-  ]);
+  const drawn = drawGuidedQuestions(
+    [known, missed, unseen],
+    count,
+    exposure,
+    createSeededRandom(1),
+  );
+  expect(drawn).toEqual([unseen, missed, known].slice(0, count));
 });
 
 test('the first ten questions of a weighted bank cover all its domains', () => {
@@ -25,7 +27,7 @@ test('the first ten questions of a weighted bank cover all its domains', () => {
   );
   fc.assert(
     fc.property(fc.nat(), (seed) => {
-      const firstTen = interleaveDomains(bank, createSeededRandom(seed)).slice(0, 10);
+      const firstTen = interleaveDomains(bank, 10, createSeededRandom(seed));
       expect(new Set(firstTen.map(({ objectiveId }) => objectiveId)).size).toBe(5);
     }),
   );

@@ -1,29 +1,48 @@
 import { groupBy, sortBy } from '../collections/arrays';
 import { getDomainId } from '../content/blueprint';
 import type { Question } from '../content/question';
-import { shuffleElements, type Random } from '../random/random';
+import { drawSample, type Random } from '../random/random';
 import { getQuestionStatus, type Exposure } from '../stats/exposure';
 
-/** Shuffles so that every prefix of the result holds each domain in proportion to its size. */
-export function interleaveDomains(questions: readonly Question[], random: Random): Question[] {
+/** Draws up to `count` questions. Every prefix holds each domain in proportion to its size. */
+export function interleaveDomains(
+  questions: readonly Question[],
+  count: number,
+  random: Random,
+): Question[] {
   const domainGroups = groupBy(questions, (question) => getDomainId(question.objectiveId));
   const entries = [...domainGroups.values()].flatMap((group) =>
-    shuffleElements(group, random).map((question, index) => ({
+    drawSample(group, count, random).map((question, index) => ({
       question,
       position: (index + random()) / group.length,
     })),
   );
-  return sortBy(entries, ({ position }) => position).map(({ question }) => question);
+  return sortBy(entries, ({ position }) => position)
+    .slice(0, count)
+    .map(({ question }) => question);
 }
 
-/** Orders unseen questions first, then missed ones, then the rest. */
-export function orderGuidedQuestions(
+/** Draws up to `count` questions, and exhausts each of `pools` before it uses the next. */
+export function drawFromPools(
+  pools: readonly Question[][],
+  count: number,
+  random: Random,
+): Question[] {
+  const drawn: Question[] = [];
+  for (const pool of pools) {
+    if (drawn.length < count) drawn.push(...interleaveDomains(pool, count - drawn.length, random));
+  }
+  return drawn;
+}
+
+/** Draws unseen questions first, then missed ones, then the rest. */
+export function drawGuidedQuestions(
   questions: readonly Question[],
+  count: number,
   exposure: Exposure,
   random: Random,
 ): Question[] {
   const groups = groupBy(questions, ({ id }) => getQuestionStatus(exposure, id));
-  return (['unseen', 'missed', 'seen'] as const).flatMap((status) =>
-    interleaveDomains(groups.get(status) ?? [], random),
-  );
+  const pools = (['unseen', 'missed', 'seen'] as const).map((status) => groups.get(status) ?? []);
+  return drawFromPools(pools, count, random);
 }

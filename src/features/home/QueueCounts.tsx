@@ -1,7 +1,7 @@
 import { REVIEW_QUEUE_APPEARANCES } from '../../components/reviewQueueAppearance';
 import type { Session } from '../../domain/history/session';
 import { REVIEW_QUEUE_NAMES, type ReviewQueueName } from '../../domain/review/reviewQueues';
-import { selectReviewQueues } from '../../state/selectors';
+import { selectQueueCounts } from '../../state/selectors';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { ListCard } from '../../ui/ListCard';
@@ -16,7 +16,7 @@ export function QueueCounts({ sessions, onPress }: Props) {
   const { isNarrow } = useLayout();
   const queues = REVIEW_QUEUE_NAMES.map((name) => {
     const { title, icon, tone } = REVIEW_QUEUE_APPEARANCES[name];
-    const questionCount = selectReviewQueues(sessions)[name].length;
+    const questionCount = selectQueueCounts(sessions)[name];
     return {
       name,
       title,

@@ -12,7 +12,7 @@ import { useStudyFlow } from '../../../flows/useStudyFlow';
 import { useAppNavigation } from '../../../routes';
 import { selectExposure } from '../../../state/exposureSelectors';
 import { useFocusedHistory } from '../../../state/hooks';
-import { selectAccuracy, selectProgress } from '../../../state/selectors';
+import { selectAccuracy, selectOtherSessions, selectProgress } from '../../../state/selectors';
 import { Card } from '../../../ui/Card';
 import { ListCard } from '../../../ui/ListCard';
 import { Metrics } from '../../../ui/Metrics';
@@ -20,7 +20,7 @@ import { SectionHeader } from '../../../ui/SectionHeader';
 import { SummaryLayout } from '../SummaryLayout';
 
 function getSummary(session: GuidedSession, { sessions, keyReveals }: History) {
-  const otherSessions = sessions.filter(({ id }) => id !== session.id);
+  const otherSessions = selectOtherSessions(sessions, session.id);
   return summarizeSession(
     session,
     selectProgress(otherSessions),
