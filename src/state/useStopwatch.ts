@@ -11,11 +11,16 @@ function getElapsedMs({ earlierMs, startMs }: Stopwatch, nowMs: number): number 
   return earlierMs + (startMs === null ? 0 : Math.max(nowMs - startMs, 0));
 }
 
+type Options = { restartKey?: number; maxDurationMs?: number };
+
 /**
- * Returns a function that gives the foreground milliseconds since the calling component mounted.
- * Time beyond `maxDurationMs` is treated as idle.
+ * Returns a function that gives the foreground milliseconds since the calling component mounted or
+ * `restartKey` changed. Time beyond `maxDurationMs` is treated as idle.
  */
-export function useStopwatch(maxDurationMs = DEFAULT_MAX_DURATION_MS): () => number {
+export function useStopwatch({
+  restartKey,
+  maxDurationMs = DEFAULT_MAX_DURATION_MS,
+}: Options = {}): () => number {
   const { getNowMs } = useServices();
   const stopwatchRef = useRef<Stopwatch>({ earlierMs: 0, startMs: null });
   useEffect(() => {
@@ -24,11 +29,11 @@ export function useStopwatch(maxDurationMs = DEFAULT_MAX_DURATION_MS): () => num
       const earlierMs = getElapsedMs(stopwatchRef.current, nowMs);
       stopwatchRef.current = { earlierMs, startMs: isRunning ? nowMs : null };
     }
-    setIsRunning(true);
+    stopwatchRef.current = { earlierMs: 0, startMs: getNowMs() };
     const subscription = AppState.addEventListener('change', (status) =>
       setIsRunning(status !== 'background'),
     );
     return () => subscription.remove();
-  }, [getNowMs]);
+  }, [getNowMs, restartKey]);
   return () => Math.min(getElapsedMs(stopwatchRef.current, getNowMs()), maxDurationMs);
 }

@@ -26,7 +26,7 @@ export function FilterChips<Value>({ label, filters, value, onChange }: Props<Va
     >
       {filters.map((filter) => (
         <Chip
-          key={filter.label}
+          key={String(filter.value)}
           label={filter.label}
           isSelected={filter.value === value}
           onPress={() => onChange(filter.value)}

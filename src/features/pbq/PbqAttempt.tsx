@@ -32,7 +32,7 @@ function describeMissingInput({ kind }: PbqTask, missingCount: number): string {
 export function PbqAttempt({ task, onSubmit }: Props) {
   const navigation = useAppNavigation();
   const { random } = useServices();
-  const getDurationMs = useStopwatch(MAX_DURATION_MS);
+  const getDurationMs = useStopwatch({ maxDurationMs: MAX_DURATION_MS });
   const [seed] = useState(() => drawSeed(random));
   const [answer, setAnswer] = useState<PbqAnswer | null>(null);
   const [dialog, setDialog] = useState<OpenDialog | null>(null);

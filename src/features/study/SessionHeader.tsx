@@ -7,11 +7,14 @@ import { IconButton } from '../../ui/IconButton';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 export function SessionHeader({ session }: { session: StudySession }) {
   const navigation = useAppNavigation();
   const { items, currentIndex } = session;
   const position = currentIndex + 1;
+  const positionLabel = `${position} of ${items.length}`;
+  useAnnouncement(positionLabel);
   return (
     <Row>
       <IconButton icon={X} label="Close session" onPress={navigation.goBack} />
@@ -20,7 +23,7 @@ export function SessionHeader({ session }: { session: StudySession }) {
       </Stack>
       <Text
         role="heading"
-        aria-label={`${position} of ${items.length}`}
+        aria-label={positionLabel}
         variant="control"
         color="textSecondary"
         isTabular

@@ -82,6 +82,29 @@ describe('a double press', () => {
   });
 });
 
+describe('the next question', () => {
+  async function openSecondQuestion() {
+    const app = await continueSession(questions.slice(0, 2));
+    await advanceTime(30_000);
+    await submitGuidedAnswer();
+    await pressButton('Next');
+    return app;
+  }
+
+  test('starts with no option or confidence selected', async () => {
+    await openSecondQuestion();
+    expect(screen.queryAllByRole(/^(radio|checkbox)$/, { checked: true })).toEqual([]);
+  });
+
+  test('records only its own duration', async () => {
+    const { readStoredHistory } = await openSecondQuestion();
+    await advanceTime(10_000);
+    await submitGuidedAnswer();
+    const [{ items }] = (await readStoredHistory()).sessions;
+    expect(Math.floor(items[1].durationMs / 1000)).toBe(10);
+  });
+});
+
 test('a session continues at its question after a relaunch', async () => {
   const { relaunchApp } = await continueSession(questions.slice(0, 3));
   await submitGuidedAnswer();

@@ -17,6 +17,7 @@ import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { FilterChips } from '../../../ui/FilterChips';
 import { ListCard } from '../../../ui/ListCard';
+import { useKeyedState } from '../../../ui/useKeyedState';
 import { ENTRY_KINDS } from './entryKinds';
 import { SearchResultRow } from './SearchResultRow';
 
@@ -68,8 +69,7 @@ export const SearchResults = memo(function SearchResults({
     () => searchEntries(searchIndex, query, selectWithheldQuestionIds(sessions)),
     [searchIndex, query, sessions],
   );
-  const [pagination, setPagination] = useState({ query, rowCount: PAGE_SIZE });
-  const rowCount = pagination.query === query ? pagination.rowCount : PAGE_SIZE;
+  const [rowCount, setRowCount] = useKeyedState(query, PAGE_SIZE);
 
   const resultsByKind = groupBy(results, ({ entry }) => entry.kind);
   const filteredResults = selectedKind && resultsByKind.get(selectedKind);
@@ -108,7 +108,7 @@ export const SearchResults = memo(function SearchResults({
         <Button
           label="Show more"
           variant="secondary"
-          onPress={() => setPagination({ query, rowCount: rowCount + PAGE_SIZE })}
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
         />
       )}
       {definition}

@@ -26,7 +26,7 @@ export function FlashcardStep({
 }) {
   const { revealCard, gradeCard, advancePastItem } = useActions();
   const playHaptic = useHaptics();
-  const getElapsedMs = useStopwatch();
+  const getElapsedMs = useStopwatch({ restartKey: session.currentIndex });
   const box = useStoreState(({ history }) =>
     deriveCardBox(history.sessions.filter(isFlashcardSession), question.id),
   );
@@ -52,15 +52,14 @@ export function FlashcardStep({
       layout="fixed"
       header={<SessionHeader session={session} />}
       footer={
-        isRevealed ? (
-          <ButtonRow buttons={gradeButtons} />
-        ) : (
-          <Button label="Show answer" onPress={revealAnswer} />
-        )
+        <ButtonRow
+          buttons={isRevealed ? gradeButtons : [{ label: 'Show answer', onPress: revealAnswer }]}
+        />
       }
     >
       <Stack justify="center" isFlexible>
         <Flashcard
+          key={session.currentIndex}
           question={question}
           isRevealed={isRevealed}
           onReveal={revealAnswer}

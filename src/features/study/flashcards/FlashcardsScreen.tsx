@@ -11,7 +11,7 @@ export function FlashcardsScreen({ route }: RootScreenProps<'Flashcards'>) {
   if (session.status === 'submitted') return <FlashcardSummary session={session} />;
   return (
     <SessionStep
-      key={`${session.id}:${session.currentIndex}`}
+      key={session.id}
       session={session}
       renderQuestion={(question) => <FlashcardStep session={session} question={question} />}
     />

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { findDomainOfObjective } from '../../../catalog/blueprint';
@@ -17,10 +17,11 @@ import { useStopwatch } from '../../../state/useStopwatch';
 import { Badge } from '../../../ui/Badge';
 import { Screen } from '../../../ui/Screen';
 import { Row } from '../../../ui/Stack';
+import { useKeyedState } from '../../../ui/useKeyedState';
 import { useLayout } from '../../../ui/useLayout';
 import { SCROLL_MARGIN } from '../../../ui/useScrollTo';
 import { SessionHeader } from '../SessionHeader';
-import { AnswerFooter, ResultFooter } from './guidedFooters';
+import { GuidedFooter } from './GuidedFooter';
 
 /** Keeps the prompt visible above the feedback, on screens that have the height for it. */
 const PROMPT_CLEARANCE = 68;
@@ -33,16 +34,17 @@ export function GuidedQuestion({
   question: Question;
 }) {
   const { answerQuestion, advancePastItem } = useActions();
-  const getElapsedMs = useStopwatch();
+  const { currentIndex } = session;
+  const getElapsedMs = useStopwatch({ restartKey: currentIndex });
   const isMotionReduced = useReducedMotion();
   const { isShort } = useLayout();
   const scrollRef = useRef<ScrollView>(null);
-  const hasScrolledRef = useRef(false);
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const scrolledIndexRef = useRef<number>(null);
+  const [selectedIds, setSelectedIds] = useKeyedState<string[]>(currentIndex, []);
 
-  const target = { sessionId: session.id, itemIndex: session.currentIndex };
-  const item = getElement(session.items, session.currentIndex);
-  const itemSeed = getItemSeed(session.shuffleSeed, session.currentIndex);
+  const target = { sessionId: session.id, itemIndex: currentIndex };
+  const item = getElement(session.items, currentIndex);
+  const itemSeed = getItemSeed(session.shuffleSeed, currentIndex);
   const domain = findDomainOfObjective(question.objectiveId);
 
   function submitAnswer(confidence: Confidence) {
@@ -50,22 +52,24 @@ export function GuidedQuestion({
   }
 
   function scrollToFeedbackOnce({ nativeEvent }: LayoutChangeEvent) {
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
+    if (scrolledIndexRef.current === currentIndex) return;
+    scrolledIndexRef.current = currentIndex;
     const y = nativeEvent.layout.y - (isShort ? SCROLL_MARGIN : PROMPT_CLEARANCE);
     scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }
 
   return (
     <Screen
+      contentKey={currentIndex}
       scrollRef={scrollRef}
       header={<SessionHeader session={session} />}
       footer={
-        item.response ? (
-          <ResultFooter sessionId={session.id} item={item} onNext={() => advancePastItem(target)} />
-        ) : (
-          <AnswerFooter hasSelection={selectedIds.length > 0} onSubmit={submitAnswer} />
-        )
+        <GuidedFooter
+          session={session}
+          hasSelection={selectedIds.length > 0}
+          onSubmit={submitAnswer}
+          onNext={() => advancePastItem(target)}
+        />
       }
     >
       <Row gap={8} isWrapping>
@@ -87,7 +91,7 @@ export function GuidedQuestion({
           question={question}
           itemSeed={itemSeed}
           selectedIds={selectedIds}
-          onToggle={(optionId) => setSelectedIds((ids) => toggleOption(question, ids, optionId))}
+          onToggle={(optionId) => setSelectedIds(toggleOption(question, selectedIds, optionId))}
         />
       )}
     </Screen>

@@ -11,7 +11,7 @@ export function GuidedSessionScreen({ route }: RootScreenProps<'GuidedSession'>)
   if (session.status === 'submitted') return <GuidedSummary session={session} />;
   return (
     <SessionStep
-      key={`${session.id}:${session.currentIndex}`}
+      key={session.id}
       session={session}
       renderQuestion={(question) => <GuidedQuestion session={session} question={question} />}
     />
