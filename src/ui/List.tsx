@@ -25,6 +25,8 @@ type Props<Row> = {
   renderRow: (row: Row, index: number) => ReactElement;
   estimatedRowHeight: number;
   header?: ReactElement;
+  /** Keeps the rows that a tall `header` pushes out of the viewport from the first render. */
+  estimatedHeaderHeight?: number;
   footer?: ReactElement;
   emptyState?: ReactElement;
   /** Keeps the first row at the top while the others scroll. */
@@ -39,6 +41,7 @@ export function List<Row>({
   renderRow,
   estimatedRowHeight,
   header,
+  estimatedHeaderHeight,
   footer,
   emptyState,
   isFirstRowSticky = false,
@@ -56,6 +59,7 @@ export function List<Row>({
           renderItem={({ item, index }) => renderRow(item, index)}
           extraData={renderRow}
           estimatedItemSize={estimatedRowHeight}
+          estimatedHeaderSize={estimatedHeaderHeight}
           stickyHeaderIndices={isFirstRowSticky ? FIRST_ROW_INDEXES : undefined}
           recycleItems={false}
           tabIndex={0}

@@ -7,6 +7,7 @@ import { scorePbq, type PartResult } from '../../domain/pbq/scorePbq';
 import type { PbqTask } from '../../domain/pbq/task';
 import { Callout } from '../../ui/Callout';
 import { Card } from '../../ui/Card';
+import { Deferred } from '../../ui/Deferred';
 import { IconTile } from '../../ui/IconTile';
 import { RichText } from '../../ui/RichText';
 import { Row, Stack } from '../../ui/Stack';
@@ -16,6 +17,9 @@ import { getVerdictAppearance } from '../../ui/Verdict';
 import { TopologyDiagram } from '../topology/TopologyDiagram';
 import { OrderResult } from './order/OrderResult';
 import { TaskScenario } from './TaskScenario';
+
+/** About as many parts as a phone's viewport shows below the scenario. */
+const INITIAL_PART_COUNT = 2;
 
 type AnswerBoxProps = { caption: string; lines: readonly string[]; tone: Tone; note?: string };
 
@@ -66,19 +70,22 @@ type Props = { task: PbqTask; answer: PbqAnswer | null; references: ReactNode };
 export function PbqResult({ task, answer, references }: Props) {
   const { parts } = useMemo(() => scorePbq(task, answer), [task, answer]);
   const expectedCaption = task.kind === 'config' ? 'Correct answer (example)' : 'Correct answer';
+  const resultViews =
+    task.kind === 'order'
+      ? [<OrderResult key="order" parts={parts} />]
+      : parts.map((part) => (
+          <PartCard key={part.id} part={part} expectedCaption={expectedCaption} />
+        ));
   return (
     <Stack>
       <TaskScenario task={task} />
       {task.kind === 'config' && <TopologyDiagram topology={task.topology} />}
-      {task.kind === 'order' ? (
-        <OrderResult parts={parts} />
-      ) : (
-        parts.map((part) => (
-          <PartCard key={part.id} part={part} expectedCaption={expectedCaption} />
-        ))
-      )}
-      <Callout icon={Lightbulb} tone="primary" title="Remember" message={task.explanation} />
-      {references}
+      {resultViews.slice(0, INITIAL_PART_COUNT)}
+      <Deferred>
+        {resultViews.slice(INITIAL_PART_COUNT)}
+        <Callout icon={Lightbulb} tone="primary" title="Remember" message={task.explanation} />
+        {references}
+      </Deferred>
     </Stack>
   );
 }

@@ -1,19 +1,22 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Block } from '../../domain/content/note';
+import { Deferred } from '../../ui/Deferred';
 import { BlockView } from './blocks/BlockView';
+
+/** About as many blocks as fill a phone's viewport. */
+const INITIAL_BLOCK_COUNT = 4;
 
 type Props = { blocks: readonly Block[]; children?: ReactNode };
 
-/** Mounts in a deferred render, so that a long article does not delay the screen transition. */
 export function ArticleBody({ blocks, children }: Props) {
-  const isMounted = useDeferredValue(true, false);
-  if (!isMounted) return null;
+  const blockViews = blocks.map((block, index) => <BlockView key={index} block={block} />);
   return (
     <>
-      {blocks.map((block, index) => (
-        <BlockView key={index} block={block} />
-      ))}
-      {children}
+      {blockViews.slice(0, INITIAL_BLOCK_COUNT)}
+      <Deferred>
+        {blockViews.slice(INITIAL_BLOCK_COUNT)}
+        {children}
+      </Deferred>
     </>
   );
 }

@@ -9,6 +9,7 @@ import { selectLabStats } from '../../state/labSelectors';
 import { selectAccuracy, selectProgress, selectScoredExams } from '../../state/selectors';
 import { Card } from '../../ui/Card';
 import { Columns } from '../../ui/Columns';
+import { Deferred } from '../../ui/Deferred';
 import { EmptyState } from '../../ui/EmptyState';
 import { TabHeader } from '../../ui/headers';
 import { Metrics } from '../../ui/Metrics';
@@ -54,15 +55,17 @@ export function StatsScreen() {
               </Card>
               <StudyNextSection accuracy={accuracy} />
               <ExamScoresSection exams={exams} nowMs={nowMs} />
-              <AccuracySection accuracy={accuracy} />
+              <Deferred>
+                <AccuracySection accuracy={accuracy} />
+              </Deferred>
             </>
           }
           second={
-            <>
+            <Deferred>
               <CalibrationSection calibration={selectProgress(sessions).calibration} />
               <LabSection stats={labStats} />
               <DrillsSection history={history} />
-            </>
+            </Deferred>
           }
         />
       ) : (

@@ -97,6 +97,7 @@ export function ResultsList({ exam, summary }: { exam: ScoredExam; summary: Reac
       estimatedRowHeight={80}
       isFirstRowSticky
       header={summary}
+      estimatedHeaderHeight={800}
       renderRow={(row) => (row === 'filter' ? renderFilter() : renderItem(row))}
       footer={itemIndexes.length === 0 ? emptyState : undefined}
     />
