@@ -1,6 +1,4 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { glossaryEntries } from '../catalog/glossary';
 import { GlossaryDefinition } from '../components/GlossaryDefinition';
 import type { GlossaryEntry } from '../domain/content/glossary';
@@ -21,9 +19,8 @@ export function QuestionReferences({ question }: { question: Question }) {
 
   return (
     <Stack gap={4}>
-      <View style={styles.noteLink}>
-        <NoteLink topic={topic} label={`Objective ${objectiveId} · ${topic}`} />
-      </View>
+      <NoteLink topic={topic} label={`Objective ${objectiveId} · ${topic}`} />
+
       {entries.length > 0 && (
         <Row role="group" aria-label="Acronyms" gap={8} isWrapping>
           {entries.map((entry) => (
@@ -40,5 +37,3 @@ export function QuestionReferences({ question }: { question: Question }) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ noteLink: { marginTop: -4 } });

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { stripMarkup } from '../domain/text/format';
 import { RichText } from './RichText';
 import { SelectionMark } from './SelectionMark';
+import { Stack } from './Stack';
+import { SIZES } from './theme/themes';
 import { Touchable } from './Touchable';
 
 type Props = {
@@ -13,21 +15,21 @@ type Props = {
   isSelected: boolean;
   isStruck?: boolean;
   onPress: () => void;
-  /** A second control at the end of the row. */
+  /** A second control at the end of the row, as wide as a touch target. */
   accessory?: ReactNode;
 };
 
 /** One option of a multiple-choice question. */
 export function Choice({ shape, text, isSelected, isStruck, onPress, accessory }: Props) {
   return (
-    <View style={styles.frame(isSelected)}>
+    <Stack>
       <Touchable
         role={shape}
         aria-label={stripMarkup(text)}
         aria-checked={isSelected}
         isSelection
         onPress={onPress}
-        style={styles.target(Boolean(accessory))}
+        style={styles.choice(isSelected, Boolean(accessory))}
       >
         <SelectionMark shape={shape} isChecked={isSelected} />
         <RichText
@@ -37,27 +39,23 @@ export function Choice({ shape, text, isSelected, isStruck, onPress, accessory }
           isFlexible
         />
       </Touchable>
-      {accessory}
-    </View>
+      {accessory && <View style={styles.accessory}>{accessory}</View>}
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  frame: (isSelected: boolean) => ({
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: theme.radii.button,
-    borderWidth: 1,
-    borderColor: isSelected ? theme.colors.primary : theme.colors.border,
-    backgroundColor: isSelected ? theme.colors.primarySubtle : theme.colors.surface,
-  }),
-  target: (hasAccessory: boolean) => ({
-    flex: 1,
+  choice: (isSelected: boolean, hasAccessory: boolean) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     paddingVertical: 12,
     paddingLeft: 14,
-    paddingRight: hasAccessory ? 0 : 14,
+    paddingRight: hasAccessory ? SIZES.touchTarget : 14,
+    borderRadius: theme.radii.button,
+    borderWidth: 1,
+    borderColor: isSelected ? theme.colors.primary : theme.colors.border,
+    backgroundColor: isSelected ? theme.colors.primarySubtle : theme.colors.surface,
   }),
+  accessory: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
 }));

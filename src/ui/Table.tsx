@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Card } from './Card';
+import { PlainView } from './plainElements';
 import {
   CARD_PADDING,
   COLUMN_GAP,
@@ -40,7 +41,7 @@ export function Table({ columns, rows, hasRowHeaders = false }: Props) {
                 const isColumnHeader = rowIndex === 0;
                 const isRowHeader = hasRowHeaders && columnIndex === 0;
                 return (
-                  <View
+                  <PlainView
                     key={columnIndex}
                     role={isColumnHeader ? 'columnheader' : 'cell'}
                     style={{ width: columnWidths[columnIndex] }}
@@ -57,8 +58,8 @@ export function Table({ columns, rows, hasRowHeaders = false }: Props) {
                       >
                         {cell}
                       </Text>
-                    )}
-                  </View>
+                    )}{' '}
+                  </PlainView>
                 );
               })}
             </View>

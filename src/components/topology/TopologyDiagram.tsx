@@ -6,6 +6,7 @@ import { layoutTopology } from '../../domain/topology/layoutTopology';
 import type { Topology } from '../../domain/topology/topology';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
+import { PlainView } from '../../ui/plainElements';
 import { SIZES } from '../../ui/theme/themes';
 import { Touchable } from '../../ui/Touchable';
 import { useMeasuredWidth } from '../../ui/useMeasuredWidth';
@@ -45,7 +46,10 @@ export function TopologyDiagram({
           />
         );
         return (
-          <View key={node.id} style={{ ...box, top: box.top - layout.top, position: 'absolute' }}>
+          <PlainView
+            key={node.id}
+            style={{ ...box, top: box.top - layout.top, position: 'absolute' }}
+          >
             {onSelectNode && (selectableNodeIds?.includes(node.id) ?? true) ? (
               <Touchable
                 aria-label={describeNode(node)}
@@ -57,8 +61,8 @@ export function TopologyDiagram({
               </Touchable>
             ) : (
               <View style={styles.node(isSelected)}>{icon}</View>
-            )}
-          </View>
+            )}{' '}
+          </PlainView>
         );
       })}
     </Card>
