@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useMemo } from 'react';
-import { useUnistyles } from 'react-native-unistyles';
 import { DrillScreen } from '../features/drills/DrillScreen';
 import { ExamHistoryScreen } from '../features/exams/ExamHistoryScreen';
 import { ExamResultsScreen } from '../features/exams/results/ExamResultsScreen';
@@ -19,6 +18,7 @@ import { FlashcardsScreen } from '../features/study/flashcards/FlashcardsScreen'
 import { GuidedSessionScreen } from '../features/study/guided/GuidedSessionScreen';
 import type { RootStackParams } from '../routes';
 import { useStoreState } from '../state/hooks';
+import { useTheme } from '../ui/UiProvider';
 import { TabNavigator } from './TabNavigator';
 
 const RootStack = createNativeStackNavigator<RootStackParams>();
@@ -33,7 +33,7 @@ const RUNNING_EXAM_STATE = { routes: [{ name: 'Tabs' }, { name: 'ExamRunner' }] 
 const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 export const RootNavigator = memo(function RootNavigator() {
-  const { background } = useUnistyles().theme.colors;
+  const { background } = useTheme().colors;
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],

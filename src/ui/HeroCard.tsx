@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 import type { Spacing } from './theme/themes';
+import { useTheme } from './UiProvider';
 
 const TOP_LEFT = { x: 0, y: 0 };
 const BOTTOM_RIGHT = { x: 1, y: 1 };
@@ -11,7 +12,7 @@ type Props = { children: ReactNode; padding?: Spacing };
 
 /** The dark gradient card. Its content uses the `hero…` colors. */
 export function HeroCard({ children, padding = 20 }: Props) {
-  const { colors } = useUnistyles().theme;
+  const { colors } = useTheme();
   return (
     <View style={styles.card(padding)}>
       <LinearGradient

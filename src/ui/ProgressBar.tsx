@@ -2,9 +2,9 @@ import { scaleLinear } from 'd3-scale';
 import { memo } from 'react';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Rect } from 'react-native-svg';
-import { useUnistyles } from 'react-native-unistyles';
 import type { ColorName } from './theme/colors';
 import { DURATIONS_MS } from './theme/themes';
+import { useTheme } from './UiProvider';
 import { useAnimatedNumber } from './useAnimatedNumber';
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
@@ -20,7 +20,7 @@ export const ProgressBar = memo(function ProgressBar({
   color = 'primary',
   height = 6,
 }: Props) {
-  const { colors } = useUnistyles().theme;
+  const { colors } = useTheme();
   const lengthPercent = useAnimatedNumber(
     percent ? scaleLengthPercent(percent) : 0,
     DURATIONS_MS.chart,

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, Line } from 'react-native-svg';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 import type { ColorName } from './theme/colors';
 import { DURATIONS_MS } from './theme/themes';
+import { useTheme } from './UiProvider';
 import { useAnimatedNumber } from './useAnimatedNumber';
 import { useLayout } from './useLayout';
 
@@ -32,7 +33,7 @@ export function ProgressRing({
   targetPercent,
   children,
 }: Props) {
-  const { colors } = useUnistyles().theme;
+  const { colors } = useTheme();
   const size = diameter * Math.min(Math.max(useLayout().totalTextScale, 1), MAX_SCALE);
   const center = size / 2;
   const radius = center - strokeWidth / 2 - 1;

@@ -1,13 +1,13 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
 import type { ColorName } from './theme/colors';
 import { SIZES, type TextVariant } from './theme/themes';
 import { getFontStyle, type Typography } from './theme/typography';
-import { useTextScale } from './UiProvider';
+import { useTextScale, useTheme } from './UiProvider';
 import { getVerdictAppearance } from './Verdict';
 
 const PADDING = 10;
@@ -52,7 +52,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
-  const { colors } = useUnistyles().theme;
+  const { colors } = useTheme();
   const textScale = useTextScale();
   const [isFocused, setIsFocused] = useState(false);
   const verdict = isCorrect === undefined ? undefined : getVerdictAppearance(isCorrect);

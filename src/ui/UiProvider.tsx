@@ -31,7 +31,7 @@ export function UiProvider({ textScale, playHaptic, children }: Props) {
   );
 }
 
-/** For components with many instances: unlike `useUnistyles`, it adds no listener for each. */
+/** For theme values outside a style sheet, such as SVG props. All callers share one listener. */
 export function useTheme(): Theme {
   return use(ThemeContext);
 }

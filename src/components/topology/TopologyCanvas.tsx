@@ -1,11 +1,11 @@
 import { Fragment, memo } from 'react';
 import Svg, { Line, Path, Rect, Text as SvgText } from 'react-native-svg';
-import { useUnistyles } from 'react-native-unistyles';
 import { createRange } from '../../domain/collections/arrays';
 import { getPointAt, type Box, type Segment } from '../../domain/topology/geometry';
 import { LABEL_FONT_SIZES, LABEL_LINE_HEIGHT } from '../../domain/topology/labelPlacement';
 import type { TopologyLayout } from '../../domain/topology/layoutTopology';
 import { getCategoryTone } from '../../ui/theme/colors';
+import { useTheme } from '../../ui/UiProvider';
 
 const DOT_SPACING = 16;
 const BASELINE_OFFSET = 11;
@@ -27,7 +27,7 @@ type Props = { layout: TopologyLayout; width: number };
 
 /** Everything in a topology except its nodes: the dot grid, zones, links and labels. */
 export const TopologyCanvas = memo(function TopologyCanvas({ layout, width }: Props) {
-  const { colors, fontFamilies } = useUnistyles().theme;
+  const { colors, fontFamilies } = useTheme();
   const { semibold, medium } = fontFamilies.proportional;
   const { top, height, zones, links, nodes, linkLabels } = layout;
   const dotRows = createRange(Math.floor(height / DOT_SPACING)).map(

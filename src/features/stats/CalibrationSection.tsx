@@ -1,6 +1,5 @@
 import { scaleLinear } from 'd3-scale';
 import Svg, { Rect } from 'react-native-svg';
-import { useUnistyles } from 'react-native-unistyles';
 import { CONFIDENCE_LABELS } from '../../components/question/ConfidenceSelector';
 import { formatPercent } from '../../components/stats/formatPercent';
 import { CONFIDENCE_LEVELS, type Confidence } from '../../domain/history/items';
@@ -10,6 +9,7 @@ import { Card } from '../../ui/Card';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/UiProvider';
 import { useLayout } from '../../ui/useLayout';
 
 const BAR_WIDTH = 64;
@@ -17,7 +17,7 @@ const BAR_OPACITIES: Record<Confidence, number> = { low: 0.45, medium: 0.72, hig
 const scaleBarHeight = scaleLinear([0, 100], [4, 100]);
 
 function CalibrationBar({ level, tally }: { level: Confidence; tally: Tally }) {
-  const { colors } = useUnistyles().theme;
+  const { colors } = useTheme();
   // Every narrow column breaks its count alike, which keeps the bars on one baseline.
   const { isNarrow } = useLayout();
   const percent = getAccuracyPercent(tally);

@@ -1,13 +1,13 @@
 import { scaleLinear } from 'd3-scale';
 import { Fragment } from 'react';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
-import { useUnistyles } from 'react-native-unistyles';
 import { formatPercent } from '../../components/stats/formatPercent';
 import { LOW_SCORE_PERCENT } from '../../components/stats/scoreAppearance';
 import { getElement } from '../../domain/collections/arrays';
 import { PASS_PERCENT, type ScoredExam } from '../../domain/exam/scoring';
 import { formatShortDate } from '../../domain/time/format';
 import { Card } from '../../ui/Card';
+import { useTheme } from '../../ui/UiProvider';
 import { useMeasuredWidth } from '../../ui/useMeasuredWidth';
 
 const MAX_POINT_COUNT = 12;
@@ -15,7 +15,7 @@ const HEIGHT = 160;
 const PLOT = { top: 22, bottom: 122, left: 56, rightMargin: 22 };
 
 export function ExamScoreChart({ exams }: { exams: readonly ScoredExam[] }) {
-  const { colors, fontFamilies } = useUnistyles().theme;
+  const { colors, fontFamilies } = useTheme();
   const { width, onLayout } = useMeasuredWidth();
   const plottedExams = exams.slice(-MAX_POINT_COUNT);
   const scores = plottedExams.map((exam) => exam.scorePercent);

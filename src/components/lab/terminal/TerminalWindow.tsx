@@ -1,13 +1,13 @@
 import { memo, useEffect, useRef } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 import { MAX_INPUT_LENGTH } from '../../../domain/terminal/runCommand';
 import { Terminal, type TerminalLine } from '../../../ui/Terminal';
 import { Text } from '../../../ui/Text';
 import { SIZES } from '../../../ui/theme/themes';
 import { getFontStyle } from '../../../ui/theme/typography';
 import { Touchable } from '../../../ui/Touchable';
-import { useTextScale } from '../../../ui/UiProvider';
+import { useTextScale, useTheme } from '../../../ui/UiProvider';
 import type { CommandLine } from './useCommandLine';
 
 const TYPOGRAPHY = { variant: 'caption', isMonospace: true } as const;
@@ -18,7 +18,7 @@ const Scrollback = memo(Terminal);
 type PromptProps = { prompt: string; commandLine: CommandLine };
 
 function EditablePrompt({ prompt, commandLine }: PromptProps) {
-  const { colors } = useUnistyles().theme;
+  const { colors } = useTheme();
   const textScale = useTextScale();
   return (
     <View style={styles.inputRow}>
