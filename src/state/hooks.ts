@@ -29,13 +29,6 @@ export function useStoreState<T>(selector: (state: StoreState) => T): T {
   return useStore(useAppStore().store, selector);
 }
 
-/** Runs `selector` once, when the caller mounts. */
-export function useInitialStoreState<T>(selector: (state: StoreState) => T): T {
-  const { store } = useAppStore();
-  const [value] = useState(() => selector(store.getState()));
-  return value;
-}
-
 export function useSession<T extends Session>(
   sessionId: string,
   hasExpectedType: (session: Session) => session is T,

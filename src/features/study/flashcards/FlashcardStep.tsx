@@ -1,11 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { getElement } from '../../../domain/collections/arrays';
 import type { Question } from '../../../domain/content/question';
-import { deriveCardBox, getIntervalDays, getNextBox } from '../../../domain/flashcards/schedule';
+import { getIntervalDays, getNextBox } from '../../../domain/flashcards/schedule';
 import { CARD_GRADES } from '../../../domain/history/items';
-import { isFlashcardSession, type FlashcardSession } from '../../../domain/history/session';
+import type { FlashcardSession } from '../../../domain/history/session';
 import { formatCount } from '../../../domain/text/format';
 import { useActions, useStoreState } from '../../../state/hooks';
+import { selectCardBox } from '../../../state/selectors';
 import { useStopwatch } from '../../../state/useStopwatch';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
@@ -27,9 +28,7 @@ export function FlashcardStep({
   const { revealCard, gradeCard, advancePastItem } = useActions();
   const playHaptic = useHaptics();
   const getElapsedMs = useStopwatch({ restartKey: session.currentIndex });
-  const box = useStoreState(({ history }) =>
-    deriveCardBox(history.sessions.filter(isFlashcardSession), question.id),
-  );
+  const box = useStoreState(({ history }) => selectCardBox(history.sessions, question.id));
   const target = { sessionId: session.id, itemIndex: session.currentIndex };
   const isRevealed = getElement(session.items, session.currentIndex).revealedAt !== null;
   const revealAnswer = () => revealCard(target);

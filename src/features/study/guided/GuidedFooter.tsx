@@ -4,8 +4,8 @@ import { ConfidenceSelector } from '../../../components/question/ConfidenceSelec
 import { getElement } from '../../../domain/collections/arrays';
 import type { Confidence, QuestionItem } from '../../../domain/history/items';
 import type { GuidedSession } from '../../../domain/history/session';
-import { findLastItem } from '../../../domain/stats/questionProgress';
-import { useInitialStoreState } from '../../../state/hooks';
+import { useStoreState } from '../../../state/hooks';
+import { selectPreviousItem } from '../../../state/selectors';
 import { Button } from '../../../ui/Button';
 import { SIZES } from '../../../ui/theme/themes';
 import { useKeyedState } from '../../../ui/useKeyedState';
@@ -17,11 +17,8 @@ import { describeQueueChange } from './describeQueueChange';
 const MAX_BUTTON_HEIGHT = 66;
 
 function AnswerVerdict({ sessionId, item }: { sessionId: string; item: QuestionItem }) {
-  const previousItem = useInitialStoreState(({ history }) =>
-    findLastItem(
-      history.sessions.filter(({ id }) => id !== sessionId),
-      item.questionId,
-    ),
+  const previousItem = useStoreState(({ history }) =>
+    selectPreviousItem(history.sessions, sessionId, item.questionId),
   );
   return (
     <Verdict isCorrect={item.isCorrect === true} detail={describeQueueChange(item, previousItem)} />
