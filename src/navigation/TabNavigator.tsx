@@ -7,6 +7,7 @@ import { ReviewScreen } from '../features/review/ReviewScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { StatsScreen } from '../features/stats/StatsScreen';
 import type { HomeStackParams, TabParams } from '../routes';
+import { Deferred } from '../ui/Deferred';
 import { StudyNavigator } from './StudyNavigator';
 import { TabBar } from './TabBar';
 
@@ -30,7 +31,13 @@ export function TabNavigator() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="HomeTab" component={HomeNavigator} />
-      <Tabs.Screen name="StudyTab" component={StudyNavigator} />
+      {/* A nested stack and a list take too long to mount within a tap. */}
+      <Tabs.Screen
+        name="StudyTab"
+        component={StudyNavigator}
+        options={{ lazy: false }}
+        layout={({ children }) => <Deferred>{children}</Deferred>}
+      />
       <Tabs.Screen name="DrillsTab" component={DrillsScreen} />
       <Tabs.Screen name="ExamsTab" component={ExamsScreen} />
       <Tabs.Screen name="StatsTab" component={StatsScreen} />
