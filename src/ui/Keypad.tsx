@@ -4,6 +4,7 @@ import Delete from 'lucide-react-native/icons/delete';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from './Icon';
+import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import type { ColorName } from './theme/colors';
 import { SIZES } from './theme/themes';
@@ -62,7 +63,7 @@ export function Keypad({
   const { isFooterCompact } = useLayout();
   const rows = [...DIGIT_ROWS, [leftSymbol, '0', ...rightSymbols]];
   return (
-    <View style={styles.column(0)}>
+    <Stack gap={KEY_GAP}>
       {shortcuts.length > 0 && (
         <ScrollView
           horizontal
@@ -90,10 +91,10 @@ export function Keypad({
           ))}
         </ScrollView>
       )}
-      <View style={styles.row}>
-        <View style={styles.column(3.15)}>
+      <Row gap={KEY_GAP} align="stretch">
+        <Stack gap={KEY_GAP} isFlexible>
           {rows.map((row) => (
-            <View key={row.join('')} style={styles.row}>
+            <Row key={row.join('')} gap={KEY_GAP}>
               {row.map((character) => (
                 <Touchable
                   key={character}
@@ -110,10 +111,10 @@ export function Keypad({
                   </Text>
                 </Touchable>
               ))}
-            </View>
+            </Row>
           ))}
-        </View>
-        <View style={styles.column(1)}>
+        </Stack>
+        <View style={styles.actionColumn}>
           <IconKey icon={Delete} label="Delete" onPress={onDelete} onLongPress={onClear} />
           {onNextField && <IconKey icon={ArrowDown} label="Next field" onPress={onNextField} />}
           <Touchable onPress={onSubmit} style={styles.key(1, 'primary')}>
@@ -122,14 +123,13 @@ export function Keypad({
             </Text>
           </Touchable>
         </View>
-      </View>
-    </View>
+      </Row>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: { flexDirection: 'row', gap: KEY_GAP },
-  column: (flex: number) => ({ flex: flex || undefined, gap: KEY_GAP }),
+  actionColumn: { width: '23.7%', gap: KEY_GAP },
   key: (flex: number, background: ColorName) => ({
     flex: flex || undefined,
     alignItems: 'center',

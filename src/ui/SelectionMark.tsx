@@ -4,14 +4,16 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from './Icon';
 
+const MARK_SIZE = 22;
+
 type Props = { shape: 'radio' | 'checkbox'; isChecked: boolean | 'mixed' };
 
 /** Only the picture of a radio button or checkbox. Its row is the control. */
 export function SelectionMark({ shape, isChecked }: Props) {
   const isFilled = isChecked !== false;
+  if (isFilled && shape === 'radio') return <View style={styles.checkedRadio} />;
   return (
     <View style={styles.mark(shape, isFilled)}>
-      {isFilled && shape === 'radio' && <View style={styles.dot} />}
       {isFilled && shape === 'checkbox' && (
         <Icon
           icon={isChecked === 'mixed' ? Minus : Check}
@@ -26,14 +28,21 @@ export function SelectionMark({ shape, isChecked }: Props) {
 
 const styles = StyleSheet.create((theme) => ({
   mark: (shape: Props['shape'], isFilled: boolean) => ({
-    width: 22,
-    height: 22,
+    width: MARK_SIZE,
+    height: MARK_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: shape === 'radio' ? 11 : 7,
+    borderRadius: shape === 'radio' ? MARK_SIZE / 2 : 7,
     borderWidth: 1.5,
     borderColor: isFilled ? theme.colors.primary : theme.colors.controlBorder,
     backgroundColor: isFilled ? theme.colors.primary : theme.colors.transparent,
   }),
-  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: theme.colors.onPrimary },
+  checkedRadio: {
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    borderRadius: MARK_SIZE / 2,
+    borderWidth: 7,
+    borderColor: theme.colors.primary,
+    backgroundColor: theme.colors.onPrimary,
+  },
 }));

@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from './IconButton';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { SIZES } from './theme/themes';
 
@@ -25,12 +26,14 @@ export function useSheetContentWidth(): number {
 export function SheetPanel({ title, trailing, footer, onClose, children }: Props) {
   return (
     <View style={styles.panel}>
-      <View style={styles.header}>
-        <Text role="heading" variant="heading" isFlexible>
-          {title}
-        </Text>
-        {trailing}
-        <IconButton icon={X} label="Close" onPress={onClose} />
+      <View style={styles.section(false)}>
+        <Row gap={8}>
+          <Text role="heading" variant="heading" isFlexible>
+            {title}
+          </Text>
+          {trailing}
+          <IconButton icon={X} label="Close" onPress={onClose} />
+        </Row>
       </View>
       <ScrollView tabIndex={0}>
         <View style={styles.section(!footer)}>{children}</View>
@@ -52,12 +55,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     borderTopRightRadius: theme.radii.hero,
     backgroundColor: theme.colors.surface,
   },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: SIZES.screenMargin,
-  },
+
   section: (isLast: boolean) => ({
     gap: 12,
     paddingHorizontal: SIZES.screenMargin,

@@ -1,6 +1,6 @@
 import { darkColors, lightColors } from './colors';
 
-export type Spacing = 0 | 2 | 4 | 8 | 12 | 16 | 20 | 24;
+export type Spacing = 0 | 2 | 4 | 6 | 8 | 12 | 16 | 20 | 24;
 
 export const SIZES = {
   touchTarget: 44,
