@@ -5,7 +5,11 @@ import type { History } from '../domain/history/history';
 import { createDailyPlan, type DailyPlan, type PlanInput } from '../domain/plan/dailyPlan';
 import { deriveDayActivity, getTaskProgress } from '../domain/plan/taskProgress';
 import { findFreshAnswers } from '../domain/readiness/freshAnswers';
-import { assessReadiness, type Readiness } from '../domain/readiness/readiness';
+import {
+  assessReadiness,
+  getOldestAnswerTime,
+  type Readiness,
+} from '../domain/readiness/readiness';
 import { listUnseenQuestions, selectExposure } from './exposureSelectors';
 import { createDependencyCache } from './memoize';
 
@@ -18,7 +22,8 @@ export function selectReadiness(
   nowMs: number,
 ): Readiness {
   const exposure = selectExposure({ sessions, keyReveals });
-  const freshAnswers = findFreshAnswers(exposure.resultLog, exposure.revealTimes);
+  const oldestAt = getOldestAnswerTime(nowMs);
+  const freshAnswers = findFreshAnswers(exposure.resultLog, exposure.revealTimes, oldestAt);
   const freshQuestions = listUnseenQuestions(exposure);
   return assessReadiness({ freshAnswers, freshQuestions, domains, nowMs });
 }

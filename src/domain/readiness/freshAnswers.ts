@@ -33,12 +33,17 @@ export function mergeRevealTimes(earlier: RevealTimes, later: RevealTimes): Reve
 /**
  * Each question's first answer, unless its key had been shown; newest first. A second answer never
  * counts, even with the key unseen: results mark the first right or wrong, and draws prefer misses.
+ * Leaves out answers before `oldestAt`.
  */
-export function findFreshAnswers(resultLog: ResultLog, revealTimes: RevealTimes): FreshAnswer[] {
+export function findFreshAnswers(
+  resultLog: ResultLog,
+  revealTimes: RevealTimes,
+  oldestAt: Timestamp = '',
+): FreshAnswer[] {
   const freshAnswers: FreshAnswer[] = [];
   for (const [questionId, results] of resultLog) {
     const item = results.find((result) => result.item.response)?.item;
-    if (!item?.response) continue;
+    if (!item?.response || item.response.answeredAt < oldestAt) continue;
     const { answeredAt } = item.response;
     const revealedAt = revealTimes.get(questionId);
     if (revealedAt && revealedAt <= answeredAt) continue;

@@ -3,6 +3,7 @@ import { countWhere, sumBy } from '../collections/arrays';
 import { getDomainId, type Domain } from '../content/blueprint';
 import type { Question } from '../content/question';
 import { isLikelyPass } from '../exam/scoring';
+import type { Timestamp } from '../time/timestamp';
 import { forecastScore, type Forecast } from './forecast';
 import type { FreshAnswer } from './freshAnswers';
 
@@ -56,13 +57,18 @@ function canFillGap(gap: EvidenceGap, freshQuestions: ReadinessInput['freshQuest
   );
 }
 
+/** An earlier answer does not count toward readiness. */
+export function getOldestAnswerTime(nowMs: number): Timestamp {
+  return subDays(nowMs, MAX_ANSWER_AGE_DAYS).toISOString();
+}
+
 export function assessReadiness({
   freshAnswers,
   freshQuestions,
   domains,
   nowMs,
 }: ReadinessInput): Readiness {
-  const oldestAt = subDays(nowMs, MAX_ANSWER_AGE_DAYS).toISOString();
+  const oldestAt = getOldestAnswerTime(nowMs);
   const answers = freshAnswers.filter(({ answeredAt }) => answeredAt >= oldestAt);
   const gap = findEvidenceGap(answers, domains);
   if (gap.missingCount === 0) {
