@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { normalizeTypedText } from '../text/typedInput';
 
 /** An IPv4 address as an unsigned 32-bit integer. */
@@ -10,6 +11,8 @@ export const INVALID_ADDRESS_MESSAGE = 'Enter a valid IPv4 address';
  * a library call: IP libraries read them as octal.
  */
 export function parseOctets(text: string): number[] | null {
+  // Fast path: each network simulation parses every configured address.
+  if (z.regexes.ipv4.test(text)) return text.split('.').map(Number);
   const parts = normalizeTypedText(text)
     .split(/[.,。]/)
     .map((part) => part.trim());

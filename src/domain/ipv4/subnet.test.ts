@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import ipaddr from 'ipaddr.js';
 import { formatAddress, requireAddress } from './address';
 import {
+  containsAddress,
   formatCidr,
   getMask,
   getSubnet,
@@ -70,3 +71,27 @@ test.each(['10.0.0.0/26', '10.0.0.0 / 26', '10.0.0.0 255.255.255.192'])(
     expect(parseCidr(text)).toEqual({ address: requireAddress('10.0.0.0'), prefixLength: 26 });
   },
 );
+
+test('a subnet contains exactly the addresses from its network to its broadcast', () => {
+  fc.assert(
+    fc.property(fc.nat(2 ** 32 - 1), fc.nat(32), (address, prefixLength) => {
+      const cidr = { address, prefixLength };
+      const { network, broadcast } = getSubnet(cidr);
+      const boundaries = [network - 1, network, broadcast, broadcast + 1];
+      const addresses = boundaries.filter((value) => value >= 0 && value < 2 ** 32);
+      expect(addresses.filter((value) => containsAddress(cidr, value))).toEqual([
+        network,
+        broadcast,
+      ]);
+    }),
+  );
+});
+
+test('canonical CIDR text parses like the same text with outer whitespace', () => {
+  fc.assert(
+    fc.property(fc.ipV4(), fc.nat(40), (address, prefixLength) => {
+      const text = `${address}/${prefixLength}`;
+      expect(parseCidr(text)).toEqual(parseCidr(` ${text} `));
+    }),
+  );
+});

@@ -1,5 +1,6 @@
+import { z } from 'zod';
 import { normalizeTypedText } from '../text/typedInput';
-import { formatAddress, parseAddress, type Ipv4Address } from './address';
+import { formatAddress, parseAddress, requireAddress, type Ipv4Address } from './address';
 
 /** An address with its prefix length. `address` may have host bits set. */
 export type Cidr = { address: Ipv4Address; prefixLength: number };
@@ -51,8 +52,7 @@ export function getSubnet({ address, prefixLength }: Cidr): Subnet {
 }
 
 export function containsAddress(cidr: Cidr, address: Ipv4Address): boolean {
-  const { network, broadcast } = getSubnet(cidr);
-  return address >= network && address <= broadcast;
+  return Math.clz32(address ^ cidr.address) >= cidr.prefixLength;
 }
 
 export function isUsableHost(cidr: Cidr, address: Ipv4Address): boolean {
@@ -72,6 +72,12 @@ export function parsePrefixLength(text: string): number | null {
 
 /** Reads `10.0.0.0/26`, `10.0.0.0 /26` or `10.0.0.0 255.255.255.192`. */
 export function parseCidr(text: string): Cidr | null {
+  // Fast path: each network simulation parses every configured subnet.
+  if (z.regexes.cidrv4.test(text)) {
+    const slashIndex = text.indexOf('/');
+    const prefixLength = Number(text.slice(slashIndex + 1));
+    return { address: requireAddress(text.slice(0, slashIndex)), prefixLength };
+  }
   const [addressText = '', maskText = '', ...rest] = normalizeTypedText(text).split(/[\s/]+/);
   const address = parseAddress(addressText);
   const prefixLength = parsePrefixLength(maskText);

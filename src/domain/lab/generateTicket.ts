@@ -4,7 +4,13 @@ import { drawAddressPlan } from './addressPlan';
 import { createTopology } from './createTopology';
 import { documentSite } from './documentation';
 import { FAULT_DEFINITIONS } from './faultTable';
-import { injectFaults, type DrawnFault, type Injection, type ReportedFault } from './injectFaults';
+import {
+  injectFaults,
+  simulateFaults,
+  type DrawnFault,
+  type Injection,
+  type ReportedFault,
+} from './injectFaults';
 import { INTERNET_SERVICE } from './services';
 import { assembleSite, isClient, type Site } from './site';
 import { SITE_FACTORIES } from './siteTable';
@@ -14,27 +20,46 @@ import { drawSymptom, formatHints, formatTicketTitle } from './ticketText';
 /** Reached only when a fault kind fits no topology, which is a programming error. */
 const MAX_ATTEMPT_COUNT = 1000;
 
-const FAULT_COUNT_BY_LEVEL: Record<LabLevel, number> = { 1: 1, 2: 1, 3: 2 };
-
 function isManaged(deviceId: string): boolean {
   return deviceId !== INTERNET_SERVICE.targetId;
 }
 
-/** Takes the first kinds, in random order, that fit `site`. Returns null when too few do. */
-function drawFaults(
+/** Returns null when no variant of `kind` fits `site` at `level`. */
+function drawFault(
+  site: Site,
+  kind: FaultKind,
+  level: LabLevel,
+  random: Random,
+): DrawnFault | null {
+  const variants = FAULT_DEFINITIONS[kind]
+    .listVariants(site)
+    .filter(({ deviceId }) => isManaged(deviceId))
+    .filter(({ nearestDeviceId }) => level > 1 || isClient(site, nearestDeviceId));
+  if (variants.length === 0) return null;
+  const variant = drawElement(variants, random);
+  return { ...variant, kind, outcome: simulateFaults(site, [variant]) };
+}
+
+/**
+ * Tries `kinds` in random order. Most pairs are invalid, so level 3 pairs each fault with every
+ * earlier one, which simulates a fault once for all its pairs.
+ */
+function drawInjection(
   site: Site,
   kinds: FaultKind[],
   level: LabLevel,
   random: Random,
-): DrawnFault[] | null {
-  const faults: DrawnFault[] = [];
+): Injection | null {
+  const earlierFaults: DrawnFault[] = [];
   for (const kind of shuffleElements(kinds, random)) {
-    const variants = FAULT_DEFINITIONS[kind]
-      .listVariants(site)
-      .filter(({ deviceId }) => isManaged(deviceId))
-      .filter(({ nearestDeviceId }) => level > 1 || isClient(site, nearestDeviceId));
-    if (variants.length > 0) faults.push({ ...drawElement(variants, random), kind });
-    if (faults.length === FAULT_COUNT_BY_LEVEL[level]) return faults;
+    const fault = drawFault(site, kind, level, random);
+    if (!fault) continue;
+    const candidates = level === 3 ? earlierFaults.map((earlier) => [earlier, fault]) : [[fault]];
+    for (const faults of candidates) {
+      const injection = injectFaults(site, faults, random);
+      if (injection) return injection;
+    }
+    earlierFaults.push(fault);
   }
   return null;
 }
@@ -74,8 +99,7 @@ function drawTicket(level: LabLevel, kinds: FaultKind[], random: Random): Ticket
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
     const createDesign = drawElement(SITE_FACTORIES, random);
     const site = assembleSite(createDesign(drawAddressPlan(random), random));
-    const faults = drawFaults(site, kinds, level, random);
-    const injection = faults && injectFaults(site, faults, random);
+    const injection = drawInjection(site, kinds, level, random);
     if (injection) return createTicket(level, site, injection, random);
   }
   throw new Error(`no level ${level} ticket was found in ${MAX_ATTEMPT_COUNT} attempts`);

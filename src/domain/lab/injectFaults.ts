@@ -1,4 +1,6 @@
+import { getElement } from '../collections/arrays';
 import type { Network } from '../network/network';
+import type { NetworkState } from '../network/networkState';
 import { simulateNetwork } from '../network/simulateNetwork';
 import { drawElement, type Random } from '../random/random';
 import { applyEdits } from './edits';
@@ -14,7 +16,10 @@ import {
 import type { Site } from './site';
 import type { FaultKind } from './ticket';
 
-export type DrawnFault = FaultVariant & { kind: FaultKind };
+type Outcome = { state: NetworkState; unmetRequirements: Requirement[] };
+
+/** `outcome` is that of the site with no other fault. */
+export type DrawnFault = FaultVariant & { kind: FaultKind; outcome: Outcome };
 export type ReportedFault = DrawnFault & { reported: ServiceRequirement };
 
 export type Injection = {
@@ -23,13 +28,10 @@ export type Injection = {
   unmetRequirements: Requirement[];
 };
 
-function simulateFaults(site: Site, faults: DrawnFault[]) {
-  return simulateNetwork(
-    applyEdits(
-      site.network,
-      faults.flatMap(({ injectionEdits }) => injectionEdits),
-    ),
-  );
+export function simulateFaults(site: Site, faults: FaultVariant[]): Outcome {
+  const edits = faults.flatMap(({ injectionEdits }) => injectionEdits);
+  const state = simulateNetwork(applyEdits(site.network, edits));
+  return { state, unmetRequirements: listUnmetRequirements(state, site.requirements) };
 }
 
 /** Edits replace whole settings, so two faults on one device could overwrite each other. */
@@ -48,30 +50,44 @@ function listReportable(kind: FaultKind, requirements: Requirement[]): ServiceRe
     .filter(({ service }) => service.kind !== 'ping');
 }
 
+/** The symptoms among `unmetRequirements` that are resolved when only the other fault remains. */
+function listResolvedSymptoms(
+  fault: DrawnFault,
+  drawnFaults: DrawnFault[],
+  unmetRequirements: Requirement[],
+): ServiceRequirement[] {
+  const remaining = drawnFaults.find((other) => other !== fault)?.outcome.unmetRequirements ?? [];
+  return listReportable(fault.kind, unmetRequirements).filter((symptom) =>
+    listGradedRequirements(symptom, unmetRequirements).every(
+      (graded) => !remaining.includes(graded),
+    ),
+  );
+}
+
+/** True if the other fault also causes every symptom of one fault. It needs no further simulation. */
+function hasMaskedFault(faults: DrawnFault[]): boolean {
+  return faults.some(
+    (fault) => listResolvedSymptoms(fault, faults, fault.outcome.unmetRequirements).length === 0,
+  );
+}
+
 /**
- * Returns null unless each fault shows in its commands' output and has a symptom that its own
- * fix resolves, which is what lets each fault earn credit separately.
+ * Injects one or two faults. Returns null unless each shows in its commands' output and has a
+ * symptom that its own fix resolves, which is what lets each fault earn credit separately.
  */
 export function injectFaults(
   site: Site,
   drawnFaults: DrawnFault[],
   random: Random,
 ): Injection | null {
-  if (hasSharedDevice(drawnFaults)) return null;
-  const state = simulateFaults(site, drawnFaults);
-  const unmetRequirements = listUnmetRequirements(state, site.requirements);
+  if (hasSharedDevice(drawnFaults) || hasMaskedFault(drawnFaults)) return null;
+  const { state, unmetRequirements } =
+    drawnFaults.length === 1
+      ? getElement(drawnFaults, 0).outcome
+      : simulateFaults(site, drawnFaults);
   const faults: ReportedFault[] = [];
   for (const fault of drawnFaults) {
-    const stateAfterFix = simulateFaults(
-      site,
-      drawnFaults.filter((other) => other !== fault),
-    );
-    const remaining = listUnmetRequirements(stateAfterFix, unmetRequirements);
-    const resolvedSymptoms = listReportable(fault.kind, unmetRequirements).filter((symptom) =>
-      listGradedRequirements(symptom, unmetRequirements).every(
-        (graded) => !remaining.includes(graded),
-      ),
-    );
+    const resolvedSymptoms = listResolvedSymptoms(fault, drawnFaults, unmetRequirements);
     if (resolvedSymptoms.length === 0) return null;
     if (!fault.evidence.every((evidence) => runEvidence(state, evidence))) return null;
     faults.push({ ...fault, reported: drawElement(resolvedSymptoms, random) });
