@@ -45,7 +45,7 @@ export async function loadAppStore(services: Services) {
     ...createDrillActions(context),
     ...createRecordActions(context),
     ...examActions,
-    ...createBackupActions(context, examActions),
+    ...createBackupActions(context, examActions, repository),
 
     /**
      * Resolves to false if a key or a shared file remains. A failed deletion of keys is retried

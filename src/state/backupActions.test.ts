@@ -3,6 +3,7 @@ import { buildActiveExam, TEST_NOW_MS } from '../../testing/builders/sessions';
 import { writeRecords } from '../../testing/builders/writeRecords';
 import { createFakeServices } from '../../testing/fakes/createFakeServices';
 import { createMemoryStorage } from '../../testing/fakes/createMemoryStorage';
+import { rejectCall } from '../../testing/fakes/rejectCall';
 import { questions } from '../catalog/questions';
 import { DEFAULT_SETTINGS } from '../domain/settings/settings';
 import { toTimestamp } from '../domain/time/timestamp';
@@ -105,4 +106,39 @@ test('a restore that stops at any write is unsaved, and completes when run again
     await (await launchStore({}, storage)).actions.restoreBackup(BACKUP);
     expect((await launchStore({}, storage)).store.getState().history).toEqual(HISTORY);
   }
+});
+
+describe('with a stored value of a newer format', () => {
+  const SESSION_KEY = `session:${HISTORY.sessions[0].id}`;
+  const launchWithNewerKey = (key: string) =>
+    launchStore({}, createMemoryStorage([[key, '{"version":99}']]));
+
+  test.each([
+    ['session', SESSION_KEY],
+    ['bookmark', `bookmark:${HISTORY.bookmarks[0].questionId}`],
+    ['key reveal', `keyReveal:${HISTORY.keyReveals[0].questionId}`],
+    ['settings', 'settings'],
+  ])('a restore that skips a %s record is partial', async (_, key) => {
+    const { actions } = await launchWithNewerKey(key);
+    expect(await actions.restoreBackup(BACKUP)).toBe('partial');
+  });
+
+  test('a restore that has no record for that key is complete', async () => {
+    const { actions } = await launchWithNewerKey('session:other');
+    expect(await actions.restoreBackup(BACKUP)).toBe('restored');
+  });
+
+  test('a repeated restore is still partial', async () => {
+    const { actions } = await launchWithNewerKey(SESSION_KEY);
+    await actions.restoreBackup(BACKUP);
+    expect(await actions.restoreBackup(BACKUP)).toBe('partial');
+  });
+
+  test('a retry after failed writes is still partial', async () => {
+    const { actions, storage } = await launchWithNewerKey(SESSION_KEY);
+    const setItem = jest.spyOn(storage, 'setItem').mockImplementation(rejectCall);
+    expect(await actions.restoreBackup(BACKUP)).toBe('unsaved');
+    setItem.mockRestore();
+    expect(await actions.retryRestore()).toBe('partial');
+  });
 });

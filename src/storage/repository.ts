@@ -17,6 +17,17 @@ export type RecordChanges = Partial<History> & { settings?: Settings };
 
 export type Repository = Awaited<ReturnType<typeof openRepository>>['repository'];
 
+/** The key and value of each record, except drill attempts, which share the keys of chunks. */
+function listKeyedRecords(changes: RecordChanges): { key: string; data: unknown }[] {
+  const { sessions = [], bookmarks = [], keyReveals = [], settings } = changes;
+  return [
+    ...sessions.map((data) => ({ key: createKey('session', data.id), data })),
+    ...bookmarks.map((data) => ({ key: createKey('bookmark', data.questionId), data })),
+    ...keyReveals.map((data) => ({ key: createKey('keyReveal', data.questionId), data })),
+    ...(settings ? [{ key: SETTINGS_KEY, data: settings }] : []),
+  ];
+}
+
 /**
  * Loads every record, and returns them with the only object that writes to storage.
  * `onWriteSkipped` reports a change to a key whose stored value has a newer format version.
@@ -70,19 +81,15 @@ export async function openRepository(
   }
 
   function saveRecords(changes: RecordChanges): Promise<boolean> {
-    changes.sessions?.forEach((session) => enqueueValue(createKey('session', session.id), session));
+    for (const { key, data } of listKeyedRecords(changes)) enqueueValue(key, data);
     enqueueDrillAttempts(changes.drillAttempts ?? []);
-    changes.bookmarks?.forEach((bookmark) =>
-      enqueueValue(createKey('bookmark', bookmark.questionId), bookmark),
-    );
-    changes.keyReveals?.forEach((reveal) =>
-      enqueueValue(createKey('keyReveal', reveal.questionId), reveal),
-    );
-    if (changes.settings) {
-      changedSettings = changes.settings;
-      enqueueValue(SETTINGS_KEY, changes.settings);
-    }
+    changedSettings = changes.settings ?? changedSettings;
     return queue.flush();
+  }
+
+  /** True if `saveRecords` would skip one of `records`, because its key holds a newer format. */
+  function hasNewerKey(records: RecordChanges): boolean {
+    return newerKeys.size > 0 && listKeyedRecords(records).some(({ key }) => newerKeys.has(key));
   }
 
   /** Also lifts the write block of a read error: no history is left to protect. */
@@ -109,6 +116,12 @@ export async function openRepository(
       hasCorruptData: corruptEntries.length > 0,
       hasNewerData: newerKeys.size > 0,
     },
-    repository: { saveRecords, deleteHistory, retryWrites: queue.flush, enableWrites: queue.start },
+    repository: {
+      saveRecords,
+      hasNewerKey,
+      deleteHistory,
+      retryWrites: queue.flush,
+      enableWrites: queue.start,
+    },
   };
 }

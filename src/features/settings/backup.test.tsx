@@ -122,6 +122,27 @@ test('a restore whose writes fail shows an error, and Try again completes it', a
   expect(await readStoredHistory()).toEqual(HISTORY);
 });
 
+test('a restore that skips a key of a newer format is reported as partial', async () => {
+  const storage = createMemoryStorage([[`session:${HISTORY.sessions[0].id}`, '{"version":99}']]);
+  await openSettings({ storage, pickFile: pickBackupFile });
+  await pressButton('Restore from a backup');
+  await pressButton('Restore');
+
+  expect(screen.getByText('Only partly restored')).toBeOnTheScreen();
+});
+
+test('the backup row has a subtitle only after the file was shared', async () => {
+  await openSettings({ shareJsonFile: jest.fn().mockImplementationOnce(rejectCall) });
+  await pressButton('Save a backup');
+  await pressButton('Cancel');
+  expect(screen.queryByText(/^File created/)).toBeNull();
+
+  await pressButton('Save a backup');
+  expect(
+    screen.getByText('File created. It is saved only if you chose a place for it.'),
+  ).toBeOnTheScreen();
+});
+
 test('a backup that cannot be shared shows an error', async () => {
   await openSettings({ shareJsonFile: rejectCall });
   await pressButton('Save a backup');

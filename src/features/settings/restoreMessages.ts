@@ -55,6 +55,12 @@ export const RESTORE_MESSAGES: Record<RestoreStatus, RestoreMessage> = {
     title: 'Already up to date',
     message: 'This backup holds nothing newer than what is on this device.',
   },
+  partial: {
+    ...WARNING,
+    title: 'Only partly restored',
+    message:
+      "Part of this backup wasn't saved, because it would overwrite data from a newer version of the app. Keep the file, update Network Trainer and restore it again.",
+  },
   unsaved: {
     ...WARNING,
     title: "Couldn't finish restoring",

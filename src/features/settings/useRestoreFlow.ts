@@ -12,7 +12,7 @@ type RestoreStep = { status: 'valid'; backup: Backup } | { status: RestoreStatus
 /** `step` is null while no dialog is open. */
 export function useRestoreFlow() {
   const { pickFile } = useServices();
-  const { restoreBackup, retryWrites } = useActions();
+  const { restoreBackup, retryRestore } = useActions();
   const areWritesBlocked = useStoreState(({ notices }) => notices.includes('readFailed'));
   const [step, setStep] = useState<RestoreStep | null>(null);
 
@@ -42,8 +42,6 @@ export function useRestoreFlow() {
     confirmRestore: (backup: Backup) =>
       runStep({ status: 'restoring' }, async () => ({ status: await restoreBackup(backup) })),
     retrySaving: () =>
-      runStep({ status: 'restoring' }, async () => ({
-        status: (await retryWrites()) ? 'restored' : 'unsaved',
-      })),
+      runStep({ status: 'restoring' }, async () => ({ status: await retryRestore() })),
   };
 }
