@@ -2,6 +2,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TicketIcon from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
 import { Button } from '../../ui/Button';
+import { DestructiveDialog } from '../../ui/DestructiveDialog';
 import { Dialog } from '../../ui/Dialog';
 import { Row } from '../../ui/Stack';
 
@@ -10,7 +11,6 @@ type Props = { isEdited: boolean; onReset: () => void; onSubmit: () => void };
 export function TicketActions({ isEdited, onReset, onSubmit }: Props) {
   const [dialog, setDialog] = useState<'reset' | 'submitUnedited' | null>(null);
   const closeDialog = () => setDialog(null);
-  const cancelButton = { label: 'Keep working', variant: 'plain', onPress: closeDialog } as const;
 
   function resetNetwork() {
     closeDialog();
@@ -34,16 +34,14 @@ export function TicketActions({ isEdited, onReset, onSubmit }: Props) {
         onPress={isEdited ? onSubmit : () => setDialog('submitUnedited')}
       />
       {dialog === 'reset' && (
-        <Dialog
+        <DestructiveDialog
           icon={RotateCcw}
-          tone="danger"
           title="Reset the network?"
           message="Every device goes back to the way you found it."
-          onClose={closeDialog}
-          buttons={[
-            { label: 'Reset network', variant: 'danger', onPress: resetNetwork },
-            cancelButton,
-          ]}
+          confirmLabel="Reset network"
+          cancelLabel="Keep working"
+          onConfirm={resetNetwork}
+          onCancel={closeDialog}
         />
       )}
       {dialog === 'submitUnedited' && (
@@ -54,7 +52,7 @@ export function TicketActions({ isEdited, onReset, onSubmit }: Props) {
           onClose={closeDialog}
           buttons={[
             { label: 'Show the cause', variant: 'secondary', onPress: onSubmit },
-            cancelButton,
+            { label: 'Keep working', variant: 'plain', onPress: closeDialog },
           ]}
         />
       )}

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useActions } from '../../state/hooks';
-import { Dialog } from '../../ui/Dialog';
+import { DestructiveDialog } from '../../ui/DestructiveDialog';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 
@@ -16,7 +16,6 @@ const SUBTITLES = {
 export function DeleteHistoryRow() {
   const { deleteHistory } = useActions();
   const [status, setStatus] = useState<keyof typeof SUBTITLES>('idle');
-  const closeDialog = () => setStatus('idle');
 
   async function confirmDeletion() {
     setStatus('deleting');
@@ -34,16 +33,13 @@ export function DeleteHistoryRow() {
         onPress={() => setStatus('confirming')}
       />
       {status === 'confirming' && (
-        <Dialog
+        <DestructiveDialog
           icon={Trash}
-          tone="danger"
           title="Delete all history?"
           message="Your answers, exams, flashcard progress, drills and bookmarks will be gone for good. The questions and your settings stay."
-          buttons={[
-            { label: 'Delete', variant: 'danger', onPress: confirmDeletion },
-            { label: 'Cancel', variant: 'plain', onPress: closeDialog },
-          ]}
-          onClose={closeDialog}
+          confirmLabel="Delete"
+          onConfirm={confirmDeletion}
+          onCancel={() => setStatus('idle')}
         />
       )}
     </>
