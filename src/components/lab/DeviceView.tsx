@@ -18,6 +18,7 @@ import type { DeviceTerminal } from './terminal/useTerminals';
 import { TicketCard } from './TicketCard';
 
 export type DeviceViewHandle = {
+  hasUnappliedChanges: boolean;
   /** Returns to the topology, after a confirmation if the form has unapplied changes. */
   requestClose: () => void;
 };
@@ -48,11 +49,15 @@ export function DeviceView({
   const { device } = terminal;
   const form = useDeviceForm(device, onApply);
   const [pendingLocation, setPendingLocation] = useState<DeviceLocation | null>(null);
-  const requestNavigation = form.changeCount > 0 ? setPendingLocation : onNavigate;
+  const hasUnappliedChanges = form.changeCount > 0;
+  const requestNavigation = hasUnappliedChanges ? setPendingLocation : onNavigate;
   useImperativeHandle(
     ref,
-    () => ({ requestClose: () => requestNavigation({ deviceId: device.id, tab: null }) }),
-    [requestNavigation, device.id],
+    () => ({
+      hasUnappliedChanges,
+      requestClose: () => requestNavigation({ deviceId: device.id, tab: null }),
+    }),
+    [hasUnappliedChanges, requestNavigation, device.id],
   );
 
   async function applyAndNavigate(location: DeviceLocation) {

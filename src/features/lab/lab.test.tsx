@@ -181,6 +181,44 @@ test('a new ticket abandons the unfinished one after a confirmation', async () =
   expect(screen.getByText('Lab · Level 3')).toBeOnTheScreen();
 });
 
+describe('an unapplied edit in an exam', () => {
+  const ticket = generateTicketOfKind('wrongGateway', createSeededRandom(1));
+
+  beforeEach(async () => {
+    const exam = { ...buildActiveExam([]), items: [createLabItem(ticket), createLabItem(ticket)] };
+    await renderApp({ records: { sessions: [exam] } });
+    await pressButton('Resume');
+    await openDevice(getElement(ticket.faults, 0).deviceId, 'Configure');
+    await fillFields({ Gateway: '10.9' });
+  });
+
+  test('is shown with no control that leaves the item', () => {
+    const name = /^(Pause|Prev.*|Next|Question navigator)$/;
+    expect(screen.queryAllByRole('button', { name })).toEqual([]);
+  });
+
+  test('makes the system back action ask to apply it', async () => {
+    await pressSystemBack();
+    expect(screen.getByText('Apply 1 change?')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Finish later', () => pressButton('Finish later')],
+    ['the system back action', pressSystemBack],
+  ])('is kept when %s is canceled after auto-pause', async (_, requestLeave) => {
+    await setAppState('background');
+    await requestLeave();
+    for (const name of ['Cancel', 'Resume']) await pressButton(name);
+    expect(screen.getByLabelText('Gateway')).toHaveDisplayValue('10.9');
+  });
+
+  test('allows leaving the paused exam after a confirmation', async () => {
+    await setAppState('background');
+    for (const name of ['Finish later', 'Leave anyway']) await pressButton(name);
+    expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+  });
+});
+
 describe('in an exam', () => {
   const ticket = generateTicketOfKind('poeBudgetExceeded', createSeededRandom(1));
   const fault = getElement(ticket.faults, 0);

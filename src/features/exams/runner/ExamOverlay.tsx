@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import type { ExamActor } from '../../../domain/exam/examMachine';
 import { isItemAnswered } from '../../../domain/exam/examSession';
 import { useActions } from '../../../state/hooks';
+import { DestructivePanel } from '../../../ui/DestructiveDialog';
 import { DialogPanel } from '../../../ui/Dialog';
 import { Overlay } from '../../../ui/Overlay';
 import { ItemCounts } from './ItemCounts';
@@ -16,6 +17,7 @@ const PANEL_TITLES = {
   navigator: 'Questions',
   submit: 'Submit the exam?',
   leave: 'Leave the exam?',
+  leaveUnapplied: 'Leave without applying?',
   discard: 'Discard the exam?',
   reset: 'Reset this PBQ?',
 };
@@ -36,11 +38,7 @@ export function ExamOverlay({ actor, panel, onChangePanel, onPauseAndLeave, onIt
   const closePanel = () => onChangePanel(null);
   const title = PANEL_TITLES[panel];
   const cancelButton = { label: 'Cancel', variant: 'plain', onPress: closePanel } as const;
-  const discardButton = {
-    label: 'Discard exam',
-    variant: 'danger',
-    onPress: () => discardExam(actor.getSnapshot().context.session),
-  } as const;
+  const discardAttempt = () => discardExam(actor.getSnapshot().context.session);
 
   function resetItem() {
     actor.send({ type: 'EDIT', itemIndex: currentIndex, edit: { type: 'reset' } });
@@ -76,27 +74,39 @@ export function ExamOverlay({ actor, panel, onChangePanel, onPauseAndLeave, onIt
         message="Pause to keep your answers and stop the clock, or discard this attempt."
         buttons={[
           { label: 'Pause and leave', onPress: onPauseAndLeave },
-          discardButton,
+          { label: 'Discard exam', variant: 'danger', onPress: discardAttempt },
           cancelButton,
         ]}
       />
     ),
+    leaveUnapplied: (
+      <DestructivePanel
+        icon={DoorOpen}
+        title={title}
+        message="A device in the lab has changes that you haven't applied. To keep them, resume the exam and apply them first."
+        confirmLabel="Leave anyway"
+        onConfirm={onPauseAndLeave}
+        onCancel={closePanel}
+      />
+    ),
     reset: (
-      <DialogPanel
+      <DestructivePanel
         icon={RotateCcw}
-        tone="danger"
         title={title}
         message="Your work on it will be cleared. The clock keeps running."
-        buttons={[{ label: 'Reset PBQ', variant: 'danger', onPress: resetItem }, cancelButton]}
+        confirmLabel="Reset PBQ"
+        onConfirm={resetItem}
+        onCancel={closePanel}
       />
     ),
     discard: (
-      <DialogPanel
+      <DestructivePanel
         icon={Trash}
-        tone="danger"
         title={title}
         message="It won't be scored, and its answers won't count in your statistics."
-        buttons={[discardButton, cancelButton]}
+        confirmLabel="Discard exam"
+        onConfirm={discardAttempt}
+        onCancel={closePanel}
       />
     ),
   };

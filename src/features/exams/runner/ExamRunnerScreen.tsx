@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useSelector } from '@xstate/react';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { DeviceViewHandle } from '../../../components/lab/DeviceView';
 import type { ExamActor } from '../../../domain/exam/examMachine';
 import { useAppNavigation } from '../../../routes';
@@ -30,7 +30,7 @@ function ExamRunner({ actor }: { actor: ExamActor }) {
     actor,
     ({ context: { session } }) => session.items[session.currentIndex]?.kind === 'lab',
   );
-  const deviceViewRef = useRef<DeviceViewHandle>(null);
+  const [deviceView, setDeviceView] = useState<DeviceViewHandle | null>(null);
   const [isLeaving, setIsLeaving] = useState(false);
   const [panel, setPanel] = useState<ExamPanel | null>(null);
   const [resetCount, setResetCount] = useState(0);
@@ -44,8 +44,11 @@ function ExamRunner({ actor }: { actor: ExamActor }) {
     setPanel(null);
   }
 
-  usePreventRemove(status === 'active', () => {
-    if (deviceViewRef.current) deviceViewRef.current.requestClose();
+  // Auto-pause can interrupt a device's form. A paused exam accepts no edit, so Apply is not offered.
+  const hasPausedDraft = status === 'paused' && deviceView?.hasUnappliedChanges === true;
+  usePreventRemove(status === 'active' || (hasPausedDraft && !isLeaving), () => {
+    if (hasPausedDraft) setPanel('leaveUnapplied');
+    else if (deviceView) deviceView.requestClose();
     else setPanel('leave');
   });
   useEffect(() => {
@@ -57,6 +60,7 @@ function ExamRunner({ actor }: { actor: ExamActor }) {
   }, [status, isLeaving, navigation, sessionId]);
 
   function pauseAndLeave() {
+    setPanel(null);
     setIsLeaving(true);
     pauseExam();
   }
@@ -70,7 +74,7 @@ function ExamRunner({ actor }: { actor: ExamActor }) {
           <ActiveExam
             key={resetCount}
             actor={actor}
-            deviceViewRef={deviceViewRef}
+            deviceViewRef={setDeviceView}
             onOpenPanel={setPanel}
           />
         </Hideable>
