@@ -89,7 +89,7 @@ test('acronyms: a streak spans both directions', async ({ app }) => {
   await app.tapButton(
     definitions
       .filter(({ term }) => term === shownTerm)
-      .flatMap(({ meaning, expansion }) => [meaning, expansion])
+      .map(({ meaning }) => meaning)
       .find((text) => labels.includes(text)) ?? '',
   );
 

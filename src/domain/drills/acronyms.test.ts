@@ -1,10 +1,11 @@
 import { assertForAllSeeds, expectUniqueKey } from '../../../testing/drillProblems';
 import { examAcronymEntries } from '../../catalog/examAcronyms';
 import { glossaryEntries } from '../../catalog/glossary';
+import { countWhere, createRange, sortBy } from '../collections/arrays';
 import type { GlossaryEntry } from '../content/glossary';
+import { createSeededRandom } from '../random/random';
 import { generateAcronymProblem, listUnrelatedEntries } from './acronyms';
 import { DISTRACTOR_COUNT } from './choiceProblem';
-import { drawExpansionDistractors } from './expansions';
 
 function getEntry(term: string): GlossaryEntry {
   const entry = glossaryEntries.find((other) => other.term === term);
@@ -13,37 +14,45 @@ function getEntry(term: string): GlossaryEntry {
 }
 
 function hasMeaning(term: string, text: string): boolean {
-  return getEntry(term).senses.some(({ meaning }) => meaning === text.replaceAll('___', term));
+  return getEntry(term).senses.some(({ meaning }) => meaning.startsWith(text.slice(0, -1)));
 }
 
-test('exactly one option is a meaning or an expansion of the term, in any of its senses', () => {
+function countMatchingInitials(term: string, text: string): number {
+  const words = text.toUpperCase().split(/\W+/);
+  return [...term.toUpperCase()].filter((letter, index) => words[index]?.startsWith(letter)).length;
+}
+
+test('exactly one option is a meaning of the term, in any of its senses', () => {
   assertForAllSeeds((random) => {
-    const problem = generateAcronymProblem(
-      examAcronymEntries,
-      glossaryEntries,
-      'termToMeaning',
-      [],
-      random,
-    );
-    expectUniqueKey(problem, (text) =>
-      getEntry(problem.subject.text).senses.some(
-        ({ meaning, expansion }) => text === meaning || text === expansion,
-      ),
-    );
+    const problem = generateAcronymProblem(examAcronymEntries, 'termToMeaning', [], random);
+    expectUniqueKey(problem, (text) => hasMeaning(problem.subject.text, text));
   });
 });
 
 test('exactly one option is a term that has the meaning', () => {
   assertForAllSeeds((random) => {
-    const problem = generateAcronymProblem(
+    const problem = generateAcronymProblem(examAcronymEntries, 'meaningToTerm', [], random);
+    expectUniqueKey(problem, (term) => hasMeaning(term, problem.subject.text));
+  });
+});
+
+test('selecting the option whose initials best match the term is correct in under a third of problems', () => {
+  const problemCount = 600;
+  const random = createSeededRandom(1);
+  const correctCount = countWhere(createRange(problemCount), () => {
+    const { subject, options } = generateAcronymProblem(
       examAcronymEntries,
-      glossaryEntries,
-      'meaningToTerm',
+      'termToMeaning',
       [],
       random,
     );
-    expectUniqueKey(problem, (term) => hasMeaning(term, problem.subject.text));
+    return sortBy(options, ({ text }) => -countMatchingInitials(subject.text, text))[0].isCorrect;
   });
+  expect(correctCount / problemCount).toBeLessThan(1 / 3);
+});
+
+test('itemKey is the term, which stored attempts refer to', () => {
+  expect(generateAcronymProblem([getEntry('BGP')], 'mixed', [], () => 0).itemKey).toBe('BGP');
 });
 
 test.each([
@@ -71,11 +80,17 @@ test.each([
   expect(listUnrelatedEntries(getEntry(first), [getEntry(second)])).toEqual([]);
 });
 
-test('a meaning does not contain its own term', () => {
-  const entry = { term: 'MDIX', senses: [{ expansion: 'Crossover', meaning: 'See auto-MDIX.' }] };
-  expect(generateAcronymProblem([entry], [entry], 'meaningToTerm', [], () => 0).subject.text).toBe(
-    'See auto-___.',
+test('a meaning omits the clause that contains its own term', () => {
+  const senses = [{ expansion: 'Crossover', meaning: 'Swapped pairs; see auto-MDIX.' }];
+  const problem = generateAcronymProblem([{ term: 'MDIX', senses }], 'meaningToTerm', [], () => 0);
+  expect(problem.subject.text).toBe('Swapped pairs.');
+});
+
+test('no exam acronym occurs in the first clause of its own meaning', () => {
+  const entries = examAcronymEntries.filter(({ term, senses }) =>
+    senses.some(({ meaning }) => meaning.split('; ')[0].split(/\W+/).includes(term)),
   );
+  expect(entries).toEqual([]);
 });
 
 test('every exam acronym has enough distractors', () => {
@@ -83,27 +98,4 @@ test('every exam acronym has enough distractors', () => {
     (entry) => listUnrelatedEntries(entry, examAcronymEntries).length,
   );
   expect(Math.min(...counts)).toBeGreaterThanOrEqual(DISTRACTOR_COUNT);
-});
-
-test('no option is a masked meaning', () => {
-  assertForAllSeeds((random) => {
-    const { options } = generateAcronymProblem(
-      examAcronymEntries,
-      glossaryEntries,
-      'termToMeaning',
-      [],
-      random,
-    );
-    expect(options.filter(({ text }) => text.includes('___'))).toEqual([]);
-  });
-});
-
-test('the distractors of an expansion have the most similar initials', () => {
-  const glossary = ['BGP', 'AP', 'AH', 'HR', 'AS', 'ACL', 'AC'].map(getEntry);
-  const distractors = drawExpansionDistractors(getEntry('AH'), glossary, () => 0);
-  expect(distractors.map(({ text }) => text).sort()).toEqual([
-    'Access point',
-    'Alternating current',
-    'Autonomous system',
-  ]);
 });

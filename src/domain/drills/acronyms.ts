@@ -9,9 +9,7 @@ import {
   type OptionContent,
 } from './choiceProblem';
 import { drawItem } from './drawItem';
-import { drawExpansionDistractors } from './expansions';
 
-const MASK = '___';
 const STEM_LENGTH = 4;
 /** An acronym, or a word that is long enough to have a stem. */
 const KEYWORD_PATTERN = /[A-Za-z]{4,}|[A-Z]{2,}/g;
@@ -41,18 +39,15 @@ export function listUnrelatedEntries(
   return entries.filter((other) => !listStems(other).some((stem) => stems.has(stem)));
 }
 
-/** Masks `term` inside its own meaning, where it would reveal the key. */
-function drawDefinition({ term, senses }: GlossaryEntry, random: Random): Definition {
-  const { expansion, meaning } = drawElement(senses, random);
-  return {
-    term,
-    expansion,
-    meaning: meaning.replace(/\w+/g, (word) => (word === term ? MASK : word)),
-  };
+/** Omits each semicolon-separated clause of `meaning` that contains `term` and so reveals the key. */
+function omitTermClauses(meaning: string, term: string): string {
+  const clauses = meaning.replace(/\.$/, '').split('; ');
+  return `${clauses.filter((clause) => !clause.split(/\W+/).includes(term)).join('; ')}.`;
 }
 
-function isMasked({ meaning }: Definition): boolean {
-  return meaning.includes(MASK);
+function drawDefinition({ term, senses }: GlossaryEntry, random: Random): Definition {
+  const { expansion, meaning } = drawElement(senses, random);
+  return { term, expansion, meaning: omitTermClauses(meaning, term) };
 }
 
 function createMeaningOption({ term, expansion, meaning }: Definition): OptionContent {
@@ -65,20 +60,7 @@ function createTermOption({ term, expansion }: Definition): OptionContent {
 
 type Quiz = Pick<ChoiceProblem, 'prompt' | 'subject' | 'options'>;
 
-function createExpansionQuiz(key: Definition, distractors: OptionContent[], random: Random): Quiz {
-  const rationale = key.meaning.replaceAll(MASK, key.term);
-  return {
-    prompt: 'What does it stand for?',
-    subject: { kind: 'name', text: key.term },
-    options: createOptions({ text: key.expansion, rationale }, distractors, random),
-  };
-}
-
-function createMeaningQuiz(key: Definition, candidates: Definition[], random: Random): Quiz {
-  const distractors = drawDistractors(
-    candidates.filter((other) => !isMasked(other)),
-    random,
-  );
+function createMeaningQuiz(key: Definition, distractors: Definition[], random: Random): Quiz {
   return {
     prompt: 'What does it mean?',
     subject: { kind: 'name', text: key.term },
@@ -86,8 +68,7 @@ function createMeaningQuiz(key: Definition, candidates: Definition[], random: Ra
   };
 }
 
-function createTermQuiz(key: Definition, candidates: Definition[], random: Random): Quiz {
-  const distractors = drawDistractors(candidates, random);
+function createTermQuiz(key: Definition, distractors: Definition[], random: Random): Quiz {
   return {
     prompt: 'Which acronym is this?',
     subject: { kind: 'sentence', text: key.meaning },
@@ -95,13 +76,9 @@ function createTermQuiz(key: Definition, candidates: Definition[], random: Rando
   };
 }
 
-/**
- * Draws a term from `entries`. A shown term asks equally often for its meaning and its expansion,
- * whose distractors come from `glossary`. A masked meaning is never an option, as it stands out.
- */
+/** The expansion is shown only after the answer, because its initials would identify the term. */
 export function generateAcronymProblem(
   entries: readonly GlossaryEntry[],
-  glossary: readonly GlossaryEntry[],
   direction: Settings['acronymDirection'],
   attempts: readonly DrillResult[],
   random: Random,
@@ -109,19 +86,11 @@ export function generateAcronymProblem(
   const entry = drawItem(entries, ({ term }) => term, attempts, random);
   const key = drawDefinition(entry, random);
   const isTermShown = direction === 'mixed' ? random() < 0.5 : direction === 'termToMeaning';
-
-  function drawQuiz(): Quiz {
-    if (isTermShown && (isMasked(key) || random() < 0.5)) {
-      return createExpansionQuiz(key, drawExpansionDistractors(entry, glossary, random), random);
-    }
-    const candidates = listUnrelatedEntries(entry, entries).map((other) =>
-      drawDefinition(other, random),
-    );
-    return (isTermShown ? createMeaningQuiz : createTermQuiz)(key, candidates, random);
-  }
-
+  const distractors = drawDistractors(listUnrelatedEntries(entry, entries), random).map((other) =>
+    drawDefinition(other, random),
+  );
   return {
-    ...drawQuiz(),
+    ...(isTermShown ? createMeaningQuiz : createTermQuiz)(key, distractors, random),
     itemKey: key.term,
     solution: { kind: 'fact', text: `${key.term} is ${key.expansion}` },
   };

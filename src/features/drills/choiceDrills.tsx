@@ -1,5 +1,4 @@
 import { examAcronymEntries } from '../../catalog/examAcronyms';
-import { glossaryEntries } from '../../catalog/glossary';
 import { generateAcronymProblem } from '../../domain/drills/acronyms';
 import { generateIpv6ShorteningProblem } from '../../domain/drills/ipv6Shortening';
 import { generateIpv6TypeProblem } from '../../domain/drills/ipv6Types';
@@ -39,13 +38,7 @@ export function Ipv6Drill() {
 export function AcronymDrill() {
   const direction = useStoreState(({ settings }) => settings.acronymDirection);
   const { drill, problem } = useDrill('acronym', ({ settings, attempts, random }) =>
-    generateAcronymProblem(
-      examAcronymEntries,
-      glossaryEntries,
-      settings.acronymDirection,
-      attempts,
-      random,
-    ),
+    generateAcronymProblem(examAcronymEntries, settings.acronymDirection, attempts, random),
   );
   return (
     <ChoiceRound
