@@ -1,4 +1,4 @@
-const { View } = require('react-native');
+const { ScrollView, View } = require('react-native');
 const { TEST_NOW_MS } = require('./builders/sessions');
 
 jest.mock(
@@ -11,6 +11,9 @@ jest.mock('react-native-keyboard-controller', () =>
 
 // LegendList ignores presses until it has measured its rows, and the preset's measure does nothing.
 View.prototype.measure = (onMeasured) => onMeasured(0, 0, 390, 60, 0, 0);
+
+// Reanimated's useScrollOffset needs a view tag, and the preset's scroll view has none.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 // React captures a stack trace for every element, and Jest raises V8's limit from 10 to 100.
 Error.stackTraceLimit = 10;

@@ -40,7 +40,7 @@ type Props = {
 
 /** Reports the gesture and stays where it is. `DragPreview` draws what follows the finger. */
 export function DraggableChoice({ choice, activation, controller, isDragged, children }: Props) {
-  const { pointer, startDrag, endDrag } = controller;
+  const { pointer, scrollOffset, startDrag, endDrag } = controller;
   const { touchAction, createPan } = ACTIVATIONS[activation];
   const pan = createPan()
     .onStart(({ absoluteX, absoluteY }) => {
@@ -54,7 +54,8 @@ export function DraggableChoice({ choice, activation, controller, isDragged, chi
     })
     .onEnd(({ absoluteX, absoluteY }, isCompleted) => {
       'worklet';
-      scheduleOnRN(endDrag, choice, isCompleted ? { x: absoluteX, y: absoluteY } : null);
+      const point = isCompleted ? { x: absoluteX, y: absoluteY } : null;
+      scheduleOnRN(endDrag, choice, point, scrollOffset.get());
     });
   return (
     <GestureDetector gesture={pan} touchAction={touchAction}>

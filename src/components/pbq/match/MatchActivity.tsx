@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { assignChoice, findAssignedChoice, unassignChoice } from '../../../domain/pbq/matching';
 import type { MatchChoice, MatchTask } from '../../../domain/pbq/task';
 import { createSeededRandom, shuffleElements } from '../../../domain/random/random';
@@ -9,6 +9,7 @@ import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import type { ActivityProps } from '../activityProps';
 import { TaskScenario } from '../TaskScenario';
+import { useAutoScroll } from '../useAutoScroll';
 import { ChoiceTray } from './ChoiceTray';
 import { DragPreview } from './DragPreview';
 import { MatchSlot } from './MatchSlot';
@@ -55,14 +56,17 @@ export function MatchActivity({
     else if (assignedChoiceIds.includes(choice.id)) onChange(unassignChoice(value, choice.id));
   }
 
-  const { controller, draggedChoice, hoveredSlotId, scrollRef, registerSlot } =
-    useChoiceDrag(dropChoice);
+  const { scroller, attachScrollView, dropAreaRef } = useAutoScroll();
+  const { controller, draggedChoice, hoveredSlotId, registerSlot } = useChoiceDrag(
+    scroller,
+    dropChoice,
+  );
   const activeSlotId = draggedChoice ? hoveredSlotId : selection.slotId;
   return (
     <Stack gap={0} isFlexible>
       <Screen
         header={header}
-        scrollRef={scrollRef}
+        scrollRef={attachScrollView}
         footer={
           <>
             <ChoiceTray
@@ -78,20 +82,22 @@ export function MatchActivity({
       >
         {intro}
         <TaskScenario task={task} />
-        <Stack gap={8}>
-          {task.slots.map(({ id, text }) => (
-            <MatchSlot
-              key={id}
-              ref={(view) => registerSlot(id, view)}
-              text={text}
-              choice={findAssignedChoice(task, value, id)}
-              isActive={id === activeSlotId}
-              draggedChoiceId={draggedChoice?.id}
-              controller={controller}
-              onPress={() => selectSlot(id)}
-            />
-          ))}
-        </Stack>
+        <View ref={dropAreaRef} collapsable={false}>
+          <Stack gap={8}>
+            {task.slots.map(({ id, text }) => (
+              <MatchSlot
+                key={id}
+                ref={(view) => registerSlot(id, view)}
+                text={text}
+                choice={findAssignedChoice(task, value, id)}
+                isActive={id === activeSlotId}
+                draggedChoiceId={draggedChoice?.id}
+                controller={controller}
+                onPress={() => selectSlot(id)}
+              />
+            ))}
+          </Stack>
+        </View>
         <Text variant="caption" color="textSecondary" align="center">
           Drag a choice to its box, or tap one and then the other.
         </Text>

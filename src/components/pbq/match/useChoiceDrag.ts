@@ -1,63 +1,63 @@
 import { useRef, useState } from 'react';
-import type { ScrollView, View } from 'react-native';
+import type { View } from 'react-native';
 import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { MatchChoice } from '../../../domain/pbq/task';
 import type { Point } from '../../../domain/topology/geometry';
 import { useHaptics } from '../../../ui/UiProvider';
-import { measureView, measureViewport, type Bounds } from '../measureView';
+import { containsPoint } from '../autoScrollGeometry';
+import { measureView, type Bounds } from '../measureView';
+import type { AutoScroller } from '../useAutoScroll';
 
-type DropTarget = Bounds & { slotId: string };
+type DropTargets = {
+  viewport: Bounds;
+  slots: { slotId: string; bounds: Bounds | null }[];
+  /** The scroll offset at which `slots` were measured. */
+  scrollOffset: number;
+};
 
 export type DragController = {
   /** Written on the UI thread. */
   pointer: SharedValue<Point>;
+  scrollOffset: SharedValue<number>;
   startDrag: (choice: MatchChoice) => void;
   /** `point` is null when the system cancelled the gesture. */
-  endDrag: (choice: MatchChoice, point: Point | null) => void;
+  endDrag: (choice: MatchChoice, point: Point | null, scrollOffset: number) => void;
 };
 
-function findSlotId(targets: readonly DropTarget[], { x, y }: Point): string | null {
+/** A slot that is scrolled under the header or footer takes no drop. */
+function findSlotId(
+  targets: DropTargets | null,
+  point: Point,
+  scrollOffset: number,
+): string | null {
   'worklet';
-  const target = targets.find(
-    ({ left, top, right, bottom }) => x >= left && x <= right && y >= top && y <= bottom,
-  );
-  return target ? target.slotId : null;
+  if (!targets || !containsPoint(targets.viewport, point)) return null;
+  const measuredPoint = { x: point.x, y: point.y + scrollOffset - targets.scrollOffset };
+  const slot = targets.slots.find(({ bounds }) => bounds && containsPoint(bounds, measuredPoint));
+  return slot ? slot.slotId : null;
 }
 
-/** Clips each slot to the viewport, so that one scrolled under the footer takes no drop. */
-async function measureTargets(
-  slotViews: ReadonlyMap<string, View | null>,
-  scrollView: ScrollView | null,
-): Promise<DropTarget[]> {
-  const viewport = await measureViewport(scrollView);
-  const targets = [...slotViews].map(async ([slotId, view]) => {
-    const bounds = await measureView(view);
-    if (!bounds || !viewport) return [];
-    return [
-      {
-        ...bounds,
-        slotId,
-        top: Math.max(bounds.top, viewport.top),
-        bottom: Math.min(bounds.bottom, viewport.bottom),
-      },
-    ];
-  });
-  return (await Promise.all(targets)).flat();
+function measureSlots(slotViews: ReadonlyMap<string, View | null>) {
+  return Promise.all(
+    [...slotViews].map(async ([slotId, view]) => ({ slotId, bounds: await measureView(view) })),
+  );
 }
 
 /** `onDrop` gets a null `slotId` for a choice released outside every slot. */
-export function useChoiceDrag(onDrop: (choice: MatchChoice, slotId: string | null) => void) {
+export function useChoiceDrag(
+  { pointer, scrollOffset, startAutoScroll, stopAutoScroll }: AutoScroller,
+  onDrop: (choice: MatchChoice, slotId: string | null) => void,
+) {
   const playHaptic = useHaptics();
-  const scrollRef = useRef<ScrollView>(null);
   const slotViewsRef = useRef(new Map<string, View | null>());
-  const pointer = useSharedValue<Point>({ x: 0, y: 0 });
-  const targets = useSharedValue<DropTarget[]>([]);
+  const measurementRef = useRef<Promise<DropTargets | null>>(null);
+  const targets = useSharedValue<DropTargets | null>(null);
   const [draggedChoice, setDraggedChoice] = useState<MatchChoice | null>(null);
   const [hoveredSlotId, setHoveredSlotId] = useState<string | null>(null);
 
   useAnimatedReaction(
-    () => findSlotId(targets.get(), pointer.get()),
+    () => findSlotId(targets.get(), pointer.get(), scrollOffset.get()),
     (slotId, previousSlotId) => {
       if (slotId !== previousSlotId) scheduleOnRN(setHoveredSlotId, slotId);
     },
@@ -66,20 +66,28 @@ export function useChoiceDrag(onDrop: (choice: MatchChoice, slotId: string | nul
   async function startDrag(choice: MatchChoice) {
     playHaptic('selection');
     setDraggedChoice(choice);
-    targets.set(await measureTargets(slotViewsRef.current, scrollRef.current));
+    measurementRef.current = Promise.all([
+      startAutoScroll(),
+      measureSlots(slotViewsRef.current),
+    ]).then(
+      ([viewport, slots]) => viewport && { viewport, slots, scrollOffset: scrollOffset.get() },
+    );
+    targets.set(await measurementRef.current);
   }
 
-  async function endDrag(choice: MatchChoice, point: Point | null) {
-    // A quick drag can end before the first measurement reaches `targets`.
-    const currentTargets = await measureTargets(slotViewsRef.current, scrollRef.current);
+  async function endDrag(choice: MatchChoice, point: Point | null, endScrollOffset: number) {
+    stopAutoScroll();
+    // A quick drag can end before the measurement reaches `targets`.
+    const measuredTargets = await measurementRef.current;
+    targets.set(null);
     setDraggedChoice(null);
-    if (point) onDrop(choice, findSlotId(currentTargets, point));
+    if (point) onDrop(choice, findSlotId(measuredTargets, point, endScrollOffset));
   }
 
   function registerSlot(slotId: string, view: View | null) {
     slotViewsRef.current.set(slotId, view);
   }
 
-  const controller: DragController = { pointer, startDrag, endDrag };
-  return { controller, draggedChoice, hoveredSlotId, scrollRef, registerSlot };
+  const controller: DragController = { pointer, scrollOffset, startDrag, endDrag };
+  return { controller, draggedChoice, hoveredSlotId, registerSlot };
 }

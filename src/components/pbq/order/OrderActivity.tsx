@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { arrangeSteps, moveStep, swapSteps } from '../../../domain/pbq/ordering';
 import type { OrderStep, OrderTask } from '../../../domain/pbq/task';
@@ -8,16 +8,18 @@ import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import type { ActivityProps } from '../activityProps';
 import { TaskScenario } from '../TaskScenario';
+import { useAutoScroll, type AutoScroller } from '../useAutoScroll';
 import { ROW_GAP } from './dragGeometry';
 import { StepRow, type StepDrag } from './StepRow';
 
 type ListProps = {
   steps: readonly OrderStep[];
+  scroller: AutoScroller;
   onSwap: (firstIndex: number, secondIndex: number) => void;
   onDrop: (fromIndex: number, toIndex: number) => void;
 };
 
-function StepList({ steps, onSwap, onDrop }: ListProps) {
+function StepList({ steps, scroller, onSwap, onDrop }: ListProps) {
   const drag = useSharedValue<StepDrag>(null);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [heightsById, setHeightsById] = useState<Record<string, number>>({});
@@ -39,6 +41,7 @@ function StepList({ steps, onSwap, onDrop }: ListProps) {
           index={index}
           rowHeights={rowHeights}
           drag={drag}
+          scroller={scroller}
           isSelected={index === selectedIndex}
           onPress={() => selectStep(index)}
           onDrop={(toIndex) => onDrop(index, toIndex)}
@@ -59,6 +62,7 @@ export function OrderActivity({
   actions,
 }: ActivityProps<OrderTask>) {
   const steps = arrangeSteps(task, value, seed);
+  const { scroller, attachScrollView, dropAreaRef } = useAutoScroll();
   // A drop remounts the list, so the new order and the cleared offsets appear in the same frame.
   const [dropCount, setDropCount] = useState(0);
 
@@ -68,15 +72,18 @@ export function OrderActivity({
   }
 
   return (
-    <Screen header={header} footer={actions}>
+    <Screen header={header} footer={actions} scrollRef={attachScrollView}>
       {intro}
       <TaskScenario task={task} />
-      <StepList
-        key={dropCount}
-        steps={steps}
-        onSwap={(firstIndex, secondIndex) => onChange(swapSteps(steps, firstIndex, secondIndex))}
-        onDrop={dropStep}
-      />
+      <View ref={dropAreaRef} collapsable={false}>
+        <StepList
+          key={dropCount}
+          steps={steps}
+          scroller={scroller}
+          onSwap={(firstIndex, secondIndex) => onChange(swapSteps(steps, firstIndex, secondIndex))}
+          onDrop={dropStep}
+        />
+      </View>
       <Text variant="caption" color="textSecondary" align="center">
         Drag a step, or tap two to swap them.
       </Text>

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
+  useSharedValue,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
@@ -18,20 +19,29 @@ import { DURATIONS_MS, SIZES } from '../../../ui/theme/themes';
 import { Touchable } from '../../../ui/Touchable';
 import { useHaptics } from '../../../ui/UiProvider';
 import { DRAG_HOLD_DURATION_MS, DRAG_OFFSETS } from '../dragActivation';
+import type { AutoScroller } from '../useAutoScroll';
 import { getDropIndex, getRowShift } from './dragGeometry';
 
-export type StepDrag = { fromIndex: number; offset: number } | null;
+/** `startY` is `absoluteY` at touch-down, plus the scroll offset at the start of the drag. */
+export type StepDrag = { fromIndex: number; startY: number } | null;
 
 type Props = {
   text: string;
   index: number;
   rowHeights: readonly number[];
   drag: SharedValue<StepDrag>;
+  scroller: AutoScroller;
   isSelected: boolean;
   onPress: () => void;
   onDrop: (toIndex: number) => void;
   onMeasure: (height: number) => void;
 };
+
+/** The dragged row's distance from its origin, by pointer movement and by scrolling. */
+function getDragOffset(drag: StepDrag, pointerY: number, scrollOffset: number): number {
+  'worklet';
+  return drag ? pointerY + scrollOffset - drag.startY : 0;
+}
 
 /** The handle drags at once. The rest of the row drags after a long press, so that it can scroll. */
 export function StepRow({
@@ -39,6 +49,7 @@ export function StepRow({
   index,
   rowHeights,
   drag,
+  scroller: { pointer, scrollOffset, startAutoScroll, stopAutoScroll },
   isSelected,
   onPress,
   onDrop,
@@ -46,44 +57,58 @@ export function StepRow({
 }: Props) {
   const playHaptic = useHaptics();
   const [isDragged, setIsDragged] = useState(false);
+  const touchDownY = useSharedValue(0);
 
   function startDrag() {
     playHaptic('selection');
     setIsDragged(true);
+    void startAutoScroll();
+  }
+
+  function endDrag(toIndex: number) {
+    stopAutoScroll();
+    onDrop(toIndex);
   }
 
   const addDragHandlers = (pan: PanGesture) =>
     pan
-      .onStart(() => {
+      .onBegin(({ absoluteY }) => {
         'worklet';
+        touchDownY.set(absoluteY);
+      })
+      .onStart(({ absoluteX, absoluteY }) => {
+        'worklet';
+        pointer.set({ x: absoluteX, y: absoluteY });
+        drag.set({ fromIndex: index, startY: touchDownY.get() + scrollOffset.get() });
         scheduleOnRN(startDrag);
       })
-      .onUpdate(({ translationY }) => {
+      .onUpdate(({ absoluteX, absoluteY }) => {
         'worklet';
-        drag.set({ fromIndex: index, offset: translationY });
+        pointer.set({ x: absoluteX, y: absoluteY });
       })
-      .onEnd(({ translationY }, isCompleted) => {
+      .onEnd(({ absoluteY }, isCompleted) => {
         'worklet';
-        scheduleOnRN(onDrop, isCompleted ? getDropIndex(rowHeights, index, translationY) : index);
+        const offset = getDragOffset(drag.get(), absoluteY, scrollOffset.get());
+        scheduleOnRN(endDrag, isCompleted ? getDropIndex(rowHeights, index, offset) : index);
       });
 
+  const dragOffset = useDerivedValue(() =>
+    getDragOffset(drag.get(), pointer.get().y, scrollOffset.get()),
+  );
   const shift = useDerivedValue(() => {
-    const currentDrag = drag.get();
-    if (!currentDrag) return 0;
-    const { fromIndex, offset } = currentDrag;
-    return getRowShift(rowHeights, index, fromIndex, getDropIndex(rowHeights, fromIndex, offset));
+    const fromIndex = drag.get()?.fromIndex;
+    if (fromIndex === undefined) return 0;
+    const toIndex = getDropIndex(rowHeights, fromIndex, dragOffset.get());
+    return getRowShift(rowHeights, index, fromIndex, toIndex);
   });
   const animatedShift = useDerivedValue(() =>
     withTiming(shift.get(), { duration: DURATIONS_MS.feedback }),
   );
-  const dragStyle = useAnimatedStyle(() => {
-    const currentDrag = drag.get();
-    return {
-      transform: [
-        { translateY: currentDrag?.fromIndex === index ? currentDrag.offset : animatedShift.get() },
-      ],
-    };
-  });
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: drag.get()?.fromIndex === index ? dragOffset.get() : animatedShift.get() },
+    ],
+  }));
 
   return (
     <GestureDetector
