@@ -27,7 +27,7 @@ function LoadedApp() {
 
   useLayoutEffect(() => {
     services.setSystemAppearance(appearance);
-    applyAppearance(appearance);
+    return applyAppearance(appearance);
   }, [appearance, services]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {

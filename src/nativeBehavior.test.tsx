@@ -1,6 +1,7 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import type { ReactNode, Ref } from 'react';
-import { AccessibilityInfo, Dimensions, Platform, type TextInput } from 'react-native';
+import { AccessibilityInfo, Appearance, Dimensions, Platform, type TextInput } from 'react-native';
+import { UnistylesRuntime } from 'react-native-unistyles';
 import { buildOpenLab } from '../testing/builders/labSessions';
 import { buildActiveExam } from '../testing/builders/sessions';
 import { createTitlePattern } from '../testing/labSteps';
@@ -19,6 +20,7 @@ import { createSeededRandom } from './domain/random/random';
 import { stripMarkup } from './domain/text/format';
 import { Spinner } from './ui/Spinner';
 import { Text } from './ui/Text';
+import { applyAppearance } from './ui/theme/applyAppearance';
 import { themes } from './ui/theme/themes';
 import { UiProvider } from './ui/UiProvider';
 import { useKeypadInput } from './ui/useKeypadInput';
@@ -158,6 +160,16 @@ test('the Appearance setting is applied to system views at launch and on change'
   await pressRole('radio', 'Dark');
 
   expect(setSystemAppearance.mock.calls).toEqual([['system'], ['dark']]);
+});
+
+test('the adaptive theme is selected again when a color scheme override has ended', () => {
+  const addChangeListener = jest.spyOn(Appearance, 'addChangeListener');
+  const removeListener = applyAppearance('system');
+  const setAdaptiveThemes = jest.spyOn(UnistylesRuntime, 'setAdaptiveThemes');
+  addChangeListener.mock.lastCall?.[0]({ colorScheme: 'light' });
+  removeListener();
+
+  expect(setAdaptiveThemes.mock.calls).toEqual([[true]]);
 });
 
 describe('at the largest system font scale', () => {

@@ -28,10 +28,10 @@ test('a failed read also deletes the iOS copy', async () => {
   expect(mockFile.delete).toHaveBeenCalledTimes(isIos ? 1 : 0);
 });
 
-test('the color scheme is overridden and restored on iOS only', () => {
+test('the color scheme is overridden and restored', () => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation(() => {});
   setSystemAppearance('dark');
   setSystemAppearance('system');
 
-  expect(setColorScheme.mock.calls).toEqual(isIos ? [['dark'], ['unspecified']] : []);
+  expect(setColorScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
 });
