@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { buildDrillAttempts } from '../testing/builders/drillAttempts';
 import {
   buildActiveExam,
@@ -12,6 +12,7 @@ import type { Session } from './domain/history/session';
 import { createSeededRandom } from './domain/random/random';
 import { stripMarkup } from './domain/text/format';
 import type { RecordChanges } from './storage/repository';
+import { themes } from './ui/theme/themes';
 
 describe('exam results', () => {
   async function openResults(laterSessions: Session[] = []) {
@@ -71,6 +72,21 @@ describe('exam results', () => {
     await openTab('Home');
     expect(screen.getByRole('button', { name: 'Missed: 0' })).toBeOnTheScreen();
   });
+});
+
+test.each(['Home', 'Stats'])("on %s, a domain's bar is gray below 5 attempts", async (tabName) => {
+  const listQuestions = (id: string) => questions.filter(({ objectiveId }) => objectiveId === id);
+  const answered = [...listQuestions('1.1').slice(0, 4), ...listQuestions('2.1').slice(0, 5)];
+  const session = buildGuidedSession(answered.map((question) => ({ question, isCorrect: true })));
+  await renderApp({ records: { sessions: [session] } });
+  await openTab(tabName);
+  function hasGrayBar(domainName: string) {
+    const row = within(screen.getByLabelText(`Practice ${domainName}, 100%`));
+    return row.UNSAFE_queryAllByProps({ fill: themes.light.colors.controlBorder }).length > 0;
+  }
+
+  expect(hasGrayBar('Networking Concepts')).toBe(true);
+  expect(hasGrayBar('Network Implementation')).toBe(false);
 });
 
 describe('Stats', () => {

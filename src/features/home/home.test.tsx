@@ -29,6 +29,7 @@ const DAY_MS = 86_400_000;
 /** Days of the practice rotation. */
 const LAB_DAY_MS = TEST_NOW_MS + DAY_MS;
 const SUBNET_DAY_MS = TEST_NOW_MS + 2 * DAY_MS;
+const PBQ_DAY_MS = TEST_NOW_MS + 3 * DAY_MS;
 
 function buildRecords(answered: readonly Question[], { isCorrect = true, ageDays = 2 } = {}) {
   const answers = answered.map((question) => ({ question, isCorrect }));
@@ -112,6 +113,32 @@ test('the drill row opens its drill', async () => {
   await pressButton('3 subnetting problems, 4 min');
 
   expect(screen.getByRole('heading', { name: 'Subnetting' })).toBeOnTheScreen();
+});
+
+test('the PBQ row opens the list of PBQ activities', async () => {
+  jest.setSystemTime(PBQ_DAY_MS);
+  await renderApp({ records: buildRecords(questions.slice(0, 1)) });
+  await pressButton('1 PBQ activity, 5 min');
+
+  expect(screen.getByRole('heading', { name: 'PBQ activities' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['a simulation is due', 'Only an exam left', '2027-01-18'],
+  ['no exam is due', 'Done for today', null],
+])('when every row is done and %s, the title reads "%s"', async (_, expected, examDate) => {
+  const sessions = [
+    ...buildRecords(questions.slice(0, 1)).sessions,
+    ...buildRecords(questions.slice(1, 31), { ageDays: 0 }).sessions,
+  ];
+  const drillAttempts = buildDrillAttempts(20, () => TEST_NOW_MS, createSeededRandom(1)).map(
+    (attempt) => ({ ...attempt, kind: 'port' as const }),
+  );
+  await renderApp({
+    records: { sessions, drillAttempts, settings: { ...DEFAULT_SETTINGS, examDate } },
+  });
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 test('a miss joins the plan when the app returns on the next day', async () => {
