@@ -1,18 +1,23 @@
 import { expect, type Locator } from '@playwright/test';
-import { getElement } from '../../src/domain/collections/arrays';
+import { getElement, sortBy } from '../../src/domain/collections/arrays';
 import { listFields, splitOptions } from '../../src/domain/pbq/fields';
 import type { PbqTask } from '../../src/domain/pbq/task';
-import { requirePbqTask } from '../../testing/pbqTasks';
+import { listPbqTasks, requirePbqTask } from '../../testing/pbqTasks';
 import type { AppDriver } from '../support/AppDriver';
 import { test } from '../support/fixtures';
-import { waitForIdleScreen } from '../support/idle';
+import { waitForIdleScreen, waitForPageTimer } from '../support/idle';
 import { tapKeys } from '../support/keypad';
-import { openPbqList, openPbqTask } from '../support/pbq';
+import { getScrollView, openPbqList, openPbqTask } from '../support/pbq';
 
 const LONG_PRESS_MS = 800;
+const EDGE_DISTANCE = 16;
 
 const matchTask = requirePbqTask('match', 'match-sort-faults-by-layer');
 const orderTask = requirePbqTask('order', 'order-follow-request-down');
+const longOrderTask = getElement(
+  sortBy(listPbqTasks('order'), ({ steps }) => -steps.length),
+  0,
+);
 const pairs = matchTask.slots.map(({ text, choiceId }) => ({
   slotText: text,
   choiceText: matchTask.choices.find(({ id }) => id === choiceId)?.text,
@@ -60,11 +65,9 @@ test('matching is solved by drags from the tray and between slots', async ({ app
     await app.dragByTouch(await getDragPoint(choice), await getDragPoint(getSlot(slotIndex)));
     await expect(choice).toBeHidden();
   }
-  await app.dragByTouch(
-    await getDragPoint(getSlot(0)),
-    await getDragPoint(getSlot(1)),
-    LONG_PRESS_MS,
-  );
+  await app.dragByTouch(await getDragPoint(getSlot(0)), await getDragPoint(getSlot(1)), {
+    holdMs: LONG_PRESS_MS,
+  });
   await expect(getSlot(0)).toContainText('Physical');
   await expectFullCredit(app);
 });
@@ -87,6 +90,79 @@ test('ordering is solved by drags', async ({ app }) => {
     await expect(target).toContainText(text);
   }
   await expectFullCredit(app);
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  /** The y coordinate just inside an edge of the scroll view that contains `row`. */
+  async function getEdgeY(row: Locator, edge: 'top' | 'bottom') {
+    const box = await getScrollView(row).boundingBox();
+    if (!box) throw new Error(`the scroll view of ${row} has no bounding box`);
+    return box.y + (edge === 'top' ? EDGE_DISTANCE : box.height - EDGE_DISTANCE);
+  }
+
+  /** Releases the drag once `target`, which starts mostly out of view, has scrolled under it. */
+  async function dragToEdge(
+    app: AppDriver,
+    source: Locator,
+    target: Locator,
+    edge: 'top' | 'bottom',
+  ) {
+    await expect(target).not.toBeInViewport({ ratio: 0.5 });
+    const start = await getDragPoint(source);
+    const end = { ...start, y: await getEdgeY(target, edge) };
+    await app.dragByTouch(start, end, {
+      async beforeRelease() {
+        await expect(target).toBeInViewport({ ratio: 0.9 });
+        await waitForIdleScreen(app.page);
+      },
+    });
+  }
+
+  const getFirstChoice = (app: AppDriver) =>
+    app.getByRole('radiogroup', 'Choices').getByRole('radio').first();
+
+  test('a choice held at an edge scrolls to the outermost slot and fills it', async ({ app }) => {
+    await startTask(app, matchTask);
+    for (const [edge, index] of [
+      ['bottom', pairs.length - 1],
+      ['top', 0],
+    ] as const) {
+      const slot = getRow(app, getElement(pairs, index).slotText);
+      const choiceText = await getFirstChoice(app).innerText();
+      await dragToEdge(app, getFirstChoice(app), slot, edge);
+      await expect(slot).toContainText(choiceText);
+    }
+  });
+
+  test('a choice held over the tray does not scroll', async ({ app }) => {
+    await startTask(app, matchTask);
+    const slot = getRow(app, getElement(pairs, 0).slotText);
+    const start = await getDragPoint(getFirstChoice(app));
+    const expectedBox = await slot.boundingBox();
+    await app.dragByTouch(
+      start,
+      { ...start, y: start.y + 20 },
+      { beforeRelease: () => waitForPageTimer(app.page, LONG_PRESS_MS) },
+    );
+    expect(await slot.boundingBox()).toEqual(expectedBox);
+  });
+
+  test('a step held at an edge scrolls to that end of the list and drops there', async ({
+    app,
+  }) => {
+    await startTask(app, longOrderTask);
+    const stepCount = longOrderTask.steps.length;
+    const firstRow = getRow(app, `1 of ${stepCount}:`);
+    const lastRow = getRow(app, `${stepCount} of ${stepCount}:`);
+    await firstRow.scrollIntoViewIfNeeded();
+    const stepText = (await firstRow.innerText()).replace(/^1\s*/, '');
+    await dragToEdge(app, firstRow, lastRow, 'bottom');
+    await expect(lastRow).toContainText(stepText);
+    await dragToEdge(app, lastRow, firstRow, 'top');
+    await expect(firstRow).toContainText(stepText);
+  });
 });
 
 for (const taskId of [

@@ -61,7 +61,23 @@ export class AppDriver {
     return this.tapRole('tab', name);
   }
 
-  async dragByTouch(start: Point, end: Point, holdMs = 0) {
+  /** The preview maps Escape to the phone's back action. */
+  pressSystemBack() {
+    return this.page.keyboard.press('Escape');
+  }
+
+  /** Emits the `background` and then the `active` app state. */
+  switchAppsAndReturn() {
+    return this.page.evaluate(() => {
+      for (const value of ['hidden', 'visible']) {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }
+    });
+  }
+
+  /** The finger stays at `start` for `holdMs`, and at `end` until `beforeRelease` resolves. */
+  async dragByTouch(start: Point, end: Point, { holdMs = 0, beforeRelease = async () => {} } = {}) {
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
     await waitForPageTimer(this.page, holdMs);
@@ -73,6 +89,7 @@ export class AppDriver {
         touchPoints: [{ x, y }],
       });
     }
+    await beforeRelease();
     // A finger that lifts while moving starts a fling, and Chromium drops the tap that stops one.
     await waitForPageTimer(this.page, FLING_TIMEOUT_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
