@@ -3,10 +3,12 @@ import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../src/App';
 import { createPreviewServices } from './createPreviewServices';
+import { bindSystemBackKey } from './systemBack';
 
 // Detaches inactive tabs, which is the default on a phone.
 enableScreens();
 
+bindSystemBackKey();
 void createPreviewServices(new URLSearchParams(location.search)).then((services) =>
   registerRootComponent(() => <App services={services} />),
 );

@@ -2,7 +2,7 @@ import { createStore, delMany, getMany, keys, set, setMany, type UseStore } from
 import { questions } from '../src/catalog/questions';
 import { getElement } from '../src/domain/collections/arrays';
 import type { KeyValueStorage, Services } from '../src/services/services';
-import { createKey } from '../src/storage/keys';
+import { createKey, SETTINGS_KEY } from '../src/storage/keys';
 import type { RecordChanges } from '../src/storage/repository';
 import { buildHistory, HISTORY_SIZES, type HistorySize } from '../testing/builders/history';
 import { findLongestQuestions } from '../testing/builders/longestQuestions';
@@ -76,6 +76,9 @@ const SCENARIOS: Record<string, Scenario> = {
     },
   },
   'slow-storage': { storageOverrides: { getAllKeys: () => new Promise(() => {}) } },
+  'slow-writes': { storageOverrides: { setItem: () => new Promise(() => {}) } },
+  'share-failure': { serviceOverrides: { shareJsonFile: rejectCall } },
+  'newer-storage': { createEntries: async () => [[SETTINGS_KEY, '{"version":99}']] },
   'write-failure': { storageOverrides: { setItem: rejectCall } },
   'read-failure': {
     createEntries: () => encodeHistory(HISTORY_SIZES.sample),

@@ -13,6 +13,10 @@ test('an exam from start to item review', async ({ app }) => {
     if (index < 4) await app.tapButton('Next');
   }
   await app.captureScreen('exam-runner');
+  await app.pressSystemBack();
+  await app.getByText('Leave the exam?').waitFor();
+  await app.captureScreen('exam-leave-dialog');
+  await app.tapButton('Cancel');
   await app.tapButton('Pause');
   await app.captureScreen('exam-paused');
   await app.tapButton('Discard');
@@ -54,8 +58,15 @@ test('the last seconds of an exam with a shortfall, and its expiry', async ({ ap
   await page.clock.fastForward('00:15');
   await app.getByText('Time expired').waitFor();
   await app.captureScreen('exam-expired');
+  await app.tapButton('Back');
+  await app.openTab('Exams');
+  await app.tapButton('History');
+  await app.tapButton(/^Checkpoint, /);
   await app.tapButton('Discard this result');
   await app.captureScreen('exam-discard-result-dialog');
+  await app.tapButton('Discard result');
+  await app.getByRole('button', 'Choose an exam').waitFor();
+  await app.captureScreen('exam-history-empty');
 });
 
 test('a simulation with PBQs', async ({ app }) => {
@@ -79,4 +90,15 @@ test('a simulation with PBQs', async ({ app }) => {
   await app.tapRole('radio', /^Incorrect/);
   await app.tapButton(/^PBQ 2,/);
   await app.captureScreen('exam-pbq-review');
+});
+
+test('leaving a paused exam whose lab has an unapplied edit', async ({ app }) => {
+  await startPbqSimulation(app);
+  await openDevice(app, 'PC1', 'Configure');
+  await app.tapRole('radio', 'Half');
+  await app.switchAppsAndReturn();
+  await app.tapButton('Finish later');
+  await app.captureScreen('exam-leave-unapplied-dialog');
+  await app.tapButton('Leave anyway');
+  await expect(app.getByRole('heading', 'Exams')).toBeVisible();
 });

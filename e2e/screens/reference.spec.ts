@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { submitGuidedAnswer } from '../support/answers';
 import { test } from '../support/fixtures';
 
@@ -40,6 +41,24 @@ test('search', async ({ app }) => {
   await app.captureScreen('search-results');
   await app.tapButton(/^Question: /);
   await app.captureScreen('search-question');
+});
+
+test('search while its index is built', async ({ app, page }) => {
+  await app.launchPreview();
+  await app.openTab('Study');
+  // The build awaits a zero-delay timer before each chunk, so it stalls once one is dropped.
+  const originalSetTimeout = await page.evaluateHandle(() => setTimeout);
+  await originalSetTimeout.evaluate((setTimer) => {
+    const setNonzeroTimer = (callback: () => void, delayMs?: number) =>
+      delayMs === 0 ? 0 : setTimer(callback, delayMs);
+    Object.assign(window, { setTimeout: setNonzeroTimer });
+  });
+  await app.tapButton('Search');
+  await app.getByRole('searchbox').fill('ospf');
+  await app.getByText('Getting search ready…').waitFor();
+  await originalSetTimeout.evaluate((setTimeout) => void Object.assign(window, { setTimeout }));
+  await app.captureScreen('search-loading');
+  await expect(app.getByText('Getting search ready…')).toBeVisible();
 });
 
 test('references under an explanation', async ({ app }) => {

@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useMemo } from 'react';
 import { DrillScreen } from '../features/drills/DrillScreen';
@@ -23,6 +27,8 @@ import { TabNavigator } from './TabNavigator';
 
 const RootStack = createNativeStackNavigator<RootStackParams>();
 
+export const navigationRef = createNavigationContainerRef<RootStackParams>();
+
 /**
  * An exam whose timer is running is always on screen, also after a relaunch. If it expired while
  * the app was closed, the runner forwards to its results.
@@ -43,7 +49,11 @@ export const RootNavigator = memo(function RootNavigator() {
     return status === 'active' || status === 'expired';
   });
   return (
-    <NavigationContainer theme={theme} initialState={startsInExam ? RUNNING_EXAM_STATE : undefined}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      initialState={startsInExam ? RUNNING_EXAM_STATE : undefined}
+    >
       <RootStack.Navigator screenOptions={{ headerShown: false }}>
         <RootStack.Screen name="Tabs" component={TabNavigator} />
 
