@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { questions } from '../../src/catalog/questions';
 import { encodeBackup } from '../../src/storage/backupFile';
@@ -50,7 +51,7 @@ test('the preview with two unfinished exams', async ({ app }) => {
   await app.tapButton('Settings');
   const exam = { ...buildActiveExam(questions.slice(0, 30)), id: randomUUID() };
   await chooseBackupFile(app, await encodeBackup(buildBackup({ sessions: [exam] })));
-  await app.getByText('Two open exams').waitFor();
+  await expect(app.getByText('Two open exams')).toBeInViewport();
   await app.captureScreen('backup-exam-conflict');
 });
 

@@ -77,11 +77,6 @@ export function BackupPreviewPanel({ backup, onConfirm, onCancel }: Props) {
         { label: 'Cancel', variant: 'plain', onPress: onCancel },
       ]}
     >
-      <BackupContents summary={summary} />
-      <Text variant="label" color="textSecondary">
-        It is added to your history, and newer work is kept.{' '}
-        {replacesSettings ? 'Its settings replace yours.' : 'Your settings stay as they are.'}
-      </Text>
       {discardsExam && (
         <Callout
           icon={TriangleAlert}
@@ -90,6 +85,11 @@ export function BackupPreviewPanel({ backup, onConfirm, onCancel }: Props) {
           message="This device and the backup each have one. The one started earlier will be discarded."
         />
       )}
+      <BackupContents summary={summary} />
+      <Text variant="label" color="textSecondary">
+        It is added to your history, and newer work is kept.{' '}
+        {replacesSettings ? 'Its settings replace yours.' : 'Your settings stay as they are.'}
+      </Text>
     </DialogPanel>
   );
 }
