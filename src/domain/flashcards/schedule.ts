@@ -54,15 +54,6 @@ export function getCardBox(cardStates: CardStates, questionId: string): number {
   return cardStates.get(questionId)?.box ?? FIRST_BOX;
 }
 
-/** Replays the grades of one card only. */
-export function deriveCardBox(sessions: readonly FlashcardSession[], questionId: string): number {
-  const cardSessions = sessions.flatMap((session) => {
-    const items = session.items.filter((item) => item.questionId === questionId);
-    return items.length > 0 ? { ...session, items } : [];
-  });
-  return deriveCardStates(cardSessions).get(questionId)?.box ?? FIRST_BOX;
-}
-
 /** Longest overdue first. A card is due from the start of the local day of `dueAt`. */
 export function getDueQuestions(
   questions: readonly Question[],

@@ -61,25 +61,6 @@ export function deriveQuestionProgress(sessions: readonly Session[]): QuestionPr
   return progress;
 }
 
-/** The `lastItem` of one question, without deriving the statistics of the others. */
-export function findLastItem(
-  sessions: readonly Session[],
-  questionId: string,
-): QuestionItem | undefined {
-  let lastItem: QuestionItem | undefined;
-  let lastScoredAt = '';
-  for (const session of sessions.filter(isCountedSession)) {
-    for (const item of session.items) {
-      if (item.kind !== 'question' || item.questionId !== questionId) continue;
-      const scoredAt = getScoredAt(item, session);
-      if (item.isCorrect === null || scoredAt < lastScoredAt) continue;
-      lastItem = item;
-      lastScoredAt = scoredAt;
-    }
-  }
-  return lastItem;
-}
-
 function mergeStats(earlier: QuestionStat, later: QuestionStat): QuestionStat {
   const latest = later.lastScoredAt >= earlier.lastScoredAt ? later : earlier;
   return { ...latest, ...sumTallies([earlier, later]) };
