@@ -23,7 +23,9 @@ const baselineCounts = new Map();
 async function countCommits(steps, { writeFile = true } = {}) {
   const services = await prepareServices({ records: HISTORY });
   const scenario = async () => {
+    // The Study tab's list mounts in the background, and settles on a timer.
     await advanceTime(0);
+    await advanceTime(1000);
     for (const runStep of steps) await runStep();
   };
   const options = { scenario, runs: 1, warmupRuns: 0, writeFile };
