@@ -9,6 +9,7 @@ import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { TabParams } from '../routes';
 import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { SIZES } from '../ui/theme/themes';
 import { Touchable } from '../ui/Touchable';
@@ -39,7 +40,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View style={styles.bar(insets.bottom)}>
-      <View role="tablist" style={styles.tabs}>
+      <Row
+        role="tablist"
+        gap={0}
+        box={{
+          alignSelf: 'center',
+          width: '100%',
+          maxWidth: SIZES.readingWidth,
+          paddingHorizontal: 8,
+        }}
+      >
         {TABS.map(({ name, label, icon }, index) => {
           const isSelected = state.routes[state.index]?.name === name;
           const color = isSelected ? 'primary' : 'textSecondary';
@@ -67,7 +77,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             </Touchable>
           );
         })}
-      </View>
+      </Row>
     </View>
   );
 }
@@ -79,13 +89,6 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.surface,
   }),
-  tabs: {
-    flexDirection: 'row',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.readingWidth,
-    paddingHorizontal: 8,
-  },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingVertical: 7 },
   indicator: (isSelected: boolean, hasLabel: boolean) => ({
     flexDirection: 'row',

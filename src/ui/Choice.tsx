@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { stripMarkup } from '../domain/text/format';
 import { RichText } from './RichText';
 import { SelectionMark } from './SelectionMark';
-import { Stack } from './Stack';
+import { Row, Stack } from './Stack';
 import { SIZES } from './theme/themes';
 import { Touchable } from './Touchable';
 
@@ -39,7 +38,11 @@ export function Choice({ shape, text, isSelected, isStruck, onPress, accessory }
           isFlexible
         />
       </Touchable>
-      {accessory && <View style={styles.accessory}>{accessory}</View>}
+      {accessory && (
+        <Row align="stretch" box={{ position: 'absolute', top: 0, right: 0, bottom: 0 }}>
+          {accessory}
+        </Row>
+      )}
     </Stack>
   );
 }
@@ -57,5 +60,4 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: isSelected ? theme.colors.primary : theme.colors.border,
     backgroundColor: isSelected ? theme.colors.primarySubtle : theme.colors.surface,
   }),
-  accessory: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
 }));

@@ -6,7 +6,7 @@ import type { ButtonProps } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
-import { Row } from './Stack';
+import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import type { Tone } from './theme/colors';
 import { useLayout } from './useLayout';
@@ -45,12 +45,12 @@ export function DialogPanel({
           </Text>
           {children}
         </ScrollView>
-        <View style={styles.buttons}>
+        <Stack box={{ paddingHorizontal: 20, paddingTop: 8, paddingBottom: 16 }}>
           <ButtonRow
             buttons={isLandscapePhone ? [...buttons].reverse() : buttons}
             isStacked={!isLandscapePhone}
           />
-        </View>
+        </Stack>
       </View>
       <View style={styles.bottomInset} />
     </>
@@ -79,6 +79,5 @@ const styles = StyleSheet.create((theme, runtime) => ({
     backgroundColor: theme.colors.surface,
   }),
   content: { gap: 12, paddingHorizontal: 20, paddingTop: 20, paddingBottom: 8 },
-  buttons: { paddingHorizontal: 20, paddingTop: 8, paddingBottom: 16 },
   bottomInset: { height: runtime.insets.bottom + 12 },
 }));

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { Button, type ButtonProps } from './Button';
 import { HeroCard } from './HeroCard';
 import { Icon } from './Icon';
@@ -15,13 +14,13 @@ function Illustration({ icon }: Pick<Props, 'icon'>) {
   return (
     <View>
       <NodeGraph color="primary" opacity={0.35} />
-      <View style={styles.mark}>
+      <Stack align="center" justify="center" box={{ position: 'absolute', inset: 0 }}>
         <HeroCard>
           <View>
             <Icon icon={icon} color="heroAccent" size={30} />
           </View>
         </HeroCard>
-      </View>
+      </Stack>
     </View>
   );
 }
@@ -31,9 +30,18 @@ export function EmptyState({ icon, title, message, action }: Props) {
   const { isLandscapePhone } = useLayout();
   const textAlign = isLandscapePhone ? 'left' : 'center';
   return (
-    <View style={styles.container(isLandscapePhone)}>
+    <Stack
+      gap={20}
+      align="center"
+      justify="center"
+      isHorizontal={isLandscapePhone}
+      box={{ flexGrow: 1, paddingVertical: 16 }}
+    >
       <Illustration icon={icon} />
-      <View style={styles.body(isLandscapePhone)}>
+      <Stack
+        gap={20}
+        box={{ maxWidth: 320, ...(isLandscapePhone ? { flexShrink: 1 } : { width: '100%' }) }}
+      >
         <Stack gap={4}>
           <Text role="heading" variant="heading" align={textAlign}>
             {title}
@@ -43,32 +51,11 @@ export function EmptyState({ icon, title, message, action }: Props) {
           </Text>
         </Stack>
         {action && (
-          <View style={styles.action(isLandscapePhone)}>
+          <Stack box={{ alignSelf: isLandscapePhone ? 'flex-start' : 'center', minWidth: 240 }}>
             <Button {...action} />
-          </View>
+          </Stack>
         )}
-      </View>
-    </View>
+      </Stack>
+    </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  container: (isHorizontal: boolean) => ({
-    flexGrow: 1,
-    flexDirection: isHorizontal ? 'row' : 'column',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 20,
-    paddingVertical: 16,
-  }),
-  mark: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
-  body: (isHorizontal: boolean) => ({
-    ...(isHorizontal ? { flexShrink: 1 } : { width: '100%' }),
-    maxWidth: 320,
-    gap: 20,
-  }),
-  action: (isHorizontal: boolean) => ({
-    alignSelf: isHorizontal ? 'flex-start' : 'center',
-    minWidth: 240,
-  }),
-});

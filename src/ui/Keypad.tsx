@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Delete from 'lucide-react-native/icons/delete';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
@@ -114,7 +114,7 @@ export function Keypad({
             </Row>
           ))}
         </Stack>
-        <View style={styles.actionColumn}>
+        <Stack gap={KEY_GAP} box={{ width: '23.7%' }}>
           <IconKey icon={Delete} label="Delete" onPress={onDelete} onLongPress={onClear} />
           {onNextField && <IconKey icon={ArrowDown} label="Next field" onPress={onNextField} />}
           <Touchable onPress={onSubmit} style={styles.key(1, 'primary')}>
@@ -122,14 +122,13 @@ export function Keypad({
               {submitLabel}
             </Text>
           </Touchable>
-        </View>
+        </Stack>
       </Row>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  actionColumn: { width: '23.7%', gap: KEY_GAP },
   key: (flex: number, background: ColorName) => ({
     flex: flex || undefined,
     alignItems: 'center',

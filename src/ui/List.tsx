@@ -1,10 +1,16 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { ReactElement, Ref } from 'react';
-import { Platform, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { Platform } from 'react-native';
+import { Stack } from './Stack';
 import { SIZES } from './theme/themes';
 import { useScrollDivider } from './useScrollDivider';
 
+const COLUMN_BOX = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: SIZES.readingWidth + 2 * SIZES.screenMargin,
+} as const;
+const SECTION_BOX = { paddingBottom: SIZES.cardGap };
 // LegendList takes plain style objects only.
 const LIST_STYLE = { flex: 1 };
 const CONTENT_STYLE = {
@@ -51,7 +57,7 @@ export function List<Row>({
   return (
     <>
       {divider}
-      <View style={styles.column}>
+      <Stack isFlexible box={COLUMN_BOX}>
         <LegendList
           ref={listRef}
           data={rows}
@@ -65,23 +71,13 @@ export function List<Row>({
           tabIndex={0}
           {...KEYBOARD_PROPS}
           onScroll={isFirstRowSticky ? undefined : onScroll}
-          ListHeaderComponent={header && <View style={styles.section}>{header}</View>}
-          ListFooterComponent={footer && <View style={styles.section}>{footer}</View>}
+          ListHeaderComponent={header && <Stack box={SECTION_BOX}>{header}</Stack>}
+          ListFooterComponent={footer && <Stack box={SECTION_BOX}>{footer}</Stack>}
           ListEmptyComponent={emptyState}
           style={LIST_STYLE}
           contentContainerStyle={CONTENT_STYLE}
         />
-      </View>
+      </Stack>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: SIZES.readingWidth + 2 * SIZES.screenMargin,
-    alignSelf: 'center',
-  },
-  section: { gap: SIZES.cardGap, paddingBottom: SIZES.cardGap },
-});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, Line } from 'react-native-svg';
-import { StyleSheet } from 'react-native-unistyles';
+import { Stack } from './Stack';
 import type { ColorName } from './theme/colors';
 import { DURATIONS_MS } from './theme/themes';
 import { useTheme } from './UiProvider';
@@ -67,11 +67,9 @@ export function ProgressRing({
           />
         )}
       </Svg>
-      <View style={styles.center}>{children}</View>
+      <Stack gap={0} align="center" justify="center" box={{ position: 'absolute', inset: 0 }}>
+        {children}
+      </Stack>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  center: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
-});

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { SIZES } from './theme/themes';
 import { Touchable } from './Touchable';
@@ -8,7 +8,10 @@ type Props = { title: string; link?: { label: string; onPress: () => void } };
 
 export function SectionHeader({ title, link }: Props) {
   return (
-    <View style={styles.header}>
+    <Row
+      gap={0}
+      box={{ minHeight: SIZES.touchTarget, marginTop: -4, marginBottom: -12, paddingHorizontal: 4 }}
+    >
       <Text role="heading" variant="subheading" isFlexible>
         {title}
       </Text>
@@ -19,20 +22,11 @@ export function SectionHeader({ title, link }: Props) {
           </Text>
         </Touchable>
       )}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  // The negative margins let the link's touch target extend into the gaps between cards.
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: SIZES.touchTarget,
-    marginTop: -4,
-    marginBottom: -12,
-    paddingHorizontal: 4,
-  },
   link: {
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,

@@ -1,4 +1,5 @@
-import type { FlexStyle, ViewProps, ViewStyle } from 'react-native';
+import type { ComponentPropsWithRef } from 'react';
+import type { FlexStyle, ViewStyle } from 'react-native';
 import { PlainView } from './plainElements';
 import type { Spacing } from './theme/themes';
 
@@ -10,10 +11,13 @@ type Arrangement = {
   isWrapping?: boolean;
   /** Takes the free space of its parent. */
   isFlexible?: boolean;
+  /** Padding, margins, size and position, as a plain object: not a style from a style sheet. */
+  box?: FlexStyle;
 };
 
-type Props = Omit<ViewProps, 'style'> & Arrangement;
+type Props = Omit<ComponentPropsWithRef<typeof PlainView>, 'style'> & Arrangement;
 
+/** The view for all layout that does not depend on the theme. */
 export function Stack({
   gap = 12,
   align,
@@ -21,6 +25,7 @@ export function Stack({
   isHorizontal,
   isWrapping,
   isFlexible,
+  box,
   ...viewProps
 }: Props) {
   const style: ViewStyle = {
@@ -30,6 +35,7 @@ export function Stack({
     flexDirection: isHorizontal ? 'row' : 'column',
     flexWrap: isWrapping ? 'wrap' : 'nowrap',
     flex: isFlexible ? 1 : undefined,
+    ...box,
   };
   return <PlainView style={style} {...viewProps} />;
 }

@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Card } from './Card';
-import { PlainView } from './plainElements';
+import { Stack } from './Stack';
 import {
   CARD_PADDING,
   COLUMN_GAP,
@@ -41,10 +41,10 @@ export function Table({ columns, rows, hasRowHeaders = false }: Props) {
                 const isColumnHeader = rowIndex === 0;
                 const isRowHeader = hasRowHeaders && columnIndex === 0;
                 return (
-                  <PlainView
+                  <Stack
                     key={columnIndex}
                     role={isColumnHeader ? 'columnheader' : 'cell'}
-                    style={{ width: columnWidths[columnIndex] }}
+                    box={{ width: columnWidths[columnIndex] }}
                   >
                     {isColumnHeader ? (
                       <Text variant="badge" color="textSecondary">
@@ -59,7 +59,7 @@ export function Table({ columns, rows, hasRowHeaders = false }: Props) {
                         {cell}
                       </Text>
                     )}{' '}
-                  </PlainView>
+                  </Stack>
                 );
               })}
             </View>

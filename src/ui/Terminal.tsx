@@ -1,6 +1,7 @@
 import { Text as NativeText, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { MONOSPACE_ADVANCE } from '../domain/text/textWidth';
+import { Stack } from './Stack';
 import type { ColorName } from './theme/colors';
 import { useLayout } from './useLayout';
 import { useMeasuredWidth } from './useMeasuredWidth';
@@ -53,7 +54,7 @@ export function Terminal({ lines }: { lines: readonly TerminalLine[] }) {
   return (
     <View onLayout={onLayout} style={styles.frame}>
       <ScrollView horizontal bounces={false}>
-        <View style={styles.output}>
+        <Stack gap={0} box={{ padding: PADDING }}>
           {lines.map(({ text, color, highlightRange }, index) => (
             <NativeText key={index} allowFontScaling={false} style={styles.line(fontSize, color)}>
               {highlightRange ? (
@@ -63,7 +64,7 @@ export function Terminal({ lines }: { lines: readonly TerminalLine[] }) {
               )}
             </NativeText>
           ))}
-        </View>
+        </Stack>
       </ScrollView>
     </View>
   );
@@ -76,7 +77,6 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.terminal,
   },
   highlight: { fontFamily: theme.fontFamilies.monospace.bold, color: theme.colors.heroWarning },
-  output: { padding: PADDING },
   line: (fontSize: number, color: ColorName) => ({
     fontFamily: theme.fontFamilies.monospace.regular,
     fontSize,

@@ -1,7 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -12,7 +10,7 @@ type TabHeaderProps = { title: string; caption?: string; trailing?: ReactNode };
 /** The large title of a tab's first screen. */
 export function TabHeader({ title, caption, trailing }: TabHeaderProps) {
   return (
-    <View style={styles.tabHeader}>
+    <Row gap={8} box={{ minHeight: SIZES.touchTarget }}>
       <Stack gap={0} isFlexible>
         {caption !== undefined && (
           <Text variant="caption" color="textSecondary">
@@ -24,7 +22,7 @@ export function TabHeader({ title, caption, trailing }: TabHeaderProps) {
         </Text>
       </Stack>
       {trailing}
-    </View>
+    </Row>
   );
 }
 
@@ -37,12 +35,9 @@ export function BackHeader({ title, onBack, trailing }: BackHeaderProps) {
       <Text role="heading" variant="subheading" align="center" numberOfLines={2} isFlexible>
         {title}
       </Text>
-      <View style={styles.trailing}>{trailing}</View>
+      <Stack align="flex-end" box={{ minWidth: SIZES.touchTarget }}>
+        {trailing}
+      </Stack>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  tabHeader: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: SIZES.touchTarget },
-  trailing: { minWidth: SIZES.touchTarget, alignItems: 'flex-end' },
-});

@@ -1,11 +1,9 @@
 import TicketIcon from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { BackHeader } from '../../ui/headers';
 import { IconButton } from '../../ui/IconButton';
 import { SegmentedControl, type Segment } from '../../ui/SegmentedControl';
-import { Row } from '../../ui/Stack';
+import { Row, Stack } from '../../ui/Stack';
 import { useLayout } from '../../ui/useLayout';
 import type { DeviceLocation, DeviceTab } from './deviceLocation';
 
@@ -13,6 +11,9 @@ const TABS: Segment<DeviceTab>[] = [
   { value: 'terminal', label: 'Terminal' },
   { value: 'configure', label: 'Configure' },
 ];
+
+/** Not a `minWidth`: Yoga would expand the tabs over the title once their labels exceed it. */
+const INLINE_TABS_WIDTH = 230;
 
 type Props = {
   deviceId: string;
@@ -48,7 +49,7 @@ export function DeviceHeader({
         onBack={() => onNavigate({ deviceId, tab: null })}
         trailing={
           <Row gap={8}>
-            {hasInlineTabs && <View style={styles.inlineTabs}>{tabs}</View>}
+            {hasInlineTabs && <Stack box={{ width: INLINE_TABS_WIDTH }}>{tabs}</Stack>}
             {accessory}
             {!isTablet && (
               <IconButton
@@ -64,6 +65,3 @@ export function DeviceHeader({
     </>
   );
 }
-
-// With `minWidth`, Yoga would expand the tabs over the title once their labels exceed it.
-const styles = StyleSheet.create({ inlineTabs: { width: 230 } });

@@ -1,14 +1,12 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import TicketIcon from 'lucide-react-native/icons/ticket';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import type { Ticket } from '../../domain/lab/ticket';
 import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { RichText } from '../../ui/RichText';
-import { Stack } from '../../ui/Stack';
+import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/useLayout';
 
@@ -18,7 +16,7 @@ export function TicketCard({ ticket, onOpenDocumentation }: Props) {
   const { isNarrow } = useLayout();
   return (
     <ListCard>
-      <View style={styles.report}>
+      <Row align="stretch" box={{ paddingVertical: 12 }}>
         {!isNarrow && <IconTile icon={TicketIcon} tone="orange" />}
         <Stack gap={4} isFlexible>
           <Text role="heading" variant="label" weight="semibold">
@@ -34,16 +32,16 @@ export function TicketCard({ ticket, onOpenDocumentation }: Props) {
             />
           ))}
         </Stack>
-      </View>
+      </Row>
       {onOpenDocumentation && (
         <ListRow
           title="Site documentation"
           titleColor="primary"
           leading={
             !isNarrow && (
-              <View style={styles.linkIcon}>
+              <Stack box={{ paddingHorizontal: 8 }}>
                 <Icon icon={BookOpen} color="primary" size={18} />
-              </View>
+              </Stack>
             )
           }
           onPress={onOpenDocumentation}
@@ -52,8 +50,3 @@ export function TicketCard({ ticket, onOpenDocumentation }: Props) {
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  report: { flexDirection: 'row', gap: 12, paddingVertical: 12 },
-  linkIcon: { paddingHorizontal: 8 },
-});

@@ -1,7 +1,5 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { sortBy } from '../../domain/collections/arrays';
 import type { Question, QuestionOption } from '../../domain/content/question';
 import { shuffleOptions } from '../../domain/study/answers';
@@ -36,10 +34,10 @@ function OtherOptions({ options }: { options: readonly QuestionOption[] }) {
       />
       {isExpanded &&
         options.map(({ id, text, rationale }) => (
-          <View key={id} accessible style={styles.otherOption}>
+          <Stack key={id} accessible gap={2} box={{ paddingVertical: 12 }}>
             <RichText text={text} variant="label" weight="semibold" />
             <RichText text={rationale} variant="label" color="textSecondary" />
-          </View>
+          </Stack>
         ))}
     </ListCard>
   );
@@ -80,5 +78,3 @@ export function AnswerFeedback({ question, itemSeed, selectedIds, references }: 
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ otherOption: { gap: 2, paddingVertical: 12 } });

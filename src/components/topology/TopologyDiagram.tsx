@@ -6,7 +6,7 @@ import { layoutTopology } from '../../domain/topology/layoutTopology';
 import type { Topology } from '../../domain/topology/topology';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { PlainView } from '../../ui/plainElements';
+import { Stack } from '../../ui/Stack';
 import { SIZES } from '../../ui/theme/themes';
 import { Touchable } from '../../ui/Touchable';
 import { useMeasuredWidth } from '../../ui/useMeasuredWidth';
@@ -46,10 +46,7 @@ export function TopologyDiagram({
           />
         );
         return (
-          <PlainView
-            key={node.id}
-            style={{ ...box, top: box.top - layout.top, position: 'absolute' }}
-          >
+          <Stack key={node.id} box={{ ...box, top: box.top - layout.top, position: 'absolute' }}>
             {onSelectNode && (selectableNodeIds?.includes(node.id) ?? true) ? (
               <Touchable
                 aria-label={describeNode(node)}
@@ -62,7 +59,7 @@ export function TopologyDiagram({
             ) : (
               <View style={styles.node(isSelected)}>{icon}</View>
             )}{' '}
-          </PlainView>
+          </Stack>
         );
       })}
     </Card>

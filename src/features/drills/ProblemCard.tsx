@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import type { ChoiceProblem } from '../../domain/drills/choiceProblem';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { HeroCard } from '../../ui/HeroCard';
+import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useFittedVariant } from './useFittedVariant';
 import { useIsCompact } from './useIsCompact';
@@ -23,7 +23,7 @@ export function ProblemCard({ subject: { kind, text, badge }, prompt, children }
     isMonospace,
   );
   const content = (
-    <View style={styles.content(isCompact ? 0 : isHero ? 12 : 24)}>
+    <Stack gap={4} align="center" box={{ paddingVertical: isCompact ? 0 : isHero ? 12 : 24 }}>
       {badge !== undefined && !isCompact && <Badge label={badge} />}
       <Text
         role="heading"
@@ -43,7 +43,7 @@ export function ProblemCard({ subject: { kind, text, badge }, prompt, children }
         {prompt}
       </Text>
       {children}
-    </View>
+    </Stack>
   );
   return (
     <View onLayout={onLayout}>
@@ -57,7 +57,3 @@ export function ProblemCard({ subject: { kind, text, badge }, prompt, children }
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  content: (paddingVertical: number) => ({ alignItems: 'center', gap: 4, paddingVertical }),
-});

@@ -1,6 +1,4 @@
 import Flame from 'lucide-react-native/icons/flame';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { DRILL_APPEARANCES } from '../../components/drillAppearance';
 import { formatAnswerTime } from '../../domain/drills/drillStats';
 import type { EndlessDrillKind } from '../../domain/history/drillAttempt';
@@ -11,7 +9,7 @@ import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
-import { Row } from '../../ui/Stack';
+import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/useLayout';
 
@@ -38,12 +36,12 @@ export function DrillCard({ kind }: Props) {
       onPress={() => navigation.navigate('Drill', { kind })}
     >
       <IconTile icon={icon} tone={tone} size="large" />
-      <View style={styles.cardText}>
+      <Stack gap={0} box={{ flexGrow: 1 }}>
         <Text variant={isNarrow ? 'control' : 'subheading'}>{title}</Text>
         <Text variant="caption" color="textSecondary">
           {caption}
         </Text>
-      </View>
+      </Stack>
       <Row>
         <Badge
           icon={Flame}
@@ -67,5 +65,3 @@ export function DrillRow({ kind }: Props) {
     />
   );
 }
-
-const styles = StyleSheet.create({ cardText: { flexGrow: 1 } });

@@ -1,10 +1,9 @@
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { questions } from '../../catalog/questions';
 import { RESERVE_COUNT } from '../../domain/plan/reserve';
 import { formatInteger } from '../../domain/text/format';
 import type { TodayPlan } from '../../state/readinessSelectors';
 import { ProgressBar } from '../../ui/ProgressBar';
+import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
 type Props = { plan: TodayPlan; seenCount: number };
@@ -19,7 +18,7 @@ function explainNoNewQuestions({ isExamDay, unseenCount }: TodayPlan): string | 
 export function BankProgress({ plan, seenCount }: Props) {
   const note = explainNoNewQuestions(plan);
   return (
-    <View style={styles.section}>
+    <Stack gap={4} box={{ paddingVertical: 12 }}>
       <Text variant="caption" color="textSecondary">
         {formatInteger(seenCount)} of {formatInteger(questions.length)} questions seen
       </Text>
@@ -29,8 +28,6 @@ export function BankProgress({ plan, seenCount }: Props) {
           {note}
         </Text>
       )}
-    </View>
+    </Stack>
   );
 }
-
-const styles = StyleSheet.create({ section: { gap: 4, paddingVertical: 12 } });

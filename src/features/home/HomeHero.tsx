@@ -1,7 +1,5 @@
 import Network from 'lucide-react-native/icons/network';
 import Play from 'lucide-react-native/icons/play';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { domains } from '../../catalog/blueprint';
 import type { History } from '../../domain/history/history';
 import { QUICK_PRACTICE_QUESTION_COUNT, useStudyFlow } from '../../flows/useStudyFlow';
@@ -17,9 +15,9 @@ import { HeroScore } from './HeroScore';
 function Welcome() {
   return (
     <>
-      <View style={styles.graph}>
+      <Stack box={{ position: 'absolute', top: 0, right: -6 }}>
         <NodeGraph color="heroTextSecondary" opacity={0.3} />
-      </View>
+      </Stack>
       <IconTile icon={Network} tone="heroAccent" size="large" />
       <Stack gap={8}>
         <Text role="heading" variant="heading" color="heroText">
@@ -61,5 +59,3 @@ export function HomeHero({ history, nowMs, hasResults }: Props) {
     </HeroCard>
   );
 }
-
-const styles = StyleSheet.create({ graph: { position: 'absolute', top: 0, right: -6 } });

@@ -2,6 +2,7 @@ import { Image, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import splashIcon from '../../../assets/splash-icon.png';
 import { Spinner } from '../../ui/Spinner';
+import { Stack } from '../../ui/Stack';
 
 /** Equals `imageWidth` of the splash screen in app.json. */
 const ICON_SIZE = 200;
@@ -11,9 +12,9 @@ export function LoadingScreen() {
   return (
     <View style={styles.screen}>
       <Image alt="Network Trainer" source={splashIcon} fadeDuration={0} style={styles.icon} />
-      <View style={styles.indicator}>
+      <Stack box={{ position: 'absolute', bottom: '15%' }}>
         <Spinner label="Loading your history" color="heroTextSecondary" />
-      </View>
+      </Stack>
     </View>
   );
 }
@@ -26,5 +27,4 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.heroStart,
   },
   icon: { width: ICON_SIZE, height: ICON_SIZE },
-  indicator: { position: 'absolute', bottom: '15%' },
 }));

@@ -1,6 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { glossaryEntries } from '../../catalog/glossary';
 import { GlossarySenses } from '../../components/GlossaryDefinition';
 import { groupBy } from '../../domain/collections/arrays';
@@ -8,6 +6,7 @@ import { FilterChips } from '../../ui/FilterChips';
 import { List } from '../../ui/List';
 import { ListCardSegment } from '../../ui/ListCard';
 import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { ReferenceHeader } from './ReferenceHeader';
 
@@ -43,17 +42,15 @@ export function GlossaryScreen() {
         estimatedRowHeight={116}
         renderRow={({ term, senses }, index) => (
           <ListCardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
-            <View accessible style={styles.entry}>
+            <Stack accessible gap={2} box={{ paddingVertical: 12 }}>
               <Text variant="subheading" weight="bold" color="primary">
                 {term}
               </Text>
               <GlossarySenses senses={senses} />
-            </View>
+            </Stack>
           </ListCardSegment>
         )}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ entry: { gap: 2, paddingVertical: 12 } });

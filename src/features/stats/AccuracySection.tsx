@@ -1,8 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { domains, getObjectiveLabel } from '../../catalog/blueprint';
 import { NOT_ENOUGH_DATA } from '../../components/stats/scoreAppearance';
 import { ScoreBarRow } from '../../components/stats/ScoreBarRow';
@@ -39,7 +37,14 @@ function DomainAccuracy({ domain, accuracy }: { domain: Domain; accuracy: Accura
         />
       </Row>
       {isExpanded && (
-        <View style={styles.objectives(isNarrow)}>
+        <Stack
+          gap={0}
+          box={{
+            paddingLeft: isNarrow ? 8 : 46,
+            paddingRight: isNarrow ? 0 : 32,
+            paddingBottom: 8,
+          }}
+        >
           {domain.objectives.map(({ id }) => {
             const percent = getAccuracyPercent(accuracy.byObjectiveId.get(id), MIN_ATTEMPT_COUNT);
             return (
@@ -52,7 +57,7 @@ function DomainAccuracy({ domain, accuracy }: { domain: Domain; accuracy: Accura
               />
             );
           })}
-        </View>
+        </Stack>
       )}
     </>
   );
@@ -70,11 +75,3 @@ export function AccuracySection({ accuracy }: { accuracy: Accuracy }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  objectives: (isNarrow: boolean) => ({
-    paddingLeft: isNarrow ? 8 : 46,
-    paddingRight: isNarrow ? 0 : 32,
-    paddingBottom: 8,
-  }),
-});

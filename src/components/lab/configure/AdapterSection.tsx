@@ -1,7 +1,6 @@
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { getElement } from '../../../domain/collections/arrays';
 import { Card } from '../../../ui/Card';
+import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { SIZES } from '../../../ui/theme/themes';
 import { ChoiceRow, LinkRows, TextRow } from './fieldRows';
@@ -21,7 +20,7 @@ export function AdapterSection({ form }: { form: DeviceForm }) {
   }
 
   return (
-    <View style={styles.section}>
+    <Stack gap={0} box={{ marginBottom: SIZES.cardGap }}>
       <Card gap={8}>
         <Text role="heading" variant="subheading">
           Network adapter
@@ -47,8 +46,6 @@ export function AdapterSection({ form }: { form: DeviceForm }) {
         )}
         <LinkRows form={form} path="adapters.0" link={adapter} />
       </Card>
-    </View>
+    </Stack>
   );
 }
-
-const styles = StyleSheet.create({ section: { marginBottom: SIZES.cardGap } });

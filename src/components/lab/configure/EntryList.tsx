@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { includesEntry } from '../../../domain/lab/forms/countChanges';
 import { MAX_LIST_LENGTH } from '../../../domain/lab/forms/deviceForm';
 import { Badge } from '../../../ui/Badge';
@@ -106,7 +105,11 @@ export function EntryList<Entry>({
             onPress={() => form.expandEntry(isExpanded ? null : entryPath)}
           />
         </ScrollTarget>
-        {isExpanded && <View style={styles.fields}>{renderFields(entry, index)}</View>}
+        {isExpanded && (
+          <Stack gap={8} box={{ paddingBottom: 16 }}>
+            {renderFields(entry, index)}
+          </Stack>
+        )}
       </ListCardSegment>
     );
   }
@@ -130,5 +133,3 @@ export function EntryList<Entry>({
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: 8, paddingBottom: 16 } });

@@ -1,12 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { isCreditWithheld, type TicketGrade } from '../../../domain/lab/gradeTicket';
 import { Icon } from '../../../ui/Icon';
 import { ListCard } from '../../../ui/ListCard';
-import { Stack } from '../../../ui/Stack';
+import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useLayout } from '../../../ui/useLayout';
 
@@ -37,7 +35,7 @@ function PartRow(part: Part) {
     </Text>
   );
   return (
-    <View accessible style={styles.row}>
+    <Row accessible box={{ paddingVertical: 12 }}>
       <Icon icon={icon} color={tone} />
       <Stack gap={2} isFlexible>
         {isNarrow && verdict}
@@ -51,7 +49,7 @@ function PartRow(part: Part) {
         )}
       </Stack>
       {!isNarrow && verdict}
-    </View>
+    </Row>
   );
 }
 
@@ -64,7 +62,3 @@ export function GradedParts({ parts }: Pick<TicketGrade, 'parts'>) {
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
-});

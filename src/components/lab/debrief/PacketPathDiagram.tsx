@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { PacketPath } from '../../../domain/lab/packetPath';
 import type { Topology } from '../../../domain/topology/topology';
 import { IconTile } from '../../../ui/IconTile';
-import { Row } from '../../../ui/Stack';
+import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import type { ColorName } from '../../../ui/theme/colors';
 import { useMeasuredWidth } from '../../../ui/useMeasuredWidth';
@@ -54,7 +54,7 @@ export function PacketPathDiagram({ path, topology }: { path: PacketPath; topolo
       onLayout={onLayout}
     >
       {nodes.map(({ id, kind }, index) => (
-        <View key={index} style={styles.hop(hopWidth)}>
+        <Stack key={index} gap={4} box={{ width: hopWidth, paddingVertical: 2 }}>
           <Row gap={2}>
             <View style={styles.link(getLinkColor(path, index))} />
             {index === stopIndex ? (
@@ -70,13 +70,12 @@ export function PacketPathDiagram({ path, topology }: { path: PacketPath; topolo
           <Text variant="micro" align="center">
             {id}
           </Text>
-        </View>
+        </Stack>
       ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  hop: (width: number) => ({ width, gap: 4, paddingVertical: 2 }),
   link: (color: ColorName) => ({ flex: 1, height: 2, backgroundColor: theme.colors[color] }),
 }));

@@ -1,7 +1,7 @@
-import { ScrollView, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { ScrollView } from 'react-native';
 import type { Completion } from '../../../domain/terminal/completions';
 import { Chip } from '../../../ui/Chip';
+import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { SIZES } from '../../../ui/theme/themes';
 
@@ -17,7 +17,10 @@ type Props = {
 
 export function CompletionChips({ completions, isSingleRow, onSelect }: Props) {
   return (
-    <View style={styles.frame(isSingleRow)}>
+    <Stack
+      justify="center"
+      box={isSingleRow ? { minHeight: SIZES.touchTarget } : { height: WRAPPED_HEIGHT }}
+    >
       {completions.length === 0 ? (
         <Text variant="caption" color="textSecondary" align="center">
           No more suggestions. Tap Run.
@@ -28,7 +31,7 @@ export function CompletionChips({ completions, isSingleRow, onSelect }: Props) {
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
         >
-          <View style={styles.chips(isSingleRow)}>
+          <Row gap={CHIP_GAP} align="stretch" isWrapping={!isSingleRow}>
             {completions.map(({ token, label, input }) => (
               <Chip
                 key={token}
@@ -39,22 +42,9 @@ export function CompletionChips({ completions, isSingleRow, onSelect }: Props) {
                 onPress={() => onSelect(input)}
               />
             ))}
-          </View>
+          </Row>
         </ScrollView>
       )}
-    </View>
+    </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: (isSingleRow: boolean) => ({
-    justifyContent: 'center',
-    minHeight: SIZES.touchTarget,
-    height: isSingleRow ? undefined : WRAPPED_HEIGHT,
-  }),
-  chips: (isSingleRow: boolean) => ({
-    flexDirection: 'row',
-    flexWrap: isSingleRow ? 'nowrap' : 'wrap',
-    gap: CHIP_GAP,
-  }),
-});

@@ -2,6 +2,7 @@ import { memo, useEffect, useRef } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { MAX_INPUT_LENGTH } from '../../../domain/terminal/runCommand';
+import { Row } from '../../../ui/Stack';
 import { Terminal, type TerminalLine } from '../../../ui/Terminal';
 import { Text } from '../../../ui/Text';
 import { SIZES } from '../../../ui/theme/themes';
@@ -21,7 +22,7 @@ function EditablePrompt({ prompt, commandLine }: PromptProps) {
   const { colors } = useTheme();
   const textScale = useTextScale();
   return (
-    <View style={styles.inputRow}>
+    <Row gap={8} box={{ paddingHorizontal: 12 }}>
       <Text {...TYPOGRAPHY} color="heroAccent">
         {prompt}
       </Text>
@@ -43,7 +44,7 @@ function EditablePrompt({ prompt, commandLine }: PromptProps) {
         selectionColor={colors.heroAccent}
         style={styles.input(textScale)}
       />
-    </View>
+    </Row>
   );
 }
 
@@ -119,7 +120,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: 12,
     paddingVertical: 13,
   },
-  inputRow: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 12 },
   input: (textScale: number) => ({
     ...getFontStyle(theme, TYPOGRAPHY, textScale),
     // On iOS, a line height shifts the text of a single-line input downward.

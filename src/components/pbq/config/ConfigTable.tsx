@@ -1,6 +1,5 @@
 import type { Ref } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import type { View } from 'react-native';
 import { getElement } from '../../../domain/collections/arrays';
 import { getFieldId } from '../../../domain/pbq/fields';
 import type { ConfigColumn, ConfigTask } from '../../../domain/pbq/task';
@@ -64,7 +63,7 @@ export function ConfigTable({ task, form, selectedColumn, onSelectColumn, active
       )}
       {(!hasPages || pages.length < task.columns.length) && (
         <Row gap={CELL_GAP}>
-          <View style={{ width: labelWidth }} />
+          <Stack box={{ width: labelWidth }} />
           {columns.map(({ id, label }) => (
             <Text key={id} variant="control" align="center" isFlexible>
               {label}
@@ -74,17 +73,18 @@ export function ConfigTable({ task, form, selectedColumn, onSelectColumn, active
       )}
       <Stack gap={CELL_GAP}>
         {task.rows.map((row) => (
-          <View
+          <Row
             key={row.id}
             ref={row === form.activeField?.row ? activeRowRef : undefined}
             collapsable={false}
-            style={styles.row}
+            gap={CELL_GAP}
+            align="flex-start"
           >
-            <View style={styles.label(labelWidth)}>
+            <Stack justify="center" box={{ width: labelWidth, minHeight: CELL_HEIGHT }}>
               <Text variant="caption" weight="semibold" color="textSecondary">
                 {row.label}
               </Text>
-            </View>
+            </Stack>
             {columns.map((column) => {
               const id = getFieldId(column.id, row.id);
               return (
@@ -97,14 +97,9 @@ export function ConfigTable({ task, form, selectedColumn, onSelectColumn, active
                 </Stack>
               );
             })}
-          </View>
+          </Row>
         ))}
       </Stack>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: CELL_GAP },
-  label: (width: number) => ({ width, minHeight: CELL_HEIGHT, justifyContent: 'center' }),
-});

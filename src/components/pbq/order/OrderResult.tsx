@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import type { PartResult } from '../../../domain/pbq/scorePbq';
 import { Icon } from '../../../ui/Icon';
 import { ListCard } from '../../../ui/ListCard';
@@ -14,7 +12,7 @@ function StepResult({ part, position }: { part: PartResult; position: number }) 
   const { icon, tone, label } = getVerdictAppearance(part.isCorrect);
   const [answerLine = 'Not answered'] = part.answerLines;
   return (
-    <View accessible style={styles.step}>
+    <Row accessible align="stretch" box={{ paddingVertical: 12 }}>
       <StepNumber number={position} variant="tinted" />
       <Stack gap={4} isFlexible>
         <RichText text={part.label} variant="label" weight="semibold" />
@@ -26,7 +24,7 @@ function StepResult({ part, position }: { part: PartResult; position: number }) 
         </Row>
         <RichText text={part.explanation} variant="caption" color="textSecondary" />
       </Stack>
-    </View>
+    </Row>
   );
 }
 
@@ -46,5 +44,3 @@ export function OrderResult({ parts }: { parts: readonly PartResult[] }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ step: { flexDirection: 'row', gap: 12, paddingVertical: 12 } });

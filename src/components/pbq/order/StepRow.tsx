@@ -14,6 +14,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { stripMarkup } from '../../../domain/text/format';
 import { Icon } from '../../../ui/Icon';
 import { RichText } from '../../../ui/RichText';
+import { Stack } from '../../../ui/Stack';
 import { StepNumber } from '../../../ui/StepNumber';
 import { DURATIONS_MS, SIZES } from '../../../ui/theme/themes';
 import { Touchable } from '../../../ui/Touchable';
@@ -127,9 +128,9 @@ export function StepRow({
           style={styles.row(isSelected, isDragged)}
         >
           <StepNumber number={index + 1} variant={isSelected ? 'selected' : 'neutral'} />
-          <View style={styles.text}>
+          <Stack gap={0} isFlexible box={{ paddingLeft: 12, paddingVertical: 8 }}>
             <RichText text={text} variant="label" />
-          </View>
+          </Stack>
           <GestureDetector gesture={addDragHandlers(Gesture.Pan().activeOffsetY(DRAG_OFFSETS))}>
             <View collapsable={false} style={styles.dragHandle}>
               <Icon icon={GripVertical} color="textSecondary" />
@@ -153,7 +154,6 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: isSelected ? theme.colors.primarySubtle : theme.colors.surface,
     boxShadow: isDragged ? theme.shadows.floating : undefined,
   }),
-  text: { flex: 1, paddingLeft: 12, paddingVertical: 8 },
   dragHandle: {
     alignSelf: 'stretch',
     alignItems: 'center',

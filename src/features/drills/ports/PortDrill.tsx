@@ -1,11 +1,10 @@
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { portFacts } from '../../../catalog/ports';
 import { countWhere } from '../../../domain/collections/arrays';
 import { generatePortProblem } from '../../../domain/drills/ports';
 import { useStoreState } from '../../../state/hooks';
 import { Card } from '../../../ui/Card';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { Stack } from '../../../ui/Stack';
 import { Switch } from '../../../ui/Switch';
 import { ChoiceRound } from '../ChoiceRound';
 import { useDrill } from '../useDrill';
@@ -33,7 +32,7 @@ export function PortDrill() {
     />
   );
   const extrasSwitch = (
-    <View style={styles.extras}>
+    <Stack box={{ marginTop: 'auto' }}>
       <Card paddingVertical={8}>
         <Switch
           label="Extra protocols"
@@ -42,7 +41,7 @@ export function PortDrill() {
           onChange={(value) => drill.changeSetting('hasExtraPorts', value)}
         />
       </Card>
-    </View>
+    </Stack>
   );
   return 'fact' in problem ? (
     <TypedPortRound
@@ -59,5 +58,3 @@ export function PortDrill() {
     </ChoiceRound>
   );
 }
-
-const styles = StyleSheet.create({ extras: { marginTop: 'auto' } });

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { formatTransport } from '../../../domain/content/port';
 import {
   describePortFact,
@@ -11,6 +10,7 @@ import {
 import { isFullyCorrect } from '../../../domain/drills/drillStats';
 import { Keypad } from '../../../ui/Keypad';
 import { ResultCard } from '../../../ui/ResultCard';
+import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { useKeypadInput } from '../../../ui/useKeypadInput';
@@ -70,7 +70,7 @@ export function TypedPortRound({
         subject={{ kind: 'name', text: fact.protocol, badge: formatTransport(fact) }}
         prompt={fact.fullName === fact.protocol ? 'Which port does it use?' : fact.fullName}
       >
-        <View style={styles.field}>
+        <Stack box={{ width: '100%', maxWidth: 240, marginTop: 12, marginBottom: 4 }}>
           <TextField
             {...getFieldProps('port')}
             label="Port"
@@ -83,7 +83,7 @@ export function TypedPortRound({
             submitBehavior="submit"
             onSubmitEditing={checkAnswer}
           />
-        </View>
+        </Stack>
         {!result && !errorMessage && (
           <Text variant="caption" color="textSecondary" align="center">
             {getInputHint(fact.ports.length)}
@@ -105,7 +105,3 @@ export function TypedPortRound({
     </DrillFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { width: '100%', maxWidth: 240, marginTop: 12, marginBottom: 4 },
-});

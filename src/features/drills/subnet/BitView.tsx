@@ -23,7 +23,12 @@ export function BitView({
     >
       <Row gap={4}>
         {bits.map((bit, index) => (
-          <View key={index} style={styles.column(index > 0 && index === networkBitCount)}>
+          <Stack
+            key={index}
+            gap={2}
+            isFlexible
+            box={{ marginLeft: index > 0 && index === networkBitCount ? 8 : 0 }}
+          >
             <Text variant="micro" weight="regular" color="textSecondary" align="center" isMonospace>
               {2 ** (7 - index)}
             </Text>
@@ -36,7 +41,7 @@ export function BitView({
                 {bit}
               </Text>
             </View>
-          </View>
+          </Stack>
         ))}
       </Row>
       <Row justify="space-between" gap={4} isWrapping>
@@ -52,7 +57,6 @@ export function BitView({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  column: (isFirstHostBit: boolean) => ({ flex: 1, gap: 2, marginLeft: isFirstHostBit ? 8 : 0 }),
   bit: (isNetworkBit: boolean) => ({
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { formatAddress } from '../../../domain/ipv4/address';
 import { formatCidr, type Cidr } from '../../../domain/ipv4/subnet';
 import { HeroCard } from '../../../ui/HeroCard';
+import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useFittedVariant } from '../useFittedVariant';
 
@@ -12,17 +12,13 @@ export function CidrBanner({ cidr, isCompact }: { cidr: Cidr; isCompact: boolean
   return (
     <View onLayout={onLayout}>
       <HeroCard padding={12}>
-        <View style={styles.line(isCompact)}>
+        <Stack box={{ paddingVertical: isCompact ? 0 : 12 }}>
           <Text {...typography} role="heading" color="heroText" align="center">
             {formatAddress(cidr.address)}
             <Text {...typography} color="heroAccent">{`/${cidr.prefixLength}`}</Text>
           </Text>
-        </View>
+        </Stack>
       </HeroCard>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  line: (isCompact: boolean) => ({ paddingVertical: isCompact ? 0 : 12 }),
-});

@@ -6,6 +6,7 @@ import { getItemNoun } from '../../../components/itemAppearance';
 import { isItemAnswered } from '../../../domain/exam/examSession';
 import type { ExamItem } from '../../../domain/history/session';
 import { Icon } from '../../../ui/Icon';
+import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { SIZES } from '../../../ui/theme/themes';
 import { Touchable } from '../../../ui/Touchable';
@@ -82,8 +83,9 @@ type Props = {
 export function NavigatorGrid({ items, currentIndex, width, onOpen }: Props) {
   const columnCount = Math.floor((width + CELL_GAP) / (MIN_CELL_WIDTH + CELL_GAP));
   const cellWidth = Math.floor((width + CELL_GAP) / columnCount) - CELL_GAP;
+  // The negative margin keeps a full row from wrapping on a rounding error.
   return (
-    <View style={styles.grid}>
+    <Row gap={CELL_GAP} isWrapping box={{ marginRight: -2, paddingTop: 4 }}>
       {items.map((item, itemIndex) => (
         <Cell
           key={itemIndex}
@@ -96,13 +98,11 @@ export function NavigatorGrid({ items, currentIndex, width, onOpen }: Props) {
           onOpen={onOpen}
         />
       ))}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  // The negative margin keeps a full row from wrapping on a rounding error.
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CELL_GAP, marginRight: -2, paddingTop: 4 },
   cell: (state: CellState, width: number) => ({
     width,
     height: SIZES.touchTarget + 2,

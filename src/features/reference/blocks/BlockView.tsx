@@ -1,10 +1,9 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { portFacts } from '../../../catalog/ports';
 import { ExhibitView } from '../../../components/ExhibitView';
 import type { Block } from '../../../domain/content/note';
 import { RichText } from '../../../ui/RichText';
+import { Stack } from '../../../ui/Stack';
 import { Table } from '../../../ui/Table';
 import { ConnectorCard } from '../connectors/ConnectorCard';
 import { ItemList } from './ItemList';
@@ -16,9 +15,9 @@ export const BlockView = memo(function BlockView({ block }: { block: Block }) {
       return <RichText text={block.text} />;
     case 'heading':
       return (
-        <View style={styles.heading}>
+        <Stack box={{ paddingTop: 8 }}>
           <RichText role="heading" text={block.text} variant="heading" weight="bold" />
-        </View>
+        </Stack>
       );
     case 'list':
     case 'steps':
@@ -38,5 +37,3 @@ export const BlockView = memo(function BlockView({ block }: { block: Block }) {
       return <ConnectorCard {...block} />;
   }
 });
-
-const styles = StyleSheet.create({ heading: { paddingTop: 8 } });

@@ -1,17 +1,15 @@
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { sortBy } from '../../../domain/collections/arrays';
 import { formatPorts, formatTransport, type PortFact } from '../../../domain/content/port';
 import { ListCard } from '../../../ui/ListCard';
 import { RichText } from '../../../ui/RichText';
-import { Row } from '../../../ui/Stack';
+import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 
 export function PortList({ facts }: { facts: readonly PortFact[] }) {
   return (
     <ListCard>
       {sortBy(facts, ({ ports }) => Math.min(...ports)).map((fact) => (
-        <View key={fact.id} accessible style={styles.row}>
+        <Stack key={fact.id} accessible gap={2} box={{ paddingVertical: 10 }}>
           <Row gap={8} justify="space-between" isWrapping>
             <Text weight="semibold">{fact.protocol}</Text>
             <Row gap={8}>
@@ -28,10 +26,8 @@ export function PortList({ facts }: { facts: readonly PortFact[] }) {
             variant="caption"
             color="textSecondary"
           />
-        </View>
+        </Stack>
       ))}
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({ row: { gap: 2, paddingVertical: 10 } });

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { StyleSheet } from 'react-native-unistyles';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Question } from '../../../domain/content/question';
+import { Stack } from '../../../ui/Stack';
 import { DURATIONS_MS, SIZES } from '../../../ui/theme/themes';
 import { useAnimatedNumber } from '../../../ui/useAnimatedNumber';
 import { CardBack, CardFront } from './cardFaces';
@@ -58,7 +59,11 @@ export function Flashcard({ question, isRevealed, onReveal, onSwipe }: Props) {
   }
 
   return (
-    <View style={styles.deck}>
+    <Stack
+      gap={0}
+      isFlexible
+      box={{ maxHeight: MAX_DECK_HEIGHT, paddingBottom: SIZES.screenMargin }}
+    >
       <View style={styles.lowerCard(2)} />
       <View style={styles.lowerCard(1)} />
       <GestureDetector gesture={swipe} touchAction="pan-y">
@@ -73,12 +78,11 @@ export function Flashcard({ question, isRevealed, onReveal, onSwipe }: Props) {
           )}
         </Animated.View>
       </GestureDetector>
-    </View>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  deck: { flex: 1, maxHeight: MAX_DECK_HEIGHT, paddingBottom: SIZES.screenMargin },
   lowerCard: (depth: number) => ({
     position: 'absolute',
     left: 12 * depth,

@@ -45,11 +45,11 @@ export function CardFront({ question, isDisabled, onPress }: FrontProps) {
           style={styles.content}
         >
           <CardQuestion question={question} />
-          <View style={styles.hint}>
+          <Stack box={{ marginTop: 'auto' }}>
             <Text variant="caption" color="textSecondary" align="center">
               Answer in your head, then tap the card
             </Text>
-          </View>
+          </Stack>
         </Pressable>
       </ScrollView>
     </View>
@@ -100,5 +100,4 @@ const styles = StyleSheet.create((theme) => ({
   },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: 16, padding: CARD_PADDING },
-  hint: { marginTop: 'auto' },
 }));

@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { ConfidenceSelector } from '../../../components/question/ConfidenceSelector';
 import { getElement } from '../../../domain/collections/arrays';
 import type { Confidence, QuestionItem } from '../../../domain/history/items';
@@ -7,6 +5,7 @@ import type { GuidedSession } from '../../../domain/history/session';
 import { useStoreState } from '../../../state/hooks';
 import { selectPreviousItem } from '../../../state/selectors';
 import { Button } from '../../../ui/Button';
+import { Row } from '../../../ui/Stack';
 import { SIZES } from '../../../ui/theme/themes';
 import { useKeyedState } from '../../../ui/useKeyedState';
 import { useLayout } from '../../../ui/useLayout';
@@ -36,6 +35,8 @@ export function GuidedFooter({ session, hasSelection, onSubmit, onNext }: Props)
   const { totalTextScale } = useLayout();
   const [confidence, setConfidence] = useKeyedState<Confidence | null>(session.currentIndex, null);
   const item = getElement(session.items, session.currentIndex);
+  // Reserves the height of `disabledReason`, which prevents a layout shift when Submit is enabled.
+  const minButtonHeight = !item.response && totalTextScale > 1 ? MAX_BUTTON_HEIGHT : SIZES.button;
   return (
     <>
       {item.response ? (
@@ -43,7 +44,7 @@ export function GuidedFooter({ session, hasSelection, onSubmit, onNext }: Props)
       ) : (
         <ConfidenceSelector value={confidence} onChange={setConfidence} />
       )}
-      <View style={styles.buttonRow(!item.response && totalTextScale > 1)}>
+      <Row align="stretch" box={{ minHeight: minButtonHeight }}>
         {item.response ? (
           <Button label="Next" isFlexible onPress={onNext} />
         ) : (
@@ -55,15 +56,7 @@ export function GuidedFooter({ session, hasSelection, onSubmit, onNext }: Props)
             onPress={() => confidence && onSubmit(confidence)}
           />
         )}
-      </View>
+      </Row>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Reserves the height of `disabledReason`, which prevents a layout shift when Submit is enabled.
-  buttonRow: (reservesSecondLine: boolean) => ({
-    flexDirection: 'row',
-    minHeight: reservesSecondLine ? MAX_BUTTON_HEIGHT : SIZES.button,
-  }),
-});
