@@ -8,6 +8,7 @@ import { createDrillActions } from './drillActions';
 import { createExamActions } from './examActions';
 import { createLabActions } from './labActions';
 import { setNotice, type NoticeKind } from './notices';
+import { primeSelectors } from './primeSelectors';
 import { createRecordActions } from './recordActions';
 import { createStoreContext, type StoreState } from './storeContext';
 import { createStudyActions } from './studyActions';
@@ -30,6 +31,7 @@ export async function loadAppStore(services: Services) {
   );
   const { hasReadError, hasCorruptData, hasNewerData } = loadReport;
   const isHistoryIncomplete = hasReadError || hasCorruptData || hasNewerData;
+  primeSelectors(history);
   store.setState({ history, settings, isHistoryIncomplete });
   setNotice(store, 'newerData', hasNewerData);
   setNotice(store, 'corruptData', hasCorruptData);
