@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import type { StudySession } from '../../domain/history/session';
 import { getCurrentQuestionId } from '../../domain/study/studySession';
 import { BookmarkButton } from '../../flows/BookmarkButton';
@@ -9,17 +10,17 @@ import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
-export function SessionHeader({ session }: { session: StudySession }) {
+type Props = { position: number; itemCount: number; questionId: string };
+
+const PositionHeader = memo(function PositionHeader({ position, itemCount, questionId }: Props) {
   const navigation = useAppNavigation();
-  const { items, currentIndex } = session;
-  const position = currentIndex + 1;
-  const positionLabel = `${position} of ${items.length}`;
+  const positionLabel = `${position} of ${itemCount}`;
   useAnnouncement(positionLabel);
   return (
     <Row>
       <IconButton icon={X} label="Close session" onPress={navigation.goBack} />
       <Stack isFlexible>
-        <ProgressBar percent={(100 * position) / items.length} height={8} />
+        <ProgressBar percent={(100 * position) / itemCount} height={8} />
       </Stack>
       <Text
         role="heading"
@@ -28,9 +29,19 @@ export function SessionHeader({ session }: { session: StudySession }) {
         color="textSecondary"
         isTabular
       >
-        {position}/{items.length}
+        {position}/{itemCount}
       </Text>
-      <BookmarkButton questionId={getCurrentQuestionId(session)} />
+      <BookmarkButton questionId={questionId} />
     </Row>
+  );
+});
+
+export function SessionHeader({ session }: { session: StudySession }) {
+  return (
+    <PositionHeader
+      position={session.currentIndex + 1}
+      itemCount={session.items.length}
+      questionId={getCurrentQuestionId(session)}
+    />
   );
 }

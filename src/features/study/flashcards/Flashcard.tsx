@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { StyleSheet } from 'react-native-unistyles';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Question } from '../../../domain/content/question';
+import { Deferred } from '../../../ui/Deferred';
 import { Stack } from '../../../ui/Stack';
 import { DURATIONS_MS, SIZES } from '../../../ui/theme/themes';
 import { useAnimatedNumber } from '../../../ui/useAnimatedNumber';
@@ -73,7 +74,10 @@ export function Flashcard({ question, isRevealed, onReveal, onSwipe }: Props) {
           </Animated.View>
           {isRevealed && (
             <Animated.View style={[FACE_STYLE, backStyle]}>
-              <CardBack question={question} />
+              {/* The back is invisible for the first half of the flip. */}
+              <Deferred>
+                <CardBack question={question} />
+              </Deferred>
             </Animated.View>
           )}
         </Animated.View>
