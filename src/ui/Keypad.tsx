@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Delete from 'lucide-react-native/icons/delete';
+import { memo } from 'react';
 import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import useLatestCallback from 'use-latest-callback';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -49,9 +51,43 @@ function IconKey({ icon, label, ...handlers }: IconKeyProps) {
   );
 }
 
+type CharacterKeysProps = Pick<Props, 'onInsert'> & {
+  leftSymbol: KeypadSymbol;
+  rightSymbol?: KeypadSymbol;
+};
+
+const CharacterKeys = memo(function CharacterKeys({
+  leftSymbol,
+  rightSymbol,
+  onInsert,
+}: CharacterKeysProps) {
+  const rows = [...DIGIT_ROWS, rightSymbol ? [leftSymbol, '0', rightSymbol] : [leftSymbol, '0']];
+  return (
+    <Stack gap={KEY_GAP} isFlexible>
+      {rows.map((row) => (
+        <Row key={row.join('')} gap={KEY_GAP}>
+          {row.map((character) => (
+            <Touchable
+              key={character}
+              aria-label={SYMBOL_LABELS[character] ?? character}
+              isSelection
+              onPress={() => onInsert(character)}
+              style={styles.key(character === '0' && row.length === 2 ? 2.07 : 1, 'surfaceMuted')}
+            >
+              <Text variant="heading" weight="medium">
+                {character}
+              </Text>
+            </Touchable>
+          ))}
+        </Row>
+      ))}
+    </Stack>
+  );
+});
+
 /** The in-app number pad: phone number pads lack `/` and `–`, and in some regions `.`. */
 export function Keypad({
-  symbols: [leftSymbol, ...rightSymbols],
+  symbols: [leftSymbol, rightSymbol],
   shortcuts = [],
   onInsert,
   onDelete,
@@ -61,7 +97,7 @@ export function Keypad({
   onSubmit,
 }: Props) {
   const { isFooterCompact } = useLayout();
-  const rows = [...DIGIT_ROWS, [leftSymbol, '0', ...rightSymbols]];
+  const insertText = useLatestCallback(onInsert);
   return (
     <Stack gap={KEY_GAP}>
       {shortcuts.length > 0 && (
@@ -71,9 +107,9 @@ export function Keypad({
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.shortcuts}
         >
-          {shortcuts.map((shortcut) => (
+          {shortcuts.map((shortcut, index) => (
             <Touchable
-              key={shortcut}
+              key={index}
               aria-label={`Insert ${shortcut}`}
               isSelection
               onPress={() => onInsert(shortcut)}
@@ -92,28 +128,7 @@ export function Keypad({
         </ScrollView>
       )}
       <Row gap={KEY_GAP} align="stretch">
-        <Stack gap={KEY_GAP} isFlexible>
-          {rows.map((row) => (
-            <Row key={row.join('')} gap={KEY_GAP}>
-              {row.map((character) => (
-                <Touchable
-                  key={character}
-                  aria-label={SYMBOL_LABELS[character] ?? character}
-                  isSelection
-                  onPress={() => onInsert(character)}
-                  style={styles.key(
-                    character === '0' && row.length === 2 ? 2.07 : 1,
-                    'surfaceMuted',
-                  )}
-                >
-                  <Text variant="heading" weight="medium">
-                    {character}
-                  </Text>
-                </Touchable>
-              ))}
-            </Row>
-          ))}
-        </Stack>
+        <CharacterKeys leftSymbol={leftSymbol} rightSymbol={rightSymbol} onInsert={insertText} />
         <Stack gap={KEY_GAP} box={{ width: '23.7%' }}>
           <IconKey icon={Delete} label="Delete" onPress={onDelete} onLongPress={onClear} />
           {onNextField && <IconKey icon={ArrowDown} label="Next field" onPress={onNextField} />}

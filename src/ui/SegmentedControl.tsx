@@ -1,5 +1,8 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import useLatestCallback from 'use-latest-callback';
+import { getElement } from '../domain/collections/arrays';
 import { Text } from './Text';
 import { SIZES } from './theme/themes';
 import { Touchable } from './Touchable';
@@ -16,6 +19,38 @@ type Props<Value> = {
   isContentSized?: boolean;
 };
 
+type SegmentProps = {
+  index: number;
+  label: string;
+  isSelected: boolean;
+  isContentSized: boolean;
+  onSelect: (index: number) => void;
+};
+
+const SegmentButton = memo(function SegmentButton({
+  index,
+  label,
+  isSelected,
+  isContentSized,
+  onSelect,
+}: SegmentProps) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      isSelection
+      onPress={() => onSelect(index)}
+      style={styles.target(isContentSized)}
+    >
+      <View style={styles.segment(isSelected)}>
+        <Text variant="control" color={isSelected ? 'primary' : 'textSecondary'} align="center">
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
+
 /** Segments wrap onto a second line when their labels do not fit. */
 export function SegmentedControl<Value>({
   label,
@@ -24,31 +59,21 @@ export function SegmentedControl<Value>({
   onChange,
   isContentSized = false,
 }: Props<Value>) {
+  const selectSegment = useLatestCallback((index: number) =>
+    onChange(getElement(segments, index).value),
+  );
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {segments.map((segment, index) => {
-        const isSelected = segment.value === value;
-        return (
-          <Touchable
-            key={index}
-            role="radio"
-            aria-checked={isSelected}
-            isSelection
-            onPress={() => onChange(segment.value)}
-            style={styles.target(isContentSized)}
-          >
-            <View style={styles.segment(isSelected)}>
-              <Text
-                variant="control"
-                color={isSelected ? 'primary' : 'textSecondary'}
-                align="center"
-              >
-                {segment.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {segments.map((segment, index) => (
+        <SegmentButton
+          key={index}
+          index={index}
+          label={segment.label}
+          isSelected={segment.value === value}
+          isContentSized={isContentSized}
+          onSelect={selectSegment}
+        />
+      ))}{' '}
     </View>
   );
 }

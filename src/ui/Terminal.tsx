@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { MONOSPACE_ADVANCE } from '../domain/text/textWidth';
@@ -38,6 +39,19 @@ function HighlightedText({ text, range: [start, end] }: { text: string; range: [
   );
 }
 
+const OutputLine = memo(function OutputLine({
+  text,
+  color,
+  highlightRange,
+  fontSize,
+}: TerminalLine & { fontSize: number }) {
+  return (
+    <NativeText allowFontScaling={false} style={styles.line(fontSize, color)}>
+      {highlightRange ? <HighlightedText text={text} range={highlightRange} /> : text || ' '}
+    </NativeText>
+  );
+});
+
 /**
  * Command output never wraps, because its columns carry meaning. The font shrinks until the longest
  * line fits. With enlarged text it shrinks less, and the output scrolls sideways.
@@ -55,14 +69,8 @@ export function Terminal({ lines }: { lines: readonly TerminalLine[] }) {
     <View onLayout={onLayout} style={styles.frame}>
       <ScrollView horizontal bounces={false}>
         <Stack gap={0} box={{ padding: PADDING }}>
-          {lines.map(({ text, color, highlightRange }, index) => (
-            <NativeText key={index} allowFontScaling={false} style={styles.line(fontSize, color)}>
-              {highlightRange ? (
-                <HighlightedText text={text} range={highlightRange} />
-              ) : (
-                text || ' '
-              )}
-            </NativeText>
+          {lines.map((line, index) => (
+            <OutputLine key={index} {...line} fontSize={fontSize} />
           ))}
         </Stack>
       </ScrollView>

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { includesEntry } from '../../../domain/lab/forms/countChanges';
 import { MAX_LIST_LENGTH } from '../../../domain/lab/forms/deviceForm';
 import { Badge } from '../../../ui/Badge';
@@ -27,10 +28,20 @@ export type EntrySummary = { title: string; subtitle: string; icon: LucideIcon; 
 type HeaderProps = EntrySummary & {
   status: keyof typeof BADGES;
   isExpanded: boolean;
-  onPress: () => void;
+  entryPath: string;
+  onExpand: (entryPath: string | null) => void;
 };
 
-function EntryHeader({ title, subtitle, icon, tone, status, isExpanded, onPress }: HeaderProps) {
+const EntryHeader = memo(function EntryHeader({
+  title,
+  subtitle,
+  icon,
+  tone,
+  status,
+  isExpanded,
+  entryPath,
+  onExpand,
+}: HeaderProps) {
   const { isNarrow } = useLayout();
   const badge = BADGES[status];
   return (
@@ -47,10 +58,10 @@ function EntryHeader({ title, subtitle, icon, tone, status, isExpanded, onPress 
         </>
       }
       isSelection
-      onPress={onPress}
+      onPress={() => onExpand(isExpanded ? null : entryPath)}
     />
   );
-}
+});
 
 type Props<Entry> = {
   form: DeviceForm;
@@ -75,6 +86,7 @@ export function EntryList<Entry>({
   renderFields,
   addAction,
 }: Props<Entry>) {
+  const expandEntry = useLatestCallback(form.expandEntry);
   const hasAddRow = addAction !== undefined && entries.length < MAX_LIST_LENGTH;
   const rowCount = entries.length + Number(hasAddRow);
   const expandedIndex = entries.findIndex(
@@ -102,7 +114,8 @@ export function EntryList<Entry>({
             {...summarizeEntry(entry, index)}
             status={form.hasError(entryPath) ? 'invalid' : editStatus}
             isExpanded={isExpanded}
-            onPress={() => form.expandEntry(isExpanded ? null : entryPath)}
+            entryPath={entryPath}
+            onExpand={expandEntry}
           />
         </ScrollTarget>
         {isExpanded && (
