@@ -11,14 +11,14 @@ function getElapsedMs({ earlierMs, startMs }: Stopwatch, nowMs: number): number 
   return earlierMs + (startMs === null ? 0 : Math.max(nowMs - startMs, 0));
 }
 
-type Options = { restartKey?: number; maxDurationMs?: number };
+type Options = { resetKey?: number; maxDurationMs?: number };
 
 /**
  * Returns a function that gives the foreground milliseconds since the calling component mounted or
- * `restartKey` changed. Time beyond `maxDurationMs` is treated as idle.
+ * `resetKey` changed. Time beyond `maxDurationMs` is treated as idle.
  */
 export function useStopwatch({
-  restartKey,
+  resetKey,
   maxDurationMs = DEFAULT_MAX_DURATION_MS,
 }: Options = {}): () => number {
   const { getNowMs } = useServices();
@@ -34,6 +34,6 @@ export function useStopwatch({
       setIsRunning(status !== 'background'),
     );
     return () => subscription.remove();
-  }, [getNowMs, restartKey]);
+  }, [getNowMs, resetKey]);
   return () => Math.min(getElapsedMs(stopwatchRef.current, getNowMs()), maxDurationMs);
 }

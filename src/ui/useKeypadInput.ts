@@ -1,10 +1,13 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { TextInput, TextInputSelectionChangeEvent } from 'react-native';
+import { useKeyedState } from './useKeyedState';
 
 type Selection = { start: number; end: number };
 
 type Options<Name> = {
   initialName: Name | null;
+  /** A new key activates `initialName` again, and puts every caret at the end of its field. */
+  resetKey?: number;
   getText: (name: Name) => string;
   setText: (name: Name, text: string) => void;
 };
@@ -15,14 +18,18 @@ type Options<Name> = {
  */
 export function useKeypadInput<Name extends string>({
   initialName,
+  resetKey,
   getText,
   setText,
 }: Options<Name>) {
-  const [activeName, setActiveName] = useState(initialName);
+  const [activeName, setActiveName] = useKeyedState(resetKey, initialName);
   // A field has no entry while its caret is at the end, where the input keeps it without being told.
   const selectionsRef = useRef(new Map<Name, Selection>());
   // Set only by an edit inside the text. Echoing a late native event would move the caret back.
-  const [requestedSelection, setRequestedSelection] = useState<Selection>();
+  const [requestedSelection, setRequestedSelection] = useKeyedState<Selection | undefined>(
+    resetKey,
+    undefined,
+  );
   const activeInputRef = useRef<TextInput>(null);
   // On iOS and Android, Unistyles 3.3.0 never resets an object ref, but runs a callback ref's cleanup.
   const attachActiveInput = useCallback((input: TextInput | null) => {
@@ -31,7 +38,8 @@ export function useKeypadInput<Name extends string>({
       activeInputRef.current = null;
     };
   }, []);
-  useEffect(() => activeInputRef.current?.focus(), [activeName]);
+  useEffect(() => selectionsRef.current.clear(), [resetKey]);
+  useEffect(() => activeInputRef.current?.focus(), [activeName, resetKey]);
 
   function storeSelection(name: Name, selection: Selection, text: string) {
     if (selection.start < text.length) selectionsRef.current.set(name, selection);

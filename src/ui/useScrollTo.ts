@@ -5,9 +5,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 /** Keeps a scroll target clear of the header's divider. */
 export const SCROLL_MARGIN = 8;
 
-export function useScrollTo() {
+/** A new `resetKey` makes the next layout event count as the first. */
+export function useScrollTo(resetKey = 0) {
   const scrollRef = useRef<ScrollView>(null);
-  const hasScrolledRef = useRef(false);
+  const scrolledKeyRef = useRef<number>(null);
   const isMotionReduced = useReducedMotion();
 
   /** Not animated, because focusing a text input cancels a scroll animation. */
@@ -25,8 +26,8 @@ export function useScrollTo() {
 
   /** Like `scrollToLayout`, but not animated, and only for the first layout event. */
   function scrollToLayoutOnce({ nativeEvent }: LayoutChangeEvent) {
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
+    if (scrolledKeyRef.current === resetKey) return;
+    scrolledKeyRef.current = resetKey;
     scrollToOffset(nativeEvent.layout.y);
   }
 

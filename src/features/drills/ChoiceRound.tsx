@@ -1,7 +1,8 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { ChoiceProblem, DrillOption } from '../../domain/drills/choiceProblem';
 import { Button } from '../../ui/Button';
+import { useKeyedState } from '../../ui/useKeyedState';
 import { useScrollTo } from '../../ui/useScrollTo';
 import { DrillFrame, PreviousAnswerLine } from './DrillFrame';
 import { OptionButtons } from './OptionButtons';
@@ -26,7 +27,10 @@ export function ChoiceRound({ drill, problem, modeControl, children }: Props) {
   const { result, isSolutionShown, showSolution, submitResults } = useRound(drill, itemKey);
   const { scrollRef, scrollToLayout, scrollToOffset } = useScrollTo();
   const isCompact = useIsCompact();
-  const [selectedOption, setSelectedOption] = useState<DrillOption | null>(null);
+  const [selectedOption, setSelectedOption] = useKeyedState<DrillOption | null>(
+    drill.roundIndex,
+    null,
+  );
 
   function submitOption(option: DrillOption) {
     setSelectedOption((earlierOption) => earlierOption ?? option);
@@ -34,7 +38,13 @@ export function ChoiceRound({ drill, problem, modeControl, children }: Props) {
   }
 
   return (
-    <DrillFrame drill={drill} result={result} modeControl={modeControl} scrollRef={scrollRef}>
+    <DrillFrame
+      drill={drill}
+      result={result}
+      modeControl={modeControl}
+      scrollRef={scrollRef}
+      contentKey={drill.roundIndex}
+    >
       <ProblemCard subject={subject} prompt={prompt} />
       {result ? (
         <OptionResults

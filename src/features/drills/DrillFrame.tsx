@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Icon } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
-import { Row } from '../../ui/Stack';
+import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useResultAnnouncement } from '../../ui/useResultAnnouncement';
 import { Verdict } from '../../ui/Verdict';
@@ -68,9 +68,10 @@ type Props = {
   modeControl?: ReactNode;
   /** Stays visible while the content scrolls. */
   pinnedProblem?: ReactNode;
-  /** The footer until there is a `result`. */
+  /** The footer until there is a `result`. It then stays mounted for the next problem. */
   keypad?: ReactNode;
   scrollRef: Ref<ScrollView>;
+  contentKey?: number;
   children: ReactNode;
 };
 
@@ -82,12 +83,14 @@ export function DrillFrame({
   pinnedProblem,
   keypad,
   scrollRef,
+  contentKey,
   children,
 }: Props) {
   const isCompact = useIsCompact();
   return (
     <Screen
       scrollRef={scrollRef}
+      contentKey={contentKey}
       header={
         <>
           <DrillHeader drill={drill} isAnswered={result !== null} />
@@ -96,13 +99,18 @@ export function DrillFrame({
         </>
       }
       footer={
-        result ? (
+        (result || keypad) && (
           <>
-            <Verdict isCorrect={isFullyCorrect(result)} detail={describeResult(result)} />
-            <ResultActions drill={drill} />
+            {result && (
+              <>
+                <Verdict isCorrect={isFullyCorrect(result)} detail={describeResult(result)} />
+                <ResultActions drill={drill} />
+              </>
+            )}
+            <Stack aria-hidden={result !== null} box={{ display: result ? 'none' : 'flex' }}>
+              {keypad}
+            </Stack>
           </>
-        ) : (
-          keypad
         )
       }
     >

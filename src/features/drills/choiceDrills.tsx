@@ -20,19 +20,19 @@ const ACRONYM_DIRECTIONS = [
 
 export function RouteDrill() {
   const { drill, problem } = useDrill('route', ({ random }) => generateRouteProblem(random));
-  return <ChoiceRound key={drill.roundIndex} drill={drill} problem={problem} />;
+  return <ChoiceRound drill={drill} problem={problem} />;
 }
 
 export function SizingDrill() {
   const { drill, problem } = useDrill('sizing', ({ random }) => generateSizingProblem(random));
-  return <ChoiceRound key={drill.roundIndex} drill={drill} problem={problem} />;
+  return <ChoiceRound drill={drill} problem={problem} />;
 }
 
 export function Ipv6Drill() {
   const { drill, problem } = useDrill('ipv6', ({ random }) =>
     drawElement(IPV6_GENERATORS, random)(random),
   );
-  return <ChoiceRound key={drill.roundIndex} drill={drill} problem={problem} />;
+  return <ChoiceRound drill={drill} problem={problem} />;
 }
 
 export function AcronymDrill() {
@@ -42,7 +42,6 @@ export function AcronymDrill() {
   );
   return (
     <ChoiceRound
-      key={drill.roundIndex}
       drill={drill}
       problem={problem}
       modeControl={

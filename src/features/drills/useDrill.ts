@@ -10,7 +10,7 @@ export type PreviousAnswer = { fact: string; durationMs: number };
 
 export type Drill = ReturnType<typeof useTarget> & {
   kind: EndlessDrillKind;
-  /** The `key` of the round's component, so that each problem starts with fresh state. */
+  /** The key of all state that belongs to one problem. */
   roundIndex: number;
   previousAnswer?: PreviousAnswer;
   startNextRound: (previousAnswer?: PreviousAnswer) => void;
@@ -24,6 +24,7 @@ type DrillState<Problem> = Pick<Drill, 'roundIndex' | 'previousAnswer'> & { prob
 export function useDrill<Problem>(
   kind: EndlessDrillKind,
   generateProblem: (input: GeneratorInput) => Problem,
+  onNextRound?: () => void,
 ): { drill: Drill; problem: Problem } {
   const { getGeneratorInput, updateSettings } = useActions();
   const targetControls = useTarget();
@@ -33,6 +34,7 @@ export function useDrill<Problem>(
   }));
 
   function startNextRound(answer?: PreviousAnswer) {
+    onNextRound?.();
     setState({
       roundIndex: roundIndex + 1,
       problem: generateProblem(getGeneratorInput(kind)),

@@ -1,24 +1,26 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { countWhere } from '../../domain/collections/arrays';
 import { isFullyCorrect } from '../../domain/drills/drillStats';
 import type { DrillResult } from '../../domain/history/drillAttempt';
 import { useActions } from '../../state/hooks';
 import { useStopwatch } from '../../state/useStopwatch';
+import { useKeyedState } from '../../ui/useKeyedState';
 import type { Drill } from './useDrill';
 import { getRemainingCount } from './useTarget';
 
-/** Times one problem, and records at most one attempt for it. */
-export function useRound({ kind, target, countAnswer, startNextRound }: Drill, itemKey: string) {
+/** Times the current problem, and records at most one attempt for it. */
+export function useRound(drill: Drill, itemKey: string) {
+  const { kind, roundIndex, target, countAnswer, startNextRound } = drill;
   const { recordDrillAttempt } = useActions();
-  const getElapsedMs = useStopwatch();
-  const hasSubmittedRef = useRef(false);
-  const [isAssisted, setIsAssisted] = useState(false);
-  const [result, setResult] = useState<DrillResult | null>(null);
+  const getElapsedMs = useStopwatch({ resetKey: roundIndex });
+  const submittedIndexRef = useRef<number>(null);
+  const [isAssisted, setIsAssisted] = useKeyedState(roundIndex, false);
+  const [result, setResult] = useKeyedState<DrillResult | null>(roundIndex, null);
 
   /** `fieldResults` has an entry per field. With `fact`, a correct answer starts the next round. */
   function submitResults(fieldResults: readonly boolean[], fact?: string) {
-    if (hasSubmittedRef.current) return;
-    hasSubmittedRef.current = true;
+    if (submittedIndexRef.current === roundIndex) return;
+    submittedIndexRef.current = roundIndex;
     const durationMs = getElapsedMs();
     const submitted = {
       kind,

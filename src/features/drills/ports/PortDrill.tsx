@@ -44,16 +44,11 @@ export function PortDrill() {
     </Stack>
   );
   return 'fact' in problem ? (
-    <TypedPortRound
-      key={drill.roundIndex}
-      drill={drill}
-      problem={problem}
-      modeControl={modeControl}
-    >
+    <TypedPortRound drill={drill} problem={problem} modeControl={modeControl}>
       {extrasSwitch}
     </TypedPortRound>
   ) : (
-    <ChoiceRound key={drill.roundIndex} drill={drill} problem={problem} modeControl={modeControl}>
+    <ChoiceRound drill={drill} problem={problem} modeControl={modeControl}>
       {extrasSwitch}
     </ChoiceRound>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatTransport } from '../../../domain/content/port';
 import {
@@ -13,6 +13,7 @@ import { ResultCard } from '../../../ui/ResultCard';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
+import { useKeyedState } from '../../../ui/useKeyedState';
 import { useKeypadInput } from '../../../ui/useKeypadInput';
 import { useScrollTo } from '../../../ui/useScrollTo';
 import { DrillFrame, PreviousAnswerLine } from '../DrillFrame';
@@ -27,6 +28,8 @@ type Props = {
   children: ReactNode;
 };
 
+type Input = { text: string; errorMessage?: string };
+
 function getInputHint(portCount: number): string {
   if (portCount === 1) return 'Type the port number';
   return portCount === 2 ? 'Type either port, or both as a/b' : 'Type any of its ports';
@@ -40,11 +43,10 @@ export function TypedPortRound({
 }: Props) {
   const { result, submitResults } = useRound(drill, itemKey);
   const { scrollRef, scrollToLayout } = useScrollTo();
-  const [{ text, errorMessage }, setInput] = useState<{ text: string; errorMessage?: string }>({
-    text: '',
-  });
+  const [{ text, errorMessage }, setInput] = useKeyedState<Input>(drill.roundIndex, { text: '' });
   const { getFieldProps, keypadProps } = useKeypadInput({
     initialName: 'port',
+    resetKey: drill.roundIndex,
     getText: () => text,
     setText: (_, editedText) => setInput({ text: editedText }),
   });
@@ -62,6 +64,7 @@ export function TypedPortRound({
       result={result}
       modeControl={modeControl}
       scrollRef={scrollRef}
+      contentKey={drill.roundIndex}
       keypad={
         <Keypad {...keypadProps} symbols={['/']} submitLabel="Check" onSubmit={checkAnswer} />
       }

@@ -1,3 +1,5 @@
+import { useForm } from 'react-hook-form';
+import type { SubnetAnswer } from '../../../domain/drills/gradeSubnetField';
 import { generateSubnetProblem } from '../../../domain/drills/subnetProblem';
 import { useStoreState } from '../../../state/hooks';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
@@ -10,16 +12,21 @@ const LEVELS = [
   { value: 8, label: '/8–/30' },
 ] as const;
 
+const EMPTY_ANSWER: SubnetAnswer = { network: '', broadcast: '', usableRange: '', hostCount: '' };
+
 export function SubnetDrill() {
   const level = useStoreState(({ settings }) => settings.minSubnetPrefixLength);
-  const { drill, problem } = useDrill('subnet', ({ settings, random }) =>
-    generateSubnetProblem(settings.minSubnetPrefixLength, random),
+  const form = useForm({ defaultValues: EMPTY_ANSWER, shouldFocusError: false });
+  const { drill, problem } = useDrill(
+    'subnet',
+    ({ settings, random }) => generateSubnetProblem(settings.minSubnetPrefixLength, random),
+    form.reset,
   );
   return (
     <SubnetRound
-      key={drill.roundIndex}
       drill={drill}
       problem={problem}
+      form={form}
       modeControl={
         <SegmentedControl
           label="Difficulty"

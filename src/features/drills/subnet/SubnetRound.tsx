@@ -1,7 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useRef, type ReactNode } from 'react';
-import { useForm, type FieldErrors } from 'react-hook-form';
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { FieldErrors, UseFormReturn } from 'react-hook-form';
 import { getElement } from '../../../domain/collections/arrays';
 import {
   gradeSubnetField,
@@ -14,6 +14,7 @@ import { listSolutionSteps, type SubnetProblem } from '../../../domain/drills/su
 import { splitOctets, type Ipv4Address } from '../../../domain/ipv4/address';
 import { getBoundaryOctet } from '../../../domain/ipv4/blocks';
 import { ButtonRow } from '../../../ui/ButtonRow';
+import { Deferred } from '../../../ui/Deferred';
 import { Keypad } from '../../../ui/Keypad';
 import { Stack } from '../../../ui/Stack';
 import { useKeypadInput } from '../../../ui/useKeypadInput';
@@ -28,7 +29,6 @@ import { BitView } from './BitView';
 import { CidrBanner } from './CidrBanner';
 import { SubnetField } from './SubnetField';
 
-const EMPTY_ANSWER: SubnetAnswer = { network: '', broadcast: '', usableRange: '', hostCount: '' };
 /** Keeps the previous field's value visible above the active field. */
 const FIELD_CLEARANCE = 44;
 const ACTION_APPEARANCE = { variant: 'secondary', isSmall: true } as const;
@@ -39,21 +39,24 @@ function listShortcuts(address: Ipv4Address): string[] {
   return [...[1, 2, 3].map((count) => `${octets.slice(0, count).join('.')}.`), '255'];
 }
 
-type Props = { drill: Drill; problem: SubnetProblem; modeControl: ReactNode };
+type Props = {
+  drill: Drill;
+  problem: SubnetProblem;
+  form: UseFormReturn<SubnetAnswer>;
+  modeControl: ReactNode;
+};
 
-export function SubnetRound({ drill, problem: { itemKey, cidr }, modeControl }: Props) {
+export function SubnetRound({ drill, problem: { itemKey, cidr }, form, modeControl }: Props) {
   const { result, isSolutionShown, showSolution, submitResults } = useRound(drill, itemKey);
-  const { scrollRef, scrollToOffset, scrollToLayoutOnce } = useScrollTo();
+  const { scrollRef, scrollToOffset, scrollToLayoutOnce } = useScrollTo(drill.roundIndex);
   const { isNarrow } = useLayout();
   const isCompact = useIsCompact();
   const fieldOffsetsRef = useRef(new Map<SubnetFieldName, number>());
-  const { control, getValues, setValue, clearErrors, handleSubmit } = useForm({
-    defaultValues: EMPTY_ANSWER,
-    shouldFocusError: false,
-  });
+  const { control, getValues, setValue, clearErrors, handleSubmit } = form;
   const { activeName, activateField, getFieldProps, keypadProps } = useKeypadInput<SubnetFieldName>(
     {
       initialName: 'network',
+      resetKey: drill.roundIndex,
       getText: (name) => getValues(name),
       setText: (name, text) => {
         setValue(name, text);
@@ -61,6 +64,10 @@ export function SubnetRound({ drill, problem: { itemKey, cidr }, modeControl }: 
       },
     },
   );
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollRef, drill.roundIndex]);
 
   function scrollToField(name: SubnetFieldName, clearance = 0) {
     scrollToOffset((fieldOffsetsRef.current.get(name) ?? 0) - clearance);
@@ -151,13 +158,15 @@ export function SubnetRound({ drill, problem: { itemKey, cidr }, modeControl }: 
         ))}
       </Stack>
       {isSolutionShown && (
-        <SolutionCard
-          steps={listSolutionSteps(cidr)}
-          badge={`${getElement(OCTET_NAMES, octet.index)} = ${octet.value}`}
-          onLayout={result ? undefined : scrollToLayoutOnce}
-        >
-          <BitView octet={octet} />
-        </SolutionCard>
+        <Deferred>
+          <SolutionCard
+            steps={listSolutionSteps(cidr)}
+            badge={`${getElement(OCTET_NAMES, octet.index)} = ${octet.value}`}
+            onLayout={result ? undefined : scrollToLayoutOnce}
+          >
+            <BitView octet={octet} />
+          </SolutionCard>
+        </Deferred>
       )}
       {!result && (
         <ButtonRow

@@ -27,7 +27,7 @@ export function FlashcardStep({
 }) {
   const { revealCard, gradeCard, advancePastItem } = useActions();
   const playHaptic = useHaptics();
-  const getElapsedMs = useStopwatch({ restartKey: session.currentIndex });
+  const getElapsedMs = useStopwatch({ resetKey: session.currentIndex });
   const box = useStoreState(({ history }) => selectCardBox(history.sessions, question.id));
   const target = { sessionId: session.id, itemIndex: session.currentIndex };
   const isRevealed = getElement(session.items, session.currentIndex).revealedAt !== null;

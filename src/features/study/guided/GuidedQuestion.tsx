@@ -35,7 +35,7 @@ export function GuidedQuestion({
 }) {
   const { answerQuestion, advancePastItem } = useActions();
   const { currentIndex } = session;
-  const getElapsedMs = useStopwatch({ restartKey: currentIndex });
+  const getElapsedMs = useStopwatch({ resetKey: currentIndex });
   const isMotionReduced = useReducedMotion();
   const { isShort } = useLayout();
   const scrollRef = useRef<ScrollView>(null);
