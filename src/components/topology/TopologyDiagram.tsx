@@ -58,7 +58,7 @@ export function TopologyDiagram({
               </Touchable>
             ) : (
               <View style={styles.node(isSelected)}>{icon}</View>
-            )}{' '}
+            )}
           </Stack>
         );
       })}
