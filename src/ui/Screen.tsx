@@ -4,18 +4,20 @@ import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
+import { ScreenFooter } from './ScreenFooter';
 import { SIZES } from './theme/themes';
 import { useLayout } from './useLayout';
 import { useScrollDivider } from './useScrollDivider';
 
 const FILL_STYLE = { flex: 1 };
-const SIDE_FOOTER_WIDTH = 320;
 const SCROLL_THROTTLE_MS = 16;
 
 type Props = {
   header?: ReactNode;
-  /** Holds the primary action. On a phone in landscape it stands beside the content. */
+  /** Holds the primary action. */
   footer?: ReactNode;
+  /** For a footer taller than a row of buttons: on a phone in landscape it is beside the content. */
+  hasTallFooter?: boolean;
   children: ReactNode;
   /** `scroll` scrolls the content; `fixed` only pads it; `list` leaves both to a `List`. */
   layout?: 'scroll' | 'fixed' | 'list';
@@ -51,6 +53,7 @@ function ScrollContent({ scrollRef, children }: Pick<Props, 'scrollRef' | 'child
 export function Screen({
   header,
   footer,
+  hasTallFooter = false,
   children,
   layout = 'scroll',
   isWide = false,
@@ -62,11 +65,13 @@ export function Screen({
   const { isLandscapePhone } = useLayout();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
-  const hasBottomFooter = Boolean(footer) && !isLandscapePhone;
+  const landscapeVariant = hasTallFooter ? 'side' : 'slim';
+  const footerVariant = isLandscapePhone ? landscapeVariant : 'regular';
+  const hasBottomFooter = Boolean(footer) && footerVariant !== 'side';
   const maxWidth = (isWide ? SIZES.wideWidth : SIZES.readingWidth) + 2 * SIZES.screenMargin;
 
   const screen = (
-    <View style={styles.screen(insets, isLandscapePhone)}>
+    <View style={styles.screen(insets, footerVariant === 'side')}>
       <View style={styles.main(hasBottomFooter ? 0 : bottomInset)}>
         {header && <View style={styles.header(maxWidth)}>{header}</View>}
         {layout === 'scroll' && (
@@ -78,9 +83,9 @@ export function Screen({
         {layout === 'list' && children}
       </View>
       {footer && (
-        <View style={styles.footer(isLandscapePhone, bottomInset)}>
-          <View style={styles.footerContent}>{footer}</View>
-        </View>
+        <ScreenFooter variant={footerVariant} bottomInset={bottomInset}>
+          {footer}
+        </ScreenFooter>
       )}
     </View>
   );
@@ -123,20 +128,4 @@ const styles = StyleSheet.create((theme) => ({
     paddingTop: 4,
     paddingBottom: SIZES.cardGap,
   }),
-  footer: (isBesideContent: boolean, bottomInset: number) => ({
-    width: isBesideContent ? SIDE_FOOTER_WIDTH : '100%',
-    justifyContent: 'flex-end',
-    paddingTop: 12,
-    paddingBottom: Math.max(bottomInset, 12),
-    borderColor: theme.colors.border,
-    borderTopWidth: isBesideContent ? 0 : 1,
-    borderLeftWidth: isBesideContent ? 1 : 0,
-    backgroundColor: theme.colors.surface,
-  }),
-  footerContent: {
-    ...CENTERED_COLUMN,
-    flexShrink: 1,
-    maxWidth: SIZES.readingWidth + 2 * SIZES.screenMargin,
-    gap: 10,
-  },
 }));

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native-unistyles';
 import useLatestCallback from 'use-latest-callback';
 import { getElement } from '../domain/collections/arrays';
 import { Text } from './Text';
-import { SIZES } from './theme/themes';
+import { SIZES, type TextVariant } from './theme/themes';
 import { Touchable } from './Touchable';
+import { useLayout } from './useLayout';
 
 export type Segment<Value> = { value: Value; label: string };
 
@@ -24,6 +25,7 @@ type SegmentProps = {
   label: string;
   isSelected: boolean;
   isContentSized: boolean;
+  textVariant: TextVariant;
   onSelect: (index: number) => void;
 };
 
@@ -32,6 +34,7 @@ const SegmentButton = memo(function SegmentButton({
   label,
   isSelected,
   isContentSized,
+  textVariant,
   onSelect,
 }: SegmentProps) {
   return (
@@ -43,7 +46,7 @@ const SegmentButton = memo(function SegmentButton({
       style={styles.target(isContentSized)}
     >
       <View style={styles.segment(isSelected)}>
-        <Text variant="control" color={isSelected ? 'primary' : 'textSecondary'} align="center">
+        <Text variant={textVariant} color={isSelected ? 'primary' : 'textSecondary'} align="center">
           {label}
         </Text>
       </View>
@@ -51,7 +54,7 @@ const SegmentButton = memo(function SegmentButton({
   );
 });
 
-/** Segments wrap onto a second line when their labels do not fit. */
+/** On a narrow screen, three or more labels are smaller. Segments that still do not fit wrap. */
 export function SegmentedControl<Value>({
   label,
   segments,
@@ -59,6 +62,7 @@ export function SegmentedControl<Value>({
   onChange,
   isContentSized = false,
 }: Props<Value>) {
+  const textVariant = useLayout().isNarrow && segments.length > 2 ? 'badge' : 'control';
   const selectSegment = useLatestCallback((index: number) =>
     onChange(getElement(segments, index).value),
   );
@@ -71,9 +75,10 @@ export function SegmentedControl<Value>({
           label={segment.label}
           isSelected={segment.value === value}
           isContentSized={isContentSized}
+          textVariant={textVariant}
           onSelect={selectSegment}
         />
-      ))}{' '}
+      ))}
     </View>
   );
 }

@@ -58,7 +58,7 @@ export function Table({ columns, rows, hasRowHeaders = false }: Props) {
                       >
                         {cell}
                       </Text>
-                    )}{' '}
+                    )}
                   </Stack>
                 );
               })}

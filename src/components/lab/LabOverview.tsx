@@ -71,6 +71,7 @@ export function LabOverview({
       isWide={isTablet}
       scrollRef={scrollRef}
       header={header}
+      hasTallFooter
       footer={
         <>
           {isLandscapePhone && deviceCard}

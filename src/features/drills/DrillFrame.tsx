@@ -98,6 +98,7 @@ export function DrillFrame({
           {pinnedProblem}
         </>
       }
+      hasTallFooter
       footer={
         (result || keypad) && (
           <>

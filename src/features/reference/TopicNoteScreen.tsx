@@ -7,7 +7,6 @@ import type { ReferenceScreenProps } from '../../routes';
 import { Callout } from '../../ui/Callout';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { useLayout } from '../../ui/useLayout';
 import { ArticleBody } from './ArticleBody';
 import { ArticleTitle } from './ArticleTitle';
 import { PracticeTopicButton } from './PracticeTopicButton';
@@ -15,7 +14,6 @@ import { ReferenceHeader } from './ReferenceHeader';
 
 export function TopicNoteScreen({ route }: ReferenceScreenProps<'TopicNote'>) {
   const { topic } = route.params;
-  const { isLandscapePhone } = useLayout();
   const note = findNote(topic);
   if (!note) {
     return (
@@ -28,13 +26,11 @@ export function TopicNoteScreen({ route }: ReferenceScreenProps<'TopicNote'>) {
       </Screen>
     );
   }
-  // In landscape, a footer would take a third of the width for one button.
-  const practiceButton = <PracticeTopicButton topic={topic} />;
   return (
     <Screen
       contentKey={topic}
       header={<ReferenceHeader />}
-      footer={!isLandscapePhone && practiceButton}
+      footer={<PracticeTopicButton topic={topic} />}
     >
       <ArticleTitle
         title={topic}
@@ -47,7 +43,6 @@ export function TopicNoteScreen({ route }: ReferenceScreenProps<'TopicNote'>) {
           title="Easy to mix up"
           message={note.confusion}
         />
-        {isLandscapePhone && practiceButton}
       </ArticleBody>
     </Screen>
   );

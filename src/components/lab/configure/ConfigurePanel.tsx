@@ -36,6 +36,7 @@ export function ConfigurePanel({ header, network, device, form }: Props) {
     <Screen
       scrollRef={scrollRef}
       header={header}
+      hasTallFooter={form.keypad.activeName !== null}
       footer={<ConfigureFooter network={network} form={form} />}
     >
       <ScrollToViewContext value={scrollToView}>

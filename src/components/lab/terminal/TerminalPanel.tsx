@@ -77,6 +77,7 @@ export function TerminalPanel({ header, topology, terminal }: Props) {
       layout="fixed"
       avoidsKeyboard
       header={!isOutputOnly && header}
+      hasTallFooter
       footer={
         <>
           {isLandscapePhone ? <ScrollView>{topology}</ScrollView> : chips}

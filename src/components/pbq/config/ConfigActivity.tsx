@@ -66,7 +66,12 @@ export function ConfigActivity({
   }
 
   return (
-    <Screen header={header} footer={renderFooter()} scrollRef={scrollRef}>
+    <Screen
+      header={header}
+      hasTallFooter={Boolean(activeField)}
+      footer={renderFooter()}
+      scrollRef={scrollRef}
+    >
       <View ref={contentRef} collapsable={false} style={CONTENT_STYLE}>
         {intro}
         <TaskScenario task={task} />

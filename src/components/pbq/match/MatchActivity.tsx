@@ -67,6 +67,7 @@ export function MatchActivity({
       <Screen
         header={header}
         scrollRef={attachScrollView}
+        hasTallFooter
         footer={
           <>
             <ChoiceTray

@@ -76,6 +76,7 @@ export const ActiveExam = memo(function ActiveExam({ actor, deviceViewRef, onOpe
       <Screen
         contentKey={currentIndex}
         header={header}
+        hasTallFooter
         footer={
           <>
             <ConfidenceSelector

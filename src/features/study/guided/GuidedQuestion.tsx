@@ -63,6 +63,7 @@ export function GuidedQuestion({
       contentKey={currentIndex}
       scrollRef={scrollRef}
       header={<SessionHeader session={session} />}
+      hasTallFooter
       footer={
         <GuidedFooter
           session={session}

@@ -55,6 +55,7 @@ export function StudyPickerScreen() {
           />
         </>
       }
+      hasTallFooter
       footer={
         <PickerFooter
           itemNoun={mode === 'guided' ? 'question' : 'card'}
