@@ -22,8 +22,9 @@ function simulateOutcomes({ assumptions, answerCount, candidateCount, seed }: Tr
     const candidate = drawCandidate(domains, assumptions, random);
     const { sessions, nowMs, rawAccuracyPercent, trueAbilityPercent, examPercent } =
       simulateCandidate(candidate, bank, answerCount, random);
-    const freshAnswers = findFreshAnswers(deriveResultLog(sessions), new Map());
-    const readiness = assessReadiness({ freshAnswers, freshQuestions: [], domains, nowMs });
+    const exposure = { resultLog: deriveResultLog(sessions), revealTimes: new Map() };
+    const freshAnswers = findFreshAnswers(exposure, nowMs);
+    const readiness = assessReadiness({ freshAnswers, freshQuestions: [], domains });
     if (readiness.status !== 'predicted') return [];
     const { percent, lowPercent, highPercent } = readiness.forecast;
     return {

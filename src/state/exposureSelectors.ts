@@ -1,8 +1,13 @@
 import { questions } from '../catalog/questions';
 import type { Question } from '../domain/content/question';
 import type { History } from '../domain/history/history';
-import { deriveRevealTimes, mergeRevealTimes } from '../domain/readiness/freshAnswers';
-import { isUnseen, type Exposure } from '../domain/stats/exposure';
+import type { FlashcardSession } from '../domain/history/session';
+import {
+  deriveRevealTimes,
+  isUnseen,
+  mergeRevealTimes,
+  type Exposure,
+} from '../domain/stats/exposure';
 import { deriveResultLog, mergeResultLogs } from '../domain/stats/resultLog';
 import { createDependencyCache, memoizeByPrefix, memoizeByReference } from './memoize';
 import { selectCardSessions } from './selectors';
@@ -11,12 +16,11 @@ type Records = Pick<History, 'sessions' | 'keyReveals'>;
 
 const selectResultLog = memoizeByPrefix(deriveResultLog, mergeResultLogs);
 const selectCardRevealTimes = memoizeByPrefix(
-  (sessions: History['sessions']) => deriveRevealTimes(sessions, []),
+  (sessions: readonly FlashcardSession[]) =>
+    deriveRevealTimes(sessions.flatMap(({ items }) => items)),
   mergeRevealTimes,
 );
-const selectKeyRevealTimes = memoizeByReference((keyReveals: History['keyReveals']) =>
-  deriveRevealTimes([], keyReveals),
-);
+const selectKeyRevealTimes = memoizeByReference(deriveRevealTimes);
 const getCachedExposure = createDependencyCache<Exposure>();
 
 export function selectExposure({ sessions, keyReveals }: Records): Exposure {

@@ -1,4 +1,4 @@
-/** Covers the sessions that can be unfinished at once: study, exam and lab. */
+/** A study session, an exam and a lab can be unfinished at once, and are usually the newest. */
 const SUFFIX_LENGTH = 3;
 
 /** Caches one result for each argument, for as long as that object is reachable. */
@@ -45,7 +45,7 @@ export function memoizeByPrefix<Element, Result extends object>(
   let prefixResult = derive(prefix);
   return memoizeByReference((elements: readonly Element[]) => {
     const nextPrefix = elements.slice(0, -SUFFIX_LENGTH);
-    if (prefix.length === 0 || !hasPrefix(elements, prefix)) {
+    if (!hasPrefix(elements, prefix)) {
       prefixResult = derive(nextPrefix);
       prefix = nextPrefix;
     } else if (nextPrefix.length > prefix.length) {

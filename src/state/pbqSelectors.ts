@@ -1,20 +1,22 @@
 import { listShownTaskIds } from '../domain/exam/drawExamTasks';
 import type { History } from '../domain/history/history';
-import { getBestScores, mergeBestScores, type BestScores } from '../domain/pbq/bestScores';
+import {
+  deriveBestExamScores,
+  deriveBestPracticeScores,
+  mergeBestScores,
+  type BestScores,
+} from '../domain/pbq/bestScores';
 import { selectDrillAttempts } from './drillSelectors';
 import { memoizeByPrefix, memoizeByReference } from './memoize';
 import { selectUnfinishedExam } from './selectors';
 
-const selectBestExamScores = memoizeByPrefix(
-  (sessions: History['sessions']) => getBestScores([], sessions),
-  mergeBestScores,
-);
+const selectBestExamScores = memoizeByPrefix(deriveBestExamScores, mergeBestScores);
 const selectShownTaskIds = memoizeByPrefix(listShownTaskIds, (earlier, later) =>
   earlier.concat(later),
 );
 
 export function selectBestPbqScores({ drillAttempts, sessions }: History): BestScores {
-  const practiceScores = getBestScores(selectDrillAttempts(drillAttempts, 'pbq'), []);
+  const practiceScores = deriveBestPracticeScores(selectDrillAttempts(drillAttempts, 'pbq'));
   return mergeBestScores(practiceScores, selectBestExamScores(sessions));
 }
 

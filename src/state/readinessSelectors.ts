@@ -5,11 +5,7 @@ import type { History } from '../domain/history/history';
 import { createDailyPlan, type DailyPlan, type PlanInput } from '../domain/plan/dailyPlan';
 import { deriveDayActivity, getTaskProgress } from '../domain/plan/taskProgress';
 import { findFreshAnswers } from '../domain/readiness/freshAnswers';
-import {
-  assessReadiness,
-  getOldestAnswerTime,
-  type Readiness,
-} from '../domain/readiness/readiness';
+import { assessReadiness, type Readiness } from '../domain/readiness/readiness';
 import { listUnseenQuestions, selectExposure } from './exposureSelectors';
 import { createDependencyCache } from './memoize';
 
@@ -22,10 +18,9 @@ export function selectReadiness(
   nowMs: number,
 ): Readiness {
   const exposure = selectExposure({ sessions, keyReveals });
-  const oldestAt = getOldestAnswerTime(nowMs);
-  const freshAnswers = findFreshAnswers(exposure.resultLog, exposure.revealTimes, oldestAt);
+  const freshAnswers = findFreshAnswers(exposure, nowMs);
   const freshQuestions = listUnseenQuestions(exposure);
-  return assessReadiness({ freshAnswers, freshQuestions, domains, nowMs });
+  return assessReadiness({ freshAnswers, freshQuestions, domains });
 }
 
 export function selectTodayPlan(

@@ -8,16 +8,21 @@ import {
 } from '../../testing/builders/sessions';
 import { pbqTasks } from '../catalog/pbqTasks';
 import { questions } from '../catalog/questions';
-import { createRange } from '../domain/collections/arrays';
 import { listShownTaskIds } from '../domain/exam/drawExamTasks';
 import { deriveCardStates } from '../domain/flashcards/schedule';
 import { EMPTY_HISTORY } from '../domain/history/history';
 import { CARD_GRADES, CONFIDENCE_LEVELS, createPbqItem } from '../domain/history/items';
 import { isFlashcardSession, isLabSession, type Session } from '../domain/history/session';
 import { deriveLabStats } from '../domain/lab/labStats';
-import { getBestScores } from '../domain/pbq/bestScores';
-import { deriveRevealTimes } from '../domain/readiness/freshAnswers';
+import {
+  deriveBestExamScores,
+  deriveBestPracticeScores,
+  mergeBestScores,
+} from '../domain/pbq/bestScores';
 import { REVIEW_QUEUE_NAMES } from '../domain/review/reviewQueues';
+import { deriveRevealTimes } from '../domain/stats/exposure';
+import { deriveQuestionProgress } from '../domain/stats/questionProgress';
+import { deriveResultLog } from '../domain/stats/resultLog';
 import { toTimestamp } from '../domain/time/timestamp';
 import { selectExposure } from './exposureSelectors';
 import { selectLabStats } from './labSelectors';
@@ -26,6 +31,7 @@ import {
   selectCardStates,
   selectOtherSessions,
   selectPreviousItem,
+  selectProgress,
   selectQueueCounts,
   selectReviewQueues,
 } from './selectors';
@@ -52,23 +58,40 @@ const anySession = fc.oneof(
   fc.tuple(anyAnswer, anyStartMs).map(([answer, startMs]) => buildGuidedSession([answer], startMs)),
   fc.tuple(anyCard, anyStartMs).map(([card, startMs]) => buildFlashcardSession([card], startMs)),
   fc
-    .tuple(anyAnswer, anyPbqItem)
-    .map(([answer, item]) => ({ ...buildScoredExam([answer]), items: [item] })),
+    .tuple(anyAnswer, anyStartMs, anyPbqItem, fc.constantFrom('submitted', 'abandoned'))
+    .map(([answer, startMs, pbqItem, status]) => {
+      const exam = buildScoredExam([answer], startMs);
+      return { ...exam, status, items: [pbqItem, ...exam.items] };
+    }),
   fc.constantFrom(...buildLabSessions(2, () => TEST_NOW_MS)),
 );
 
-/** Appends one session at a time, so that `select` extends its cached prefix. */
+/** An `index` beyond the end appends `session`, and any other replaces an element. */
+const anyEdit = fc.record({ index: fc.nat(40), session: anySession });
+
 function expectSelectorToEqualRecount(select: Selector, recount: Selector) {
   fc.assert(
-    fc.property(fc.array(anySession, { minLength: 20 }), (allSessions) => {
-      for (const length of createRange(allSessions.length)) {
-        const sessions = allSessions.slice(0, length);
+    fc.property(fc.array(anyEdit, { minLength: 20 }), (edits) => {
+      let sessions: Session[] = [];
+      for (const { index, session } of edits) {
+        sessions = [...sessions.slice(0, index), session, ...sessions.slice(index + 1)];
         expect(select(sessions)).toEqual(recount(sessions));
       }
     }),
     { numRuns: 20 },
   );
 }
+
+test('question progress equals a recount', () => {
+  expectSelectorToEqualRecount(selectProgress, deriveQuestionProgress);
+});
+
+test('the result log equals a recount', () => {
+  expectSelectorToEqualRecount(
+    (sessions) => selectExposure({ sessions, keyReveals: [] }).resultLog,
+    deriveResultLog,
+  );
+});
 
 test('card states equal a recount', () => {
   expectSelectorToEqualRecount(selectCardStates, (sessions) =>
@@ -82,7 +105,11 @@ test('reveal times equal a recount', () => {
   ];
   expectSelectorToEqualRecount(
     (sessions) => selectExposure({ sessions, keyReveals }).revealTimes,
-    (sessions) => deriveRevealTimes(sessions, keyReveals),
+    (sessions) =>
+      deriveRevealTimes([
+        ...sessions.filter(isFlashcardSession).flatMap(({ items }) => items),
+        ...keyReveals,
+      ]),
   );
 });
 
@@ -100,7 +127,8 @@ describe('with a practice attempt at a PBQ', () => {
   test('best scores equal a recount', () => {
     expectSelectorToEqualRecount(
       (sessions) => selectBestPbqScores({ ...EMPTY_HISTORY, sessions, drillAttempts }),
-      (sessions) => getBestScores(drillAttempts, sessions),
+      (sessions) =>
+        mergeBestScores(deriveBestPracticeScores(drillAttempts), deriveBestExamScores(sessions)),
     );
   });
 

@@ -6,28 +6,38 @@ import type { Session } from '../history/session';
 /** The best percentage of each task in practice or a scored exam, indexed by task id. */
 export type BestScores = ReadonlyMap<string, number>;
 
-export function getBestScores(
-  attempts: readonly DrillResult[],
-  sessions: readonly Session[],
-): BestScores {
+type TaskScore = { taskId: string; correctPartCount: number; partCount: number };
+
+function findBestScores(scores: readonly TaskScore[]): BestScores {
   const bestScores = new Map<string, number>();
-  function addScore(taskId: string, correctPartCount: number, partCount: number): void {
+  for (const { taskId, correctPartCount, partCount } of scores) {
     const percent = (100 * correctPartCount) / partCount;
     bestScores.set(taskId, Math.max(percent, bestScores.get(taskId) ?? 0));
-  }
-  for (const { kind, itemKey, correctFieldCount, fieldCount } of attempts) {
-    if (kind === 'pbq') addScore(itemKey, correctFieldCount, fieldCount);
-  }
-  for (const item of sessions.filter(isScoredExam).flatMap(({ items }) => items)) {
-    if (item.kind === 'pbq' && item.wasShown && item.score) {
-      addScore(item.taskId, item.score.correctPartCount, item.score.partCount);
-    }
   }
   return bestScores;
 }
 
-export function mergeBestScores(earlier: BestScores, later: BestScores): BestScores {
-  return mergeMaps(earlier, later, Math.max);
+export function deriveBestPracticeScores(pbqAttempts: readonly DrillResult[]): BestScores {
+  return findBestScores(
+    pbqAttempts.map(({ itemKey, correctFieldCount, fieldCount }) => ({
+      taskId: itemKey,
+      correctPartCount: correctFieldCount,
+      partCount: fieldCount,
+    })),
+  );
+}
+
+export function deriveBestExamScores(sessions: readonly Session[]): BestScores {
+  return findBestScores(
+    sessions
+      .filter(isScoredExam)
+      .flatMap(({ items }) => items.filter((item) => item.kind === 'pbq'))
+      .flatMap(({ taskId, wasShown, score }) => (wasShown && score ? { taskId, ...score } : [])),
+  );
+}
+
+export function mergeBestScores(first: BestScores, second: BestScores): BestScores {
+  return mergeMaps(first, second, Math.max);
 }
 
 /** Searches onward from `currentId`, wrapping around: an unattempted task, else an imperfect one, else any. */

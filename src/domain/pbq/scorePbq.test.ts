@@ -1,11 +1,7 @@
 import fc from 'fast-check';
-import { buildQuestion } from '../../../testing/builders/questions';
-import { buildScoredExam } from '../../../testing/builders/sessions';
 import { listPbqTasks, requirePbqTask } from '../../../testing/pbqTasks';
 import { pbqTasks } from '../../catalog/pbqTasks';
-import { createPbqItem } from '../history/items';
 import { getPbqProgress, getReferenceAnswer, pbqAnswerSchema } from './answer';
-import { findNextTaskId, getBestScores } from './bestScores';
 import { toggleFieldOption } from './fields';
 import { assignChoice } from './matching';
 import { arrangeSteps, moveStep, swapSteps } from './ordering';
@@ -149,53 +145,5 @@ describe('editing', () => {
     expect(
       getPbqProgress(task, { kind: 'config', values: { 'PC1:ip': '9.9.9.9', 'PC1:mask': '/33' } }),
     ).toEqual({ filledCount: 1, inputCount: 8 });
-  });
-});
-
-describe('history', () => {
-  test('the best score ignores later, lower scores and other drills', () => {
-    const attempt = {
-      id: '',
-      kind: 'pbq',
-      itemKey: 'a',
-      fieldCount: 4,
-      isAssisted: false,
-      durationMs: 0,
-      attemptedAt: '2026-10-24T10:00:00.000Z',
-    } as const;
-    expect(
-      getBestScores(
-        [
-          { ...attempt, correctFieldCount: 3 },
-          { ...attempt, correctFieldCount: 1 },
-          { ...attempt, kind: 'subnet', correctFieldCount: 4 },
-        ],
-        [],
-      ),
-    ).toEqual(new Map([['a', 75]]));
-  });
-
-  test.each([
-    ['submitted', 75],
-    ['abandoned', undefined],
-  ])('the best score of a task in a %s exam is %s', (status, expected) => {
-    const score = { correctPartCount: 3, partCount: 4 };
-    const items = [{ ...createPbqItem(matchTask), wasShown: true, score }];
-    const exam = {
-      ...buildScoredExam([{ question: buildQuestion(), isCorrect: true }]),
-      status,
-      items,
-    };
-    expect(getBestScores([], [exam]).get(matchTask.id)).toBe(expected);
-  });
-
-  test.each([
-    ['an unattempted task', { b: 100, c: 50, d: 100 }, 'a'],
-    ['an imperfect task when all are attempted', { a: 100, b: 0, c: 100, d: 50 }, 'd'],
-    ['the following task when all are perfect', { a: 100, b: 100, c: 100, d: 100 }, 'c'],
-  ])('the next task is %s', (_, scores, expected) => {
-    expect(findNextTaskId(['a', 'b', 'c', 'd'], 'b', new Map(Object.entries(scores)))).toBe(
-      expected,
-    );
   });
 });

@@ -12,9 +12,9 @@ import { questions } from '../../catalog/questions';
 import { countWhere } from '../collections/arrays';
 import { getDomainId } from '../content/blueprint';
 import type { Question } from '../content/question';
-import type { Session } from '../history/session';
-import { deriveRevealTimes } from '../readiness/freshAnswers';
+import { isFlashcardSession, type Session } from '../history/session';
 import { DAILY_MINUTE_COUNTS, type Settings } from '../settings/settings';
+import { deriveRevealTimes } from '../stats/exposure';
 import { deriveResultLog } from '../stats/resultLog';
 import { toCalendarDate } from '../time/calendarDate';
 import { createDailyPlan } from './dailyPlan';
@@ -35,7 +35,8 @@ const tenQuestions = questions.slice(0, 10);
 function planDay(sessions: readonly Session[], { daysLeft, dailyMinuteCount = 30 }: Options = {}) {
   const examDate = daysLeft === undefined ? null : toCalendarDate(getTimeMs(daysLeft));
   const records = { sessions, resultLog: deriveResultLog(sessions), nowMs: NOW_MS };
-  const revealTimes = deriveRevealTimes(sessions, []);
+  const cards = sessions.filter(isFlashcardSession).flatMap(({ items }) => items);
+  const revealTimes = deriveRevealTimes(cards);
   const plan = createDailyPlan({
     ...records,
     domains,

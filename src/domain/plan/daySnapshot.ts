@@ -4,7 +4,7 @@ import { getQuestionIds } from '../exam/examSession';
 import { listScoredExams, type ScoredExam } from '../exam/scoring';
 import { deriveCardStates, getDueQuestions } from '../flashcards/schedule';
 import { isExamSession, isFlashcardSession, isUnfinished, type Session } from '../history/session';
-import { isUnseen, type Exposure } from '../stats/exposure';
+import { wasSeenBefore, type Exposure } from '../stats/exposure';
 import type { QuestionResult } from '../stats/resultLog';
 import { getDayNumber } from '../time/calendarDate';
 import type { Timestamp } from '../time/timestamp';
@@ -68,7 +68,7 @@ export function takeDaySnapshot(input: SnapshotInput): DaySnapshot {
     records: questions.map((question) => ({
       question,
       results: getEarlierResults(resultLog.get(question.id) ?? [], dayStartAt),
-      isUnseen: isUnseen(input, question.id, dayStartAt),
+      isUnseen: !wasSeenBefore(input, question.id, dayStartAt),
     })),
     dueCards: getDueQuestions(questions, deriveEarlierCardStates(sessions, dayStartAt), nowMs),
     scoredExams: listScoredExams(sessions).filter((exam) => exam.submittedAt < dayStartAt),

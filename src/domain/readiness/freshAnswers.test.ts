@@ -6,10 +6,11 @@ import {
 } from '../../../testing/builders/sessions';
 import type { KeyReveal } from '../history/history';
 import { createQuestionItem } from '../history/items';
-import type { Session } from '../history/session';
+import { isFlashcardSession, type Session } from '../history/session';
+import { deriveRevealTimes } from '../stats/exposure';
 import { deriveResultLog } from '../stats/resultLog';
 import { toTimestamp } from '../time/timestamp';
-import { deriveRevealTimes, findFreshAnswers } from './freshAnswers';
+import { findFreshAnswers } from './freshAnswers';
 
 const EARLIER_MS = Date.parse('2027-01-04T10:00Z');
 const LATER_MS = Date.parse('2027-01-05T10:00Z');
@@ -22,9 +23,15 @@ const buildReveal = (timeMs: number) => ({
   revealedAt: toTimestamp(timeMs),
 });
 
-function getFreshOutcomes(sessions: Session[], keyReveals: KeyReveal[] = []): boolean[] {
-  const revealTimes = deriveRevealTimes(sessions, keyReveals);
-  return findFreshAnswers(deriveResultLog(sessions), revealTimes).map(({ isCorrect }) => isCorrect);
+function getFreshOutcomes(
+  sessions: Session[],
+  keyReveals: KeyReveal[] = [],
+  nowMs = LATER_MS,
+): boolean[] {
+  const cards = sessions.filter(isFlashcardSession).flatMap(({ items }) => items);
+  const revealTimes = deriveRevealTimes([...cards, ...keyReveals]);
+  const exposure = { resultLog: deriveResultLog(sessions), revealTimes };
+  return findFreshAnswers(exposure, nowMs).map(({ isCorrect }) => isCorrect);
 }
 
 test('a repeat of a guided question is not fresh', () => {
@@ -94,4 +101,10 @@ test('an unanswered exam item leaves its question fresh', () => {
 test('fresh answers are ordered newest first', () => {
   const answers = [...incorrect, { question: buildQuestion({ id: 'other' }), isCorrect: true }];
   expect(getFreshOutcomes([buildGuidedSession(answers)])).toEqual([true, false]);
+});
+
+test('an answer expires after 90 days', () => {
+  const sessions = [buildGuidedSession(correct, EARLIER_MS)];
+  expect(getFreshOutcomes(sessions, [], Date.parse('2027-04-04'))).toEqual([true]);
+  expect(getFreshOutcomes(sessions, [], Date.parse('2027-04-05'))).toEqual([]);
 });

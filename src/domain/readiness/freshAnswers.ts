@@ -1,45 +1,22 @@
+import { subDays } from 'date-fns/subDays';
 import { sortBy } from '../collections/arrays';
-import { mergeMaps } from '../collections/maps';
 import { getDomainId } from '../content/blueprint';
-import type { KeyReveal } from '../history/history';
-import { isFlashcardSession, type Session } from '../history/session';
-import type { ResultLog } from '../stats/resultLog';
+import type { Exposure } from '../stats/exposure';
 import type { Timestamp } from '../time/timestamp';
+import { MAX_ANSWER_AGE_DAYS } from './readiness';
 
 export type FreshAnswer = { domainId: string; isCorrect: boolean; answeredAt: Timestamp };
 
-/** When each key was first shown by a flashcard, exam review or search, by question id. */
-type RevealTimes = ReadonlyMap<string, Timestamp>;
-
-export function deriveRevealTimes(
-  sessions: readonly Session[],
-  keyReveals: readonly KeyReveal[],
-): RevealTimes {
-  const cards = sessions.filter(isFlashcardSession).flatMap(({ items }) => items);
-  const revealTimes = new Map<string, Timestamp>();
-  for (const { questionId, revealedAt } of [...keyReveals, ...cards]) {
-    const earliestAt = revealTimes.get(questionId);
-    if (revealedAt && (!earliestAt || revealedAt < earliestAt)) {
-      revealTimes.set(questionId, revealedAt);
-    }
-  }
-  return revealTimes;
-}
-
-export function mergeRevealTimes(earlier: RevealTimes, later: RevealTimes): RevealTimes {
-  return mergeMaps(earlier, later, (a, b) => (a < b ? a : b));
-}
-
 /**
- * Each question's first answer, unless its key had been shown; newest first. A second answer never
- * counts, even with the key unseen: results mark the first right or wrong, and draws prefer misses.
- * Leaves out answers before `oldestAt`.
+ * Each question's first answer, unless its key had been shown or it is older than
+ * `MAX_ANSWER_AGE_DAYS`; newest first. A second answer never counts, even with the key unseen:
+ * results mark the first right or wrong, and draws prefer misses.
  */
 export function findFreshAnswers(
-  resultLog: ResultLog,
-  revealTimes: RevealTimes,
-  oldestAt: Timestamp = '',
+  { resultLog, revealTimes }: Exposure,
+  nowMs: number,
 ): FreshAnswer[] {
+  const oldestAt = subDays(nowMs, MAX_ANSWER_AGE_DAYS).toISOString();
   const freshAnswers: FreshAnswer[] = [];
   for (const [questionId, results] of resultLog) {
     const item = results.find((result) => result.item.response)?.item;

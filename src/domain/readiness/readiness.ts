@@ -1,9 +1,7 @@
-import { subDays } from 'date-fns/subDays';
 import { countWhere, sumBy } from '../collections/arrays';
 import { getDomainId, type Domain } from '../content/blueprint';
 import type { Question } from '../content/question';
 import { isLikelyPass } from '../exam/scoring';
-import type { Timestamp } from '../time/timestamp';
 import { forecastScore, type Forecast } from './forecast';
 import type { FreshAnswer } from './freshAnswers';
 
@@ -31,7 +29,6 @@ type ReadinessInput = {
   /** The questions whose next answer would be fresh. */
   freshQuestions: readonly Pick<Question, 'objectiveId'>[];
   domains: readonly Domain[];
-  nowMs: number;
 };
 
 function findEvidenceGap(answers: readonly FreshAnswer[], domains: readonly Domain[]): EvidenceGap {
@@ -57,23 +54,15 @@ function canFillGap(gap: EvidenceGap, freshQuestions: ReadinessInput['freshQuest
   );
 }
 
-/** An earlier answer does not count toward readiness. */
-export function getOldestAnswerTime(nowMs: number): Timestamp {
-  return subDays(nowMs, MAX_ANSWER_AGE_DAYS).toISOString();
-}
-
 export function assessReadiness({
   freshAnswers,
   freshQuestions,
   domains,
-  nowMs,
 }: ReadinessInput): Readiness {
-  const oldestAt = getOldestAnswerTime(nowMs);
-  const answers = freshAnswers.filter(({ answeredAt }) => answeredAt >= oldestAt);
-  const gap = findEvidenceGap(answers, domains);
+  const gap = findEvidenceGap(freshAnswers, domains);
   if (gap.missingCount === 0) {
-    const forecast = forecastScore(answers, domains);
-    return { status: 'predicted', answerCount: answers.length, forecast };
+    const forecast = forecastScore(freshAnswers, domains);
+    return { status: 'predicted', answerCount: freshAnswers.length, forecast };
   }
   return canFillGap(gap, freshQuestions)
     ? { status: 'insufficient', ...gap }
