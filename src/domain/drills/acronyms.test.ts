@@ -76,6 +76,9 @@ test.each([
   ['SAML', 'SSO'],
   ['OT', 'SCADA'],
   ['IPsec', 'VPN'],
+  ['DCI', 'VXLAN'],
+  ['OT', 'IIoT'],
+  ['BCP', 'DR'],
 ])('%s and %s are never options of one problem', (first, second) => {
   expect(listUnrelatedEntries(getEntry(first), [getEntry(second)])).toEqual([]);
 });

@@ -15,6 +15,14 @@ const STEM_LENGTH = 4;
 const KEYWORD_PATTERN = /[A-Za-z]{4,}|[A-Z]{2,}/g;
 /** Stems too frequent in the glossary to show that two entries have the same subject. */
 const STOP_STEMS = new Set(['that', 'with', 'from', 'whic', 'such', 'each', 'prot', 'netw']);
+/** Groups of terms that share no keyword, although the meaning of one also describes another. */
+const OVERLAPPING_TERMS = [
+  ['BCP', 'DR'],
+  ['DCI', 'GRE', 'MPLS', 'VPN', 'VXLAN'],
+  ['IIoT', 'OT'],
+  ['NAC', 'ZTA'],
+  ['SSL', 'VPN'],
+];
 
 type Definition = { term: string; expansion: string; meaning: string };
 
@@ -28,15 +36,19 @@ function listStems({ term, senses }: GlossaryEntry): string[] {
 }
 
 /**
- * The entries that share no keyword with any sense of `entry`. A related entry is not a fair
- * distractor, because one meaning can describe both: SSID and ESSID, or SSL and TLS.
+ * The entries that share neither a keyword nor a group of `OVERLAPPING_TERMS` with `entry`. A related
+ * entry is not a fair distractor, because one meaning can describe both: SSID and ESSID.
  */
 export function listUnrelatedEntries(
   entry: GlossaryEntry,
   entries: readonly GlossaryEntry[],
 ): GlossaryEntry[] {
   const stems = new Set(listStems(entry));
-  return entries.filter((other) => !listStems(other).some((stem) => stems.has(stem)));
+  const overlappingTerms = OVERLAPPING_TERMS.filter((terms) => terms.includes(entry.term)).flat();
+  return entries.filter(
+    (other) =>
+      !overlappingTerms.includes(other.term) && !listStems(other).some((stem) => stems.has(stem)),
+  );
 }
 
 /** Omits each semicolon-separated clause of `meaning` that contains `term` and so reveals the key. */
