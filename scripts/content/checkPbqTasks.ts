@@ -19,8 +19,7 @@ import {
   applyRules,
   checkRange,
   checkUnique,
-  listJsonFiles,
-  readEntries,
+  readEntryFiles,
   type Rules,
   type Violation,
 } from './violation';
@@ -166,10 +165,7 @@ function checkTask(task: PbqTask, file: string): Violation[] {
 }
 
 export function checkPbqTasks(): Violation[] {
-  const files = listJsonFiles(PBQ_DIRECTORY).map((file) => ({
-    file,
-    ...readEntries(file, pbqTaskSchema),
-  }));
+  const files = readEntryFiles(PBQ_DIRECTORY, pbqTaskSchema);
   return [
     ...files.flatMap(({ file, entries, violations }) => [
       ...violations,

@@ -9,8 +9,7 @@ import {
   applyRules,
   checkUnique,
   findDuplicates,
-  listJsonFiles,
-  readEntries,
+  readEntryFiles,
   readJsonFile,
   type Rules,
   type Violation,
@@ -31,10 +30,7 @@ export function checkBlueprint(): Violation[] {
 }
 
 export function checkQuestions(): Violation[] {
-  const files = listJsonFiles(QUESTION_DIRECTORY).map((file) => ({
-    file,
-    ...readEntries(file, questionSchema),
-  }));
+  const files = readEntryFiles(QUESTION_DIRECTORY, questionSchema);
   const questions = files.flatMap(({ entries }) => entries);
   const repeatedIds = findDuplicates(questions.map(({ id }) => id));
   const nearCopies = findNearCopies(questions);

@@ -21,6 +21,7 @@ import {
   checkUnique,
   listJsonFiles,
   readEntries,
+  readEntryFiles,
   readJsonFile,
   type Rules,
   type Violation,
@@ -69,10 +70,7 @@ const NOTE_RULES: Rules<Note> = {
 };
 
 export function checkNotes(): Violation[] {
-  const files = listJsonFiles(NOTE_DIRECTORY).map((file) => ({
-    file,
-    ...readEntries(file, noteSchema, 'topic'),
-  }));
+  const files = readEntryFiles(NOTE_DIRECTORY, noteSchema, 'topic');
   const topicNames = topics.map(({ name }) => name);
   const noteTopics = files.flatMap(({ entries }) => entries.map(({ topic }) => topic));
   const coverageRules: Rules<string[]> = {

@@ -50,6 +50,15 @@ export function readEntries<Entry>(file: string, schema: z.ZodType<Entry>, idFie
   return { entries, violations };
 }
 
+/** Applies `readEntries` to each JSON file below `directory`. */
+export function readEntryFiles<Entry>(
+  directory: string,
+  schema: z.ZodType<Entry>,
+  idField?: string,
+) {
+  return listJsonFiles(directory).map((file) => ({ file, ...readEntries(file, schema, idField) }));
+}
+
 export function findDuplicates(values: readonly string[]): string[] {
   return values.filter((value, index) => values.indexOf(value) !== index);
 }

@@ -1,5 +1,6 @@
 import { createFakeServices } from '../../testing/fakes/createFakeServices';
 import { createMemoryStorage } from '../../testing/fakes/createMemoryStorage';
+import { rejectCall } from '../../testing/fakes/rejectCall';
 import { findQuestions, questions } from '../catalog/questions';
 import { loadAppStore } from './appStore';
 import { selectVisibleNotice } from './notices';
@@ -79,8 +80,7 @@ describe('the noQuestions notice', () => {
   });
 
   test('does not hide an earlier saveFailed notice', async () => {
-    const setItem = () => Promise.reject(new Error('disk is full'));
-    const store = await requestWithheldQuestions({ ...createMemoryStorage(), setItem });
+    const store = await requestWithheldQuestions({ ...createMemoryStorage(), setItem: rejectCall });
     expect(selectVisibleNotice(store.getState())).toBe('saveFailed');
   });
 });

@@ -1,16 +1,19 @@
-import type { LabItem } from '../domain/history/items';
-import { isLabSession, type LabSession, type Session } from '../domain/history/session';
-import { deriveLabStats } from '../domain/lab/labStats';
 import { isScoredExam } from '../domain/exam/scoring';
+import type { LabItem } from '../domain/history/items';
+import {
+  isLabSession,
+  type LabSession,
+  type Session,
+  type SessionItem,
+} from '../domain/history/session';
+import { deriveLabStats } from '../domain/lab/labStats';
 import { memoizeByPrefix, memoizeByReference } from './memoize';
 import { selectUnfinishedSessions } from './selectors';
-
-type Item = Session['items'][number];
 
 /** A ticket that an exam left unanswered is not an attempt. */
 function listAttemptedItems(session: Session): LabItem[] {
   if (isLabSession(session)) return session.items;
-  const examItems: readonly Item[] = isScoredExam(session) ? session.items : [];
+  const examItems: readonly SessionItem[] = isScoredExam(session) ? session.items : [];
   return examItems.filter((item) => item.kind === 'lab').filter(({ response }) => response);
 }
 

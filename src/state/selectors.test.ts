@@ -39,26 +39,38 @@ import {
 type Selector = (sessions: readonly Session[]) => unknown;
 
 const [question, otherQuestion] = questions;
-const anyQuestion = fc.constantFrom(question, otherQuestion, { ...question, id: 'removed' });
-const anyStartMs = fc.nat(100).map((hourCount) => TEST_NOW_MS + hourCount * 3_600_000);
-const anyAnswer = fc.record({
-  question: anyQuestion,
+const questionArbitrary = fc.constantFrom(question, otherQuestion, { ...question, id: 'removed' });
+const startMsArbitrary = fc.nat(100).map((hourCount) => TEST_NOW_MS + hourCount * 3_600_000);
+const answerArbitrary = fc.record({
+  question: questionArbitrary,
   isCorrect: fc.boolean(),
   confidence: fc.constantFrom(...CONFIDENCE_LEVELS),
 });
-const anyCard = fc.record({ question: anyQuestion, grade: fc.constantFrom(...CARD_GRADES) });
-const anyPbqItem = fc
+const cardArbitrary = fc.record({
+  question: questionArbitrary,
+  grade: fc.constantFrom(...CARD_GRADES),
+});
+const pbqItemArbitrary = fc
   .tuple(fc.constantFrom(...pbqTasks.slice(0, 2)), fc.boolean(), fc.nat(4))
   .map(([task, wasShown, correctPartCount]) => ({
     ...createPbqItem(task),
     wasShown,
     score: { correctPartCount, partCount: 4 },
   }));
-const anySession = fc.oneof(
-  fc.tuple(anyAnswer, anyStartMs).map(([answer, startMs]) => buildGuidedSession([answer], startMs)),
-  fc.tuple(anyCard, anyStartMs).map(([card, startMs]) => buildFlashcardSession([card], startMs)),
+const sessionArbitrary = fc.oneof(
   fc
-    .tuple(anyAnswer, anyStartMs, anyPbqItem, fc.constantFrom('submitted', 'abandoned'))
+    .tuple(answerArbitrary, startMsArbitrary)
+    .map(([answer, startMs]) => buildGuidedSession([answer], startMs)),
+  fc
+    .tuple(cardArbitrary, startMsArbitrary)
+    .map(([card, startMs]) => buildFlashcardSession([card], startMs)),
+  fc
+    .tuple(
+      answerArbitrary,
+      startMsArbitrary,
+      pbqItemArbitrary,
+      fc.constantFrom('submitted', 'abandoned'),
+    )
     .map(([answer, startMs, pbqItem, status]) => {
       const exam = buildScoredExam([answer], startMs);
       return { ...exam, status, items: [pbqItem, ...exam.items] };
@@ -67,11 +79,11 @@ const anySession = fc.oneof(
 );
 
 /** An `index` beyond the end appends `session`, and any other replaces an element. */
-const anyEdit = fc.record({ index: fc.nat(40), session: anySession });
+const editArbitrary = fc.record({ index: fc.nat(40), session: sessionArbitrary });
 
 function expectSelectorToEqualRecount(select: Selector, recount: Selector) {
   fc.assert(
-    fc.property(fc.array(anyEdit, { minLength: 20 }), (edits) => {
+    fc.property(fc.array(editArbitrary, { minLength: 20 }), (edits) => {
       let sessions: Session[] = [];
       for (const { index, session } of edits) {
         sessions = [...sessions.slice(0, index), session, ...sessions.slice(index + 1)];

@@ -4,19 +4,15 @@ import { drawExamQuestions } from '../../src/domain/exam/drawExamQuestions';
 import { EXAM_FORMATS } from '../../src/domain/exam/examFormats';
 import type { History } from '../../src/domain/history/history';
 import { CARD_GRADES } from '../../src/domain/history/items';
-import { createSessionFields, type Session } from '../../src/domain/history/session';
+import type { Session } from '../../src/domain/history/session';
 import { generateTicket } from '../../src/domain/lab/generateTicket';
-import { createLabItem, scoreLabItem } from '../../src/domain/lab/labItem';
+import { scoreLabItem } from '../../src/domain/lab/labItem';
 import type { PlanTask } from '../../src/domain/plan/planTask';
 import { drawElement, type Random } from '../../src/domain/random/random';
 import { selectExposure } from '../../src/state/exposureSelectors';
 import { buildDrillAttempts } from './drillAttempts';
-import {
-  buildFlashcardSession,
-  buildGuidedSession,
-  buildSessionInit,
-  buildScoredExam,
-} from './sessions';
+import { buildOpenLab } from './labSessions';
+import { buildFlashcardSession, buildGuidedSession, buildScoredExam } from './sessions';
 
 const CORRECT_PROBABILITY = 0.7;
 
@@ -58,14 +54,9 @@ export function completeTask(
       return appendSession(buildScoredExam(drawAnswers(draw), startMs, kind));
     }
     case 'lab': {
-      const items = [scoreLabItem(createLabItem(generateTicket(1, random)))];
-      const fields = createSessionFields(items, buildSessionInit(startMs));
-      return appendSession({
-        ...fields,
-        mode: 'lab',
-        status: 'submitted',
-        submittedAt: fields.startedAt,
-      });
+      const lab = buildOpenLab(generateTicket(1, random), startMs);
+      const items = lab.items.map(scoreLabItem);
+      return appendSession({ ...lab, items, status: 'submitted', submittedAt: lab.startedAt });
     }
     case 'flashcards': {
       const cards = task.questions.map((question) => ({

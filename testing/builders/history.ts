@@ -34,6 +34,7 @@ export type HistorySize = (typeof HISTORY_SIZES)['sample'];
 const SESSION_LENGTHS = [20, 20, 30, 20, 40, 30, 20, 20, 10, 90];
 const CYCLE_RESPONSE_COUNT = 300;
 const RESPONSES_PER_LAB = 150;
+const RESPONSES_PER_BOOKMARK = 150;
 
 /** A candidate who improves as `progress` goes from 0 to 1, and is uneven across objectives. */
 function drawAnswers(answerCount: number, progress: number, random: Random): Answer[] {
@@ -77,7 +78,7 @@ export function buildHistory({ responseCount, dayCount }: HistorySize, nowMs: nu
     sessions: sortBy([...questionSessions, ...labSessions], ({ startedAt }) => startedAt),
     drillAttempts: buildDrillAttempts(responseCount, getTimeMs, random),
     bookmarks: shuffleElements(questions, random)
-      .slice(0, responseCount / 150)
+      .slice(0, responseCount / RESPONSES_PER_BOOKMARK)
       .map(({ id }) => ({
         questionId: id,
         isBookmarked: true,

@@ -37,7 +37,7 @@ export function buildSessionInit(nowMs = DEFAULT_START_MS): SessionInit {
 
 function buildAnsweredItems(answers: readonly Answer[], startMs: number): QuestionItem[] {
   return answers.map(({ question, isCorrect, confidence = 'medium' }, index) => {
-    const wrongIds = question.options
+    const distractorIds = question.options
       .map(({ id }) => id)
       .filter((id) => !question.correctIds.includes(id));
     return {
@@ -45,7 +45,7 @@ function buildAnsweredItems(answers: readonly Answer[], startMs: number): Questi
       wasShown: true,
       durationMs: ANSWER_DURATION_MS,
       response: {
-        selectedIds: isCorrect ? question.correctIds : wrongIds.slice(0, question.selectCount),
+        selectedIds: isCorrect ? question.correctIds : distractorIds.slice(0, question.selectCount),
         answeredAt: toTimestamp(startMs + (index + 1) * ANSWER_DURATION_MS),
       },
       confidence,

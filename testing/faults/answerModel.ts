@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import type { History } from '../../src/domain/history/history';
-import type { Session } from '../../src/domain/history/session';
+import type { SessionItem } from '../../src/domain/history/session';
 
 /** `value` is the selected option ids, the card grade, the PBQ kind, or the ids of a lab's edited devices. */
 export function createAnswerId(sessionId: string, itemIndex: number, value: string): string {
   return `${sessionId}/${itemIndex}/${value}`;
 }
 
-function getAnswerValue(item: Session['items'][number]): string | undefined {
+function getAnswerValue(item: SessionItem): string | undefined {
   if (item.kind === 'question') return item.response?.selectedIds.join();
   if (item.kind === 'flashcard') return item.response?.grade;
   if (item.kind === 'lab') return item.response?.editedDevices.map(({ id }) => id).join();

@@ -21,22 +21,22 @@ function mergeSessions(local: Session[], incoming: Session[]): Session[] {
 
 test.each([
   [
-    'a submitted session beats a later open one',
+    'a submitted session takes precedence over a later open one',
     buildVersion(GUIDED, 'submitted', 1),
     buildVersion(GUIDED, 'active', 2),
   ],
   [
-    'a submitted session beats a later abandoned one',
+    'a submitted session takes precedence over a later abandoned one',
     buildVersion(GUIDED, 'submitted', 1),
     buildVersion(GUIDED, 'abandoned', 2),
   ],
   [
-    'later work on a study session beats its abandoned copy',
+    'later work on a study session takes precedence over its abandoned copy',
     buildVersion(GUIDED, 'active', 2),
     buildVersion(GUIDED, 'abandoned', 1),
   ],
   [
-    'a study session with more responses beats a copy that was abandoned later',
+    'a study session with more responses takes precedence over a copy that was abandoned later',
     buildVersion(GUIDED, 'active', 1),
     buildVersion(
       { ...GUIDED, items: [GUIDED.items[0], { ...GUIDED.items[1], response: null }] },
@@ -45,17 +45,17 @@ test.each([
     ),
   ],
   [
-    'an expired exam beats a later paused one',
+    'an expired exam takes precedence over a later paused one',
     buildVersion(EXAM, 'expired', 1),
     buildVersion(EXAM, 'paused', 2),
   ],
   [
-    'a discarded exam beats a later paused one',
+    'a discarded exam takes precedence over a later paused one',
     buildVersion(EXAM, 'abandoned', 1),
     buildVersion(EXAM, 'paused', 2),
   ],
   [
-    'a discarded result beats the earlier result',
+    'a discarded result takes precedence over the earlier result',
     { ...EXAM, status: 'abandoned' },
     buildVersion(EXAM, 'submitted', 1),
   ],

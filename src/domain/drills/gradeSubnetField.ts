@@ -3,7 +3,7 @@ import { getBoundaryOctet } from '../ipv4/blocks';
 import { formatShortRange, parseAddressRange } from '../ipv4/range';
 import { getSubnet, hasBroadcastAddress, type Cidr } from '../ipv4/subnet';
 import { formatInteger } from '../text/format';
-import { normalizeTypedText, parseWholeNumber } from '../text/typedInput';
+import { isBlank, parseWholeNumber } from '../text/typedInput';
 import {
   describeBroadcastMistake,
   describeHostCountMistake,
@@ -37,7 +37,7 @@ function gradeNetwork(cidr: Cidr, text: string): FieldGrade {
 }
 
 function gradeBroadcast(cidr: Cidr, text: string): FieldGrade {
-  if (!hasBroadcastAddress(cidr.prefixLength) && normalizeTypedText(text) === '') return CORRECT;
+  if (!hasBroadcastAddress(cidr.prefixLength) && isBlank(text)) return CORRECT;
   const { broadcast } = getSubnet(cidr);
   const answer = parseAddress(text);
   if (answer === null) return MALFORMED_ADDRESS;

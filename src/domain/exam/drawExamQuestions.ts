@@ -5,7 +5,7 @@ import type { ExamMode } from '../history/session';
 import { takeReserve } from '../plan/reserve';
 import { drawSample, type Random } from '../random/random';
 import { getQuestionStatus, isUnseen, type Exposure } from '../stats/exposure';
-import { interleaveDomains } from '../study/selectQuestions';
+import { drawAcrossDomains } from '../study/selectQuestions';
 import { allocateByWeight } from './allocation';
 
 const MIN_MULTI_OR_HARD_PERCENT = 10;
@@ -79,5 +79,5 @@ export function drawExamQuestions(input: DrawInput): {
     [...allocated, ...unallocated.slice(0, shortfallCount)],
     unallocated.slice(shortfallCount),
   );
-  return { questions: interleaveDomains(drawn, drawn.length, random), shortfallCount };
+  return { questions: drawAcrossDomains(drawn, drawn.length, random), shortfallCount };
 }

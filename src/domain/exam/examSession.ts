@@ -4,8 +4,8 @@ import {
   type ExamItem,
   type ExamMode,
   type ExamSession,
-  type Session,
   type SessionInit,
+  type SessionItem,
 } from '../history/session';
 import { toTimestamp } from '../time/timestamp';
 import { EXAM_FORMATS } from './examFormats';
@@ -36,7 +36,7 @@ export function hasPbqs(items: readonly ExamItem[]): boolean {
   return items.some(({ kind }) => kind !== 'question');
 }
 
-export function getQuestionIds(items: readonly Session['items'][number][]): string[] {
+export function getQuestionIds(items: readonly SessionItem[]): string[] {
   return items.flatMap((item) => (item.kind === 'question' ? item.questionId : []));
 }
 

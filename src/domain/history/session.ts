@@ -70,6 +70,7 @@ export type ExamSession = z.infer<typeof examSessionSchema>;
 export type LabSession = z.infer<typeof labSessionSchema>;
 export type StudySession = GuidedSession | FlashcardSession;
 export type Session = z.infer<typeof sessionSchema>;
+export type SessionItem = Session['items'][number];
 export type ExamMode = ExamSession['mode'];
 export type ExamItem = ExamSession['items'][number];
 

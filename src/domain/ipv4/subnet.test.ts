@@ -74,8 +74,7 @@ test.each(['10.0.0.0/26', '10.0.0.0 / 26', '10.0.0.0 255.255.255.192'])(
 
 test('a subnet contains exactly the addresses from its network to its broadcast', () => {
   fc.assert(
-    fc.property(fc.nat(2 ** 32 - 1), fc.nat(32), (address, prefixLength) => {
-      const cidr = { address, prefixLength };
+    fc.property(cidrArbitrary, (cidr) => {
       const { network, broadcast } = getSubnet(cidr);
       const boundaries = [network - 1, network, broadcast, broadcast + 1];
       const addresses = boundaries.filter((value) => value >= 0 && value < 2 ** 32);

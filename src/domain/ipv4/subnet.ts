@@ -51,6 +51,7 @@ export function getSubnet({ address, prefixLength }: Cidr): Subnet {
   };
 }
 
+/** The leading zeros of the XOR are the leading bits that the two addresses share. */
 export function containsAddress(cidr: Cidr, address: Ipv4Address): boolean {
   return Math.clz32(address ^ cidr.address) >= cidr.prefixLength;
 }

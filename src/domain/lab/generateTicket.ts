@@ -41,8 +41,8 @@ function drawFault(
 }
 
 /**
- * Tries `kinds` in random order. Most pairs are invalid, so level 3 pairs each fault with every
- * earlier one, which simulates a fault once for all its pairs.
+ * Tries `kinds` in random order. Most pairs are invalid, so level 3 tries each fault with every
+ * earlier one before it gives up on `site`.
  */
 function drawInjection(
   site: Site,

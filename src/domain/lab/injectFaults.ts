@@ -16,10 +16,10 @@ import {
 import type { Site } from './site';
 import type { FaultKind } from './ticket';
 
-type Outcome = { state: NetworkState; unmetRequirements: Requirement[] };
+type FaultOutcome = { state: NetworkState; unmetRequirements: Requirement[] };
 
 /** `outcome` is that of the site with no other fault. */
-export type DrawnFault = FaultVariant & { kind: FaultKind; outcome: Outcome };
+export type DrawnFault = FaultVariant & { kind: FaultKind; outcome: FaultOutcome };
 export type ReportedFault = DrawnFault & { reported: ServiceRequirement };
 
 export type Injection = {
@@ -28,7 +28,7 @@ export type Injection = {
   unmetRequirements: Requirement[];
 };
 
-export function simulateFaults(site: Site, faults: FaultVariant[]): Outcome {
+export function simulateFaults(site: Site, faults: FaultVariant[]): FaultOutcome {
   const edits = faults.flatMap(({ injectionEdits }) => injectionEdits);
   const state = simulateNetwork(applyEdits(site.network, edits));
   return { state, unmetRequirements: listUnmetRequirements(state, site.requirements) };
@@ -64,7 +64,7 @@ function listResolvedSymptoms(
   );
 }
 
-/** True if the other fault also causes every symptom of one fault. It needs no further simulation. */
+/** True if a fault, simulated alone, has no symptom that the other fault does not also cause. */
 function hasMaskedFault(faults: DrawnFault[]): boolean {
   return faults.some(
     (fault) => listResolvedSymptoms(fault, faults, fault.outcome.unmetRequirements).length === 0,

@@ -1,7 +1,7 @@
 import { toggleElement } from '../collections/arrays';
 import { INVALID_ADDRESS_MESSAGE, normalizeAddress } from '../ipv4/address';
 import { INVALID_MASK_MESSAGE, parsePrefixLength } from '../ipv4/subnet';
-import { normalizeTypedText, parseWholeNumber } from '../text/typedInput';
+import { isBlank, parseWholeNumber } from '../text/typedInput';
 import type { PbqAnswer } from './answer';
 import type { ConfigColumn, ConfigRow, ConfigTask } from './task';
 
@@ -43,7 +43,7 @@ export function listFields(task: ConfigTask): ConfigField[] {
 }
 
 export function listEmptyFields(task: ConfigTask, values: FieldValues): ConfigField[] {
-  return listFields(task).filter(({ id }) => normalizeTypedText(values[id] ?? '') === '');
+  return listFields(task).filter(({ id }) => isBlank(values[id] ?? ''));
 }
 
 /** Returns the text of every editable field, and drops stored values of any other. */
@@ -90,7 +90,7 @@ export function normalizeFieldText(row: ConfigRow, text: string): string | null 
 
 function findFieldError({ id, column, row }: ConfigField, values: FieldValues): string | null {
   const text = values[id] ?? '';
-  if (normalizeTypedText(text) === '') return null;
+  if (isBlank(text)) return null;
   if (normalizeFieldText(row, text) === null) return ERROR_MESSAGES[row.type];
   const protocol = values[getFieldId(column.id, 'protocol')];
   const hasUnsupportedPort =

@@ -15,7 +15,7 @@ type ObjectiveAccuracy = { objective: Objective; percent: number; attemptCount: 
 
 const STUDY_NEXT_COUNT = 3;
 
-/** Mutates `tallies`: it runs for each answered question. */
+/** Mutates `tallies`, to avoid an allocation for each answered question. */
 function addTally<Key>(tallies: Map<Key, Tally>, key: Key, { attemptCount, correctCount }: Tally) {
   const sum = tallies.get(key);
   if (sum) {

@@ -45,7 +45,7 @@ function addScoredItem(progress: MutableProgress, item: QuestionItem, scoredAt: 
   if (item.confidence) addAttempt(progress.calibration[item.confidence], item.isCorrect === true);
 }
 
-/** The one pass over all responses. Other statistics start from its per-question result. */
+/** Accuracy and the review queues are derived from this per-question result. */
 export function deriveQuestionProgress(sessions: readonly Session[]): QuestionProgress {
   const progress: MutableProgress = {
     statsByQuestionId: new Map(),

@@ -14,7 +14,7 @@ export type ResultLog = ReadonlyMap<string, readonly QuestionResult[]>;
 /** Leaves out unfinished and abandoned exams, and exam questions that were never shown. */
 export function deriveResultLog(sessions: readonly Session[]): ResultLog {
   const resultLog = new Map<string, QuestionResult[]>();
-  // Results arrive out of order only where sessions overlap.
+  // Results arrive out of order only where sessions overlap or the clock was set back.
   const unorderedIds = new Set<string>();
   let latestAt = '';
   for (const session of sessions.filter(isCountedSession)) {

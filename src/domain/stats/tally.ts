@@ -7,7 +7,7 @@ export function createTally(): Tally {
   return { attemptCount: 0, correctCount: 0 };
 }
 
-/** Mutates `tally`: it runs once for each response in the history. */
+/** Mutates `tally`, to avoid an allocation for each response in the history. */
 export function addAttempt(tally: Tally, isCorrect: boolean): void {
   tally.attemptCount += 1;
   if (isCorrect) tally.correctCount += 1;

@@ -33,3 +33,8 @@ test('the items of one session put the key at every position', () => {
   );
   expect(new Set(keyIndexes).size).toBe(4);
 });
+
+test('a stored seed gives the option order that it gave in format version 1', () => {
+  const options = shuffleOptions(buildMultiQuestion(), getItemSeed(12_345, 3));
+  expect(options.map(({ id }) => id).join('')).toBe('cbdea');
+});

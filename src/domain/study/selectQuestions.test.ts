@@ -3,7 +3,7 @@ import { buildQuestions } from '../../../testing/builders/questions';
 import { buildGuidedSession } from '../../../testing/builders/sessions';
 import { createSeededRandom } from '../random/random';
 import { deriveResultLog } from '../stats/resultLog';
-import { drawGuidedQuestions, interleaveDomains } from './selectQuestions';
+import { drawAcrossDomains, drawGuidedQuestions } from './selectQuestions';
 
 test.each([1, 2, 3, 4])('a draw of %i takes unseen, missed and then other questions', (count) => {
   const [known, missed, unseen] = buildQuestions(3, 'question');
@@ -27,7 +27,7 @@ test('the first ten questions of a weighted bank cover all its domains', () => {
   );
   fc.assert(
     fc.property(fc.nat(), (seed) => {
-      const firstTen = interleaveDomains(bank, 10, createSeededRandom(seed));
+      const firstTen = drawAcrossDomains(bank, 10, createSeededRandom(seed));
       expect(new Set(firstTen.map(({ objectiveId }) => objectiveId)).size).toBe(5);
     }),
   );

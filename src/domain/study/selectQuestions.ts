@@ -5,7 +5,7 @@ import { drawSample, type Random } from '../random/random';
 import { getQuestionStatus, type Exposure } from '../stats/exposure';
 
 /** Draws up to `count` questions. Every prefix holds each domain in proportion to its size. */
-export function interleaveDomains(
+export function drawAcrossDomains(
   questions: readonly Question[],
   count: number,
   random: Random,
@@ -30,7 +30,7 @@ export function drawFromPools(
 ): Question[] {
   const drawn: Question[] = [];
   for (const pool of pools) {
-    if (drawn.length < count) drawn.push(...interleaveDomains(pool, count - drawn.length, random));
+    if (drawn.length < count) drawn.push(...drawAcrossDomains(pool, count - drawn.length, random));
   }
   return drawn;
 }

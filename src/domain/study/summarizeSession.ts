@@ -4,6 +4,9 @@ import { isUnseen, type Exposure } from '../stats/exposure';
 import type { QuestionProgress } from '../stats/questionProgress';
 import { getAccuracyPercent, MIN_ATTEMPT_COUNT, sumTallies, type Tally } from '../stats/tally';
 
+/** In percentage points. A smaller change of accuracy is not reported. */
+const MIN_REPORTED_CHANGE = 2;
+
 export type ObjectiveChange = { objectiveId: string; beforePercent: number; afterPercent: number };
 
 function findLargestChange(
@@ -19,7 +22,7 @@ function findLargestChange(
     const beforePercent = getAccuracyPercent(earlierTally, MIN_ATTEMPT_COUNT);
     const afterPercent = getAccuracyPercent(sumTallies([earlierTally, sessionTally]));
     if (beforePercent === null || afterPercent === null) return [];
-    return Math.abs(afterPercent - beforePercent) < 2
+    return Math.abs(afterPercent - beforePercent) < MIN_REPORTED_CHANGE
       ? []
       : { objectiveId, beforePercent, afterPercent };
   });

@@ -7,6 +7,10 @@ export function normalizeTypedText(text: string): string {
     .trim();
 }
 
+export function isBlank(text: string): boolean {
+  return normalizeTypedText(text) === '';
+}
+
 /** Reads digits with optional thousands separators: `65534`, `65,534`, `65.534`, `65 534`. */
 export function parseWholeNumber(text: string): number | null {
   const normalized = normalizeTypedText(text);

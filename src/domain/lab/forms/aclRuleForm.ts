@@ -4,15 +4,8 @@ import { clearHostBits } from '../../ipv4/blocks';
 import { formatCidr, parseCidr, type Cidr } from '../../ipv4/subnet';
 import { aclRuleSchema, type AclRule } from '../../network/network';
 import { isPortNumber, MAX_PORT } from '../../network/portNumber';
-import { normalizeTypedText, parseWholeNumber } from '../../text/typedInput';
-import {
-  acceptValue,
-  defineField,
-  isBlank,
-  parseFields,
-  rejectField,
-  type FormResult,
-} from './fields';
+import { isBlank, normalizeTypedText, parseWholeNumber } from '../../text/typedInput';
+import { acceptValue, defineField, parseFields, rejectField, type FormResult } from './fields';
 
 /** Reads an address, CIDR notation, or an address with a subnet mask or a wildcard mask. */
 function parseBlock(text: string): Cidr | null {

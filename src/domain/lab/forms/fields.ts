@@ -12,15 +12,11 @@ import {
   parsePrefixLength,
   requireCidr,
 } from '../../ipv4/subnet';
-import { normalizeTypedText } from '../../text/typedInput';
+import { isBlank } from '../../text/typedInput';
 
 /** `errors` is indexed by field name. */
 export type FormResult<Value> =
   { isValid: true; value: Value } | { isValid: false; errors: Partial<Record<string, string>> };
-
-export function isBlank(text: string): boolean {
-  return normalizeTypedText(text) === '';
-}
 
 /** `parseText` returns null for text that gets `message`. */
 export function defineField<Value>(parseText: (text: string) => Value | null, message: string) {

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import type { RouterInterface } from '../../network/network';
+import { isBlank } from '../../text/typedInput';
 import {
   acceptValue,
   addressField,
   formatAddressAndMask,
-  isBlank,
   maskField,
   optionalAddressField,
   parseFields,
