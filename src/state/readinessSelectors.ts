@@ -34,7 +34,8 @@ export function selectTodayPlan(
 ) {
   const { resultLog, revealTimes } = selectExposure({ sessions, keyReveals });
   const dayStartAt = startOfDay(nowMs).toISOString();
-  // The plan reads nothing from the sessions that started today.
+  // The plan reads only records from before `dayStartAt`. A session that started today has none,
+  // unless the clock was set back during it.
   const earlierSessions = sessions.filter(({ startedAt }) => startedAt < dayStartAt);
   const plan = getCachedPlan(
     [dayStartAt, settings.examDate, settings.dailyMinuteCount, keyReveals, ...earlierSessions],
