@@ -17,8 +17,12 @@ export function getObjectiveLabel(objectiveId: string): string {
   return `${objectiveId} ${getObjectiveTitle(objectiveId)}`;
 }
 
-export function getObjectiveLabelOfTopic(topic: string): string {
+export function getObjectiveIdOfTopic(topic: string): string {
   const objective = objectives.find(({ topics }) => topics.some(({ name }) => name === topic));
   if (!objective) throw new RangeError(`topic "${topic}" is not in the blueprint`);
-  return getObjectiveLabel(objective.id);
+  return objective.id;
+}
+
+export function getObjectiveLabelOfTopic(topic: string): string {
+  return getObjectiveLabel(getObjectiveIdOfTopic(topic));
 }

@@ -36,6 +36,11 @@ test.each([
   expect(await listTopTitles(query)).toContain(expectedTitle);
 });
 
+test("a shared port ranks the exam's protocol first", async () => {
+  const [firstTitle] = await listTopTitles('443');
+  expect(firstTitle).toBe('HTTPS · port 443');
+});
+
 test('every note and glossary entry ranks in the first three for its own title', async () => {
   for (const title of [
     ...notes.map(({ topic }) => topic),

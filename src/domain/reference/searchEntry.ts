@@ -8,8 +8,10 @@ import { formatLabeledRow, listPassages } from './blockText';
 /** Omits the options, explanation and concepts, which reveal the key. `topic` is never displayed. */
 type QuestionStem = Pick<Question, 'id' | 'topic' | 'scenario' | 'prompt'>;
 
+type ObjectiveNote = Note & { objectiveId: string };
+
 export type SearchContent = {
-  notes: readonly Note[];
+  notes: readonly ObjectiveNote[];
   sheets: readonly Sheet[];
   glossaryEntries: readonly GlossaryEntry[];
   portFacts: readonly PortFact[];
@@ -17,7 +19,7 @@ export type SearchContent = {
 };
 
 export type SearchEntry =
-  | { kind: 'note'; note: Note }
+  | { kind: 'note'; note: ObjectiveNote }
   | { kind: 'sheet'; sheet: Sheet }
   | { kind: 'glossary'; glossaryEntry: GlossaryEntry }
   | { kind: 'port'; portFact: PortFact }
@@ -60,10 +62,10 @@ function labelTableCells(block: Block): Block {
 export function getSearchText(entry: SearchEntry): SearchText {
   switch (entry.kind) {
     case 'note': {
-      const { topic, blocks, confusion } = entry.note;
+      const { topic, objectiveId, blocks, confusion } = entry.note;
       return {
         title: topic,
-        keywords: blocks.flatMap(listBlockKeywords),
+        keywords: [objectiveId, ...blocks.flatMap(listBlockKeywords)],
         passages: [...listPassages(blocks.map(labelTableCells)), stripMarkup(confusion)],
       };
     }

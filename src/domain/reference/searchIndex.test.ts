@@ -16,7 +16,7 @@ const QUESTION = buildQuestion({
   explanation: 'There is a loop.',
 });
 const CONTENT = {
-  notes: [NOTE],
+  notes: [{ ...NOTE, objectiveId: '2.2' }],
   sheets: [],
   glossaryEntries: [],
   portFacts: [],
@@ -30,6 +30,10 @@ async function listResultKinds(query: string, withheldIds: string[] = []) {
 
 test('reference entries precede questions with a higher score', async () => {
   expect(await listResultKinds('uplink')).toEqual(['note', 'question']);
+});
+
+test('a note is indexed by its objective id', async () => {
+  expect(await listResultKinds('2.2')).toEqual(['note']);
 });
 
 test('a withheld question is excluded', async () => {

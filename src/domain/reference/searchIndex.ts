@@ -10,6 +10,9 @@ import { listTranspositions, tokenizeContent, tokenizeQuery } from './searchTerm
 
 const FIELD_BOOSTS = { title: 3, keywords: 2, passages: 1 };
 
+/** For a protocol outside the exam's port list, so that DoH ranks below HTTPS for 443. */
+const EXTRA_PORT_BOOST = 0.5;
+
 /** Documents indexed in one task. A note or sheet is about five times as long as a question. */
 const ARTICLE_CHUNK_SIZE = 3;
 const SHORT_ENTRY_CHUNK_SIZE = 20;
@@ -36,6 +39,10 @@ function extractField({ id, entry }: SearchDocument, fieldName: string): string 
   return (fieldName === 'keywords' ? keywords : passages).join('\n');
 }
 
+function getEntryBoost(entry: SearchEntry): number {
+  return entry.kind === 'port' && !entry.portFact.isInObjectives ? EXTRA_PORT_BOOST : 1;
+}
+
 /** Yields to the event loop between chunks. */
 export async function buildSearchIndex(content: SearchContent): Promise<SearchIndex> {
   const documents = listSearchEntries(content).map((entry, id) => ({ id, entry }));
@@ -46,6 +53,7 @@ export async function buildSearchIndex(content: SearchContent): Promise<SearchIn
     tokenize: tokenizeContent,
     searchOptions: {
       boost: FIELD_BOOSTS,
+      boostDocument: (id: number) => getEntryBoost(getElement(documents, id).entry),
       tokenize: tokenizeQuery,
     },
   });
