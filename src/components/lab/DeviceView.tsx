@@ -60,9 +60,9 @@ export function DeviceView({
     [hasUnappliedChanges, requestNavigation, device.id],
   );
 
-  async function applyAndNavigate(location: DeviceLocation) {
+  function applyAndNavigate(location: DeviceLocation) {
     setPendingLocation(null);
-    await form.applyChanges(() => onNavigate(location));
+    if (form.applyChanges()) onNavigate(location);
   }
 
   function discardAndNavigate(location: DeviceLocation) {

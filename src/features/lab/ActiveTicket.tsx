@@ -1,6 +1,5 @@
-import { usePreventRemove } from '@react-navigation/native';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useState } from 'react';
+import { memo, useState, type Ref } from 'react';
 import type { DeviceViewHandle } from '../../components/lab/DeviceView';
 import { LabView } from '../../components/lab/LabView';
 import type { LabItem } from '../../domain/history/items';
@@ -13,14 +12,14 @@ import { HintSheet } from './HintSheet';
 import { TicketActions } from './TicketActions';
 import { useDurationTracking } from './useDurationTracking';
 
-export function ActiveTicket({ sessionId, item }: { sessionId: string; item: LabItem }) {
+type Props = { sessionId: string; item: LabItem; deviceViewRef: Ref<DeviceViewHandle> };
+
+export const ActiveTicket = memo(function ActiveTicket({ sessionId, item, deviceViewRef }: Props) {
   const navigation = useAppNavigation();
   const { setLabDevices, revealLabHint, submitLab } = useActions();
   const saveDuration = useDurationTracking(sessionId);
   const [areHintsOpen, setAreHintsOpen] = useState(false);
   const [resetCount, setResetCount] = useState(0);
-  const [deviceView, setDeviceView] = useState<DeviceViewHandle | null>(null);
-  usePreventRemove(deviceView !== null, () => deviceView?.requestClose());
 
   /** The new `key` also clears the transcripts, which describe the edited network. */
   function resetNetwork() {
@@ -40,7 +39,7 @@ export function ActiveTicket({ sessionId, item }: { sessionId: string; item: Lab
         ticket={item.ticket}
         value={getEditedDevices(item)}
         onChange={(editedDevices) => setLabDevices(sessionId, editedDevices)}
-        deviceViewRef={setDeviceView}
+        deviceViewRef={deviceViewRef}
         header={
           <BackHeader
             title={`Lab · Level ${item.ticket.level}`}
@@ -67,4 +66,4 @@ export function ActiveTicket({ sessionId, item }: { sessionId: string; item: Lab
       )}
     </>
   );
-}
+});

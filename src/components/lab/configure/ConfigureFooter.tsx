@@ -50,7 +50,7 @@ export function ConfigureFooter({ network, form }: { network: Network; form: Dev
           label: isDisabled ? idleLabel : `Apply ${formatCount(changeCount, 'change')}`,
           icon: wasApplied ? Check : undefined,
           isDisabled,
-          onPress: () => form.applyChanges(),
+          onPress: form.applyChanges,
         },
       ]}
     />

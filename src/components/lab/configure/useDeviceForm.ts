@@ -33,9 +33,8 @@ function toResolverResult(result: FormResult<Device>): ResolverResult<DeviceForm
 }
 
 /** Returns `routes.0` when the first error is at `routes.0.nextHop`. */
-function findInvalidEntryPath(result: FormResult<Device>): string | null {
-  const [fieldPath] = result.isValid ? [] : Object.keys(result.errors);
-  return fieldPath?.replace(/\.\w+$/, '') ?? null;
+function findInvalidEntryPath(errorPaths: string[]): string | null {
+  return errorPaths[0]?.replace(/\.\w+$/, '') ?? null;
 }
 
 /** A draft of all the settings of `device`. Nothing reaches the network before `applyChanges`. */
@@ -46,7 +45,7 @@ export function useDeviceForm(device: Device, onApply: (device: Device) => void)
     resolver: (draft) => toResolverResult(parseDeviceForm(draft, device)),
   });
   const values = useWatch({ control: form.control, compute: (draft: DeviceFormValues) => draft });
-  const { errors, isSubmitted } = form.formState;
+  const { errors } = form.formState;
   const [expandedPath, setExpandedPath] = useState<string | null>(null);
   const [wasApplied, setWasApplied] = useState(false);
 
@@ -57,7 +56,7 @@ export function useDeviceForm(device: Device, onApply: (device: Device) => void)
     form.setValue(path, value);
     setWasApplied(false);
     // One field can resolve another's error, so the whole form is validated again.
-    if (isSubmitted) void form.trigger();
+    if (Object.keys(errors).length > 0) void form.trigger();
   }
 
   const keypad = useKeypadInput<TextPath>({
@@ -76,18 +75,19 @@ export function useDeviceForm(device: Device, onApply: (device: Device) => void)
     form.reset(draft);
   }
 
-  /** Calls `onSuccess` only if the draft is valid. Otherwise expands the first invalid entry. */
-  function applyChanges(onSuccess?: () => void) {
-    return form.handleSubmit(
-      (editedDevice) => {
-        onApply(editedDevice);
-        resetDraft(formatDeviceForm(editedDevice));
-        setWasApplied(true);
-        AccessibilityInfo.announceForAccessibility('Changes applied');
-        onSuccess?.();
-      },
-      () => expandEntry(findInvalidEntryPath(parseDeviceForm(values, device))),
-    )();
+  /** Returns false for an invalid draft, after showing its errors. */
+  function applyChanges(): boolean {
+    const result = parseDeviceForm(values, device);
+    if (!result.isValid) {
+      void form.trigger();
+      expandEntry(findInvalidEntryPath(Object.keys(result.errors)));
+      return false;
+    }
+    onApply(result.value);
+    resetDraft(formatDeviceForm(result.value));
+    setWasApplied(true);
+    AccessibilityInfo.announceForAccessibility('Changes applied');
+    return true;
   }
 
   return {

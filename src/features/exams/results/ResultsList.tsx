@@ -94,7 +94,7 @@ export function ResultsList({ exam, summary }: { exam: ScoredExam; summary: Reac
       listRef={listRef}
       rows={['filter', ...itemIndexes]}
       getKey={String}
-      estimatedRowHeight={80}
+      estimatedRowHeight={100}
       isFirstRowSticky
       header={summary}
       estimatedHeaderHeight={800}
