@@ -80,3 +80,13 @@ test('resetting a PBQ leaves it unanswered', async ({ app }) => {
   await app.tapButton('Question navigator');
   await expect(app.getByRole('button', 'PBQ 2, unanswered, current')).toBeVisible();
 });
+
+test('in landscape, the navigator scrolls to the current question', async ({ app, page }) => {
+  await app.launchPreview();
+  await app.tapButton('Start checkpoint');
+  await app.tapButton('Question navigator');
+  await app.tapButton('Question 28, unanswered');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(app.getByRole('button', 'Question 28, unanswered, current')).toBeInViewport();
+  await expect(app.getByRole('button', 'Question 1, unanswered')).not.toBeInViewport();
+});

@@ -36,6 +36,9 @@ test('an exam from start to item review', async ({ app }) => {
   await app.captureScreen('exam-submit-dialog');
   await app.tapButton('Submit');
   await app.tapButton('Back');
+  await app.tapButton('History');
+  await app.captureScreen('exam-history');
+  await app.tapButton('Back');
   await app.tapButton(/^Simulation, /);
   await app.captureScreen('exam-results');
   await app.tapRole('radio', /^Flagged/);

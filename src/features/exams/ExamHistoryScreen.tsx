@@ -12,8 +12,24 @@ import { Screen } from '../../ui/Screen';
 export function ExamHistoryScreen({ navigation }: RootScreenProps<'ExamHistory'>) {
   const { sessions, nowMs } = useFocusedHistory();
   const exams = [...selectScoredExams(sessions)].reverse();
+  const header = <BackHeader title="Exam history" onBack={navigation.goBack} />;
+  if (exams.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={Timer}
+          title="No exams yet"
+          message="Finished simulations and checkpoints are listed here."
+          action={{
+            label: 'Choose an exam',
+            onPress: () => navigation.popTo('Tabs', { screen: 'ExamsTab' }),
+          }}
+        />
+      </Screen>
+    );
+  }
   return (
-    <Screen layout="list" header={<BackHeader title="Exam history" onBack={navigation.goBack} />}>
+    <Screen layout="list" header={header}>
       <List
         rows={exams}
         getKey={(exam) => exam.id}
@@ -27,17 +43,6 @@ export function ExamHistoryScreen({ navigation }: RootScreenProps<'ExamHistory'>
             />
           </ListCardSegment>
         )}
-        emptyState={
-          <EmptyState
-            icon={Timer}
-            title="No exams yet"
-            message="Finished simulations and checkpoints are listed here."
-            action={{
-              label: 'Choose an exam',
-              onPress: () => navigation.popTo('Tabs', { screen: 'ExamsTab' }),
-            }}
-          />
-        }
       />
     </Screen>
   );

@@ -2,6 +2,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Timer from 'lucide-react-native/icons/timer';
 import { PausedExamCard } from '../../components/PausedExamCard';
 import { EXAM_FORMATS } from '../../domain/exam/examFormats';
+import type { ScoredExam } from '../../domain/exam/scoring';
 import { RecentExams } from '../../flows/RecentExams';
 import { useExamFlow } from '../../flows/useExamFlow';
 import { useAppNavigation } from '../../routes';
@@ -9,6 +10,7 @@ import { useFocusedHistory } from '../../state/hooks';
 import { selectScoredExams, selectUnfinishedExam } from '../../state/selectors';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Columns } from '../../ui/Columns';
 import { TabHeader } from '../../ui/headers';
 import { IconTile } from '../../ui/IconTile';
 import { ListCard } from '../../ui/ListCard';
@@ -39,24 +41,11 @@ function CheckpointCard({ onStart }: { onStart: () => void }) {
   );
 }
 
-export function ExamsScreen() {
+function RecentSection({ exams, nowMs }: { exams: readonly ScoredExam[]; nowMs: number }) {
   const navigation = useAppNavigation();
-  const { sessions, nowMs } = useFocusedHistory();
-  const unfinishedExam = selectUnfinishedExam(sessions);
-  const { startExam, resumeExam, dialog } = useExamFlow(unfinishedExam);
-  const exams = selectScoredExams(sessions);
-  const lastSimulation = exams.filter(({ mode }) => mode === 'simulation').at(-1);
   const historyLink = { label: 'History', onPress: () => navigation.navigate('ExamHistory') };
   return (
-    <Screen header={<TabHeader title="Exams" />}>
-      {unfinishedExam?.status === 'paused' && (
-        <PausedExamCard exam={unfinishedExam} onResume={resumeExam} />
-      )}
-      <SimulationCard
-        lastScorePercent={lastSimulation?.scorePercent}
-        onStart={() => startExam('simulation')}
-      />
-      <CheckpointCard onStart={() => startExam('checkpoint')} />
+    <>
       <SectionHeader title="Recent" link={exams.length > 0 ? historyLink : undefined} />
       {exams.length > 0 ? (
         <RecentExams exams={exams} nowMs={nowMs} />
@@ -69,6 +58,35 @@ export function ExamsScreen() {
           />
         </ListCard>
       )}
+    </>
+  );
+}
+
+export function ExamsScreen() {
+  const { sessions, nowMs } = useFocusedHistory();
+  const unfinishedExam = selectUnfinishedExam(sessions);
+  const { startExam, resumeExam, dialog } = useExamFlow(unfinishedExam);
+  const exams = selectScoredExams(sessions);
+  const lastSimulation = exams.filter(({ mode }) => mode === 'simulation').at(-1);
+  return (
+    <Screen isWide header={<TabHeader title="Exams" />}>
+      {unfinishedExam?.status === 'paused' && (
+        <PausedExamCard exam={unfinishedExam} onResume={resumeExam} />
+      )}
+      <Columns
+        first={
+          <SimulationCard
+            lastScorePercent={lastSimulation?.scorePercent}
+            onStart={() => startExam('simulation')}
+          />
+        }
+        second={
+          <>
+            <CheckpointCard onStart={() => startExam('checkpoint')} />
+            <RecentSection exams={exams} nowMs={nowMs} />
+          </>
+        }
+      />
       {dialog}
     </Screen>
   );

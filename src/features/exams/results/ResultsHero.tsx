@@ -1,3 +1,4 @@
+import { formatPercent } from '../../../components/stats/formatPercent';
 import { HeroScoreRing } from '../../../components/stats/scoreRings';
 import { getMeanQuestionDurationMs } from '../../../domain/exam/examBreakdown';
 import { getTimeUsedMs, hasPbqs } from '../../../domain/exam/examSession';
@@ -21,17 +22,14 @@ import { PbqWeightingNote } from '../PbqWeightingNote';
 
 function describeChange(exam: ScoredExam, previousExam: ScoredExam): string {
   const change = roundPercent(exam.scorePercent) - roundPercent(previousExam.scorePercent);
-  if (change === 0) return `Level with the ${exam.mode} before.`;
-  return `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} on the ${exam.mode} before.`;
+  if (change === 0) return `The same as your previous ${exam.mode}.`;
+  const previousScore = formatPercent(previousExam.scorePercent);
+  return `${change > 0 ? 'Up' : 'Down'} from ${previousScore} on your previous ${exam.mode}.`;
 }
 
-export function ResultsHero({
-  exam,
-  previousExam,
-}: {
-  exam: ScoredExam;
-  previousExam: ScoredExam | undefined;
-}) {
+type Props = { exam: ScoredExam; previousExam: ScoredExam | undefined };
+
+export function ResultsHero({ exam, previousExam }: Props) {
   const { isNarrow } = useLayout();
   const points = sumPoints(exam.items);
   const isLikely = isLikelyPass(exam.scorePercent);

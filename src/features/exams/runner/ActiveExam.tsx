@@ -18,6 +18,7 @@ import type { ExamPanel } from './ExamOverlay';
 import { ExamQuestion } from './ExamQuestion';
 import { ExamTask } from './ExamTask';
 import { ExamTimer } from './ExamTimer';
+import { NavigatorPane } from './NavigatorPane';
 import { NavigatorSidebar } from './NavigatorSidebar';
 import { useExamItems } from './useExamItems';
 
@@ -28,7 +29,7 @@ type Props = {
 };
 
 export const ActiveExam = memo(function ActiveExam({ actor, deviceViewRef, onOpenPanel }: Props) {
-  const { isTablet } = useLayout();
+  const { isTablet, isLandscapePhone } = useLayout();
   const { items, currentIndex, openItem } = useExamItems(actor);
 
   const { shuffleSeed, shortfallCount } = actor.getSnapshot().context.session;
@@ -79,6 +80,7 @@ export const ActiveExam = memo(function ActiveExam({ actor, deviceViewRef, onOpe
         hasTallFooter
         footer={
           <>
+            {isLandscapePhone && <NavigatorPane actor={actor} />}
             <ConfidenceSelector
               value={getDisplayedConfidence(item)}
               onChange={(confidence) => editItem({ type: 'setConfidence', confidence })}

@@ -7,14 +7,15 @@ import { Row } from '../../../ui/Stack';
 
 export function ItemCounts({ items }: { items: readonly ExamItem[] }) {
   const answeredCount = countWhere(items, isItemAnswered);
+  const flaggedCount = countWhere(items, ({ isFlagged }) => isFlagged);
   return (
     <Row gap={8} isWrapping>
       <Badge tone="primary" label={`${answeredCount} answered`} />
       <Badge label={`${items.length - answeredCount} unanswered`} />
       <Badge
-        tone="warning"
+        tone={flaggedCount > 0 ? 'warning' : 'neutral'}
         icon={Flag}
-        label={`${countWhere(items, (item) => item.isFlagged)} flagged`}
+        label={`${flaggedCount} flagged`}
       />
     </Row>
   );

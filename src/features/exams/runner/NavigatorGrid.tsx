@@ -13,6 +13,9 @@ import { Touchable } from '../../../ui/Touchable';
 
 const CELL_GAP = 8;
 const MIN_CELL_WIDTH = 48;
+const CELL_HEIGHT = SIZES.touchTarget + 2;
+/** The distance that a flag extends past its cell's corner. */
+export const FLAG_OVERHANG = 6;
 
 const CELL_COLORS = {
   current: { background: 'primary', border: 'primary', text: 'onPrimary' },
@@ -73,6 +76,16 @@ const Cell = memo(function Cell({
   );
 });
 
+function getColumnCount(width: number): number {
+  return Math.floor((width + CELL_GAP) / (MIN_CELL_WIDTH + CELL_GAP));
+}
+
+/** The offset at which the row of `itemIndex` is the second visible one. */
+export function getScrollOffset(itemIndex: number, width: number): number {
+  const rowIndex = Math.floor(itemIndex / getColumnCount(width));
+  return Math.max(0, rowIndex - 1) * (CELL_HEIGHT + CELL_GAP);
+}
+
 type Props = {
   items: readonly ExamItem[];
   currentIndex: number;
@@ -81,11 +94,15 @@ type Props = {
 };
 
 export function NavigatorGrid({ items, currentIndex, width, onOpen }: Props) {
-  const columnCount = Math.floor((width + CELL_GAP) / (MIN_CELL_WIDTH + CELL_GAP));
-  const cellWidth = Math.floor((width + CELL_GAP) / columnCount) - CELL_GAP;
+  const cellWidth = Math.floor((width + CELL_GAP) / getColumnCount(width)) - CELL_GAP;
   // The negative margin keeps a full row from wrapping on a rounding error.
   return (
-    <Row gap={CELL_GAP} isWrapping box={{ marginRight: -2, paddingTop: 4 }}>
+    <Row
+      gap={CELL_GAP}
+      align="stretch"
+      isWrapping
+      box={{ marginRight: -2, paddingTop: FLAG_OVERHANG }}
+    >
       {items.map((item, itemIndex) => (
         <Cell
           key={itemIndex}
@@ -105,7 +122,7 @@ export function NavigatorGrid({ items, currentIndex, width, onOpen }: Props) {
 const styles = StyleSheet.create((theme) => ({
   cell: (state: CellState, width: number) => ({
     width,
-    height: SIZES.touchTarget + 2,
+    minHeight: CELL_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: theme.radii.field,
@@ -116,8 +133,8 @@ const styles = StyleSheet.create((theme) => ({
   }),
   flag: {
     position: 'absolute',
-    top: -6,
-    right: -6,
+    top: -FLAG_OVERHANG,
+    right: -FLAG_OVERHANG,
     padding: 3,
     borderRadius: theme.radii.pill,
     borderWidth: 2,
