@@ -40,7 +40,10 @@ test('a ticket from its level to its debrief', async ({ app }) => {
   await app.captureScreen('lab-reset-dialog');
   await app.tapButton('Keep working');
   await app.tapButton('Submit fix');
+  await app.getByText('What reveals it').waitFor();
   await app.captureScreen('lab-debrief');
+  await app.getByText('What reveals it').evaluate((heading) => heading.scrollIntoView());
+  await app.captureScreen('lab-debrief-evidence');
   await app.tapButton('Next ticket');
   await app.tapButton('Back');
   await app.captureScreen('lab-levels');
@@ -68,6 +71,10 @@ test('a ticket with two faults that stays unfixed', async ({ app }) => {
   await app.tapButton(/^Rule 20/);
   await app.captureScreen('lab-configure-acl');
   await app.tapButton('Back');
+  await openDevice(app, 'SW1', 'Configure');
+  await app.tapButton(/^Gi0\/1,/);
+  await app.captureScreen('lab-configure-trunk');
+  await app.tapButton('Back');
   await openDevice(app, 'PC1', 'Configure');
   await app.tapRole('radio', 'Static');
   await enterByKeypad(app, 'Gateway', '10.1');
@@ -79,6 +86,7 @@ test('a ticket with two faults that stays unfixed', async ({ app }) => {
   await app.tapButton('Submit fix');
   await app.captureScreen('lab-submit-dialog');
   await app.tapButton('Show the cause');
+  await app.getByText('The ticket').waitFor();
   await app.captureScreen('lab-debrief-two-faults');
   await app.tapButton('Back');
   await app.tapButton('Back');

@@ -10,6 +10,7 @@ import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useLayout } from '../../ui/useLayout';
 import type { DeviceTab } from './deviceLocation';
 
@@ -32,6 +33,7 @@ export function DeviceCard({ ticket, deviceId, isEdited, onOpen }: Props) {
   const profile = ticket.devices.find(({ id }) => id === deviceId);
   const platform = getPlatform(getDevice(ticket.network, deviceId));
   const tabButtons = TAB_BUTTONS.filter(({ tab }) => platform !== null || tab !== 'terminal');
+  useAnnouncement(`${deviceId} selected`);
   return (
     <Card gap={8} paddingVertical={12}>
       <Row gap={4} justify="space-between" isWrapping>

@@ -1,4 +1,6 @@
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import type { Ticket } from '../../domain/lab/ticket';
 import type { Device } from '../../domain/network/network';
 import { getPlatform } from '../../domain/terminal/command';
@@ -94,11 +96,13 @@ export function DeviceView({
   return (
     <Row gap={0} align="stretch" isFlexible>
       {isTablet && (
-        <Screen header={<TabHeader title={ticket.siteName} />}>
-          <TicketCard ticket={ticket} />
-          {topology}
-          <SiteDocumentation ticket={ticket} />
-        </Screen>
+        <View style={styles.sitePane}>
+          <Screen header={<TabHeader title={ticket.siteName} />}>
+            <TicketCard ticket={ticket} />
+            {topology}
+            <SiteDocumentation ticket={ticket} />
+          </Screen>
+        </View>
       )}
       {tab === 'terminal' && hasTerminal ? (
         <TerminalPanel header={header} topology={topology} terminal={terminal} />
@@ -117,3 +121,7 @@ export function DeviceView({
     </Row>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  sitePane: { flex: 1, borderRightWidth: 1, borderColor: theme.colors.border },
+}));

@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { Ticket } from '../../domain/lab/ticket';
 import type { Device } from '../../domain/network/network';
 import { Columns } from '../../ui/Columns';
@@ -40,10 +41,12 @@ export function LabOverview({
 }: Props) {
   const { isTablet, isLandscapePhone } = useLayout();
   const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const scrollToEnd = () => scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
 
-  // The key makes each selection cause a layout, which scrolls the card into view.
+  // The key makes each selection cause a layout, which scrolls the topology and the card into view.
   const deviceCard = selectedDeviceId ? (
-    <Stack key={selectedDeviceId} onLayout={() => !isTablet && scrollRef.current?.scrollToEnd()}>
+    <Stack key={selectedDeviceId} onLayout={isTablet ? undefined : scrollToEnd}>
       <DeviceCard
         ticket={ticket}
         deviceId={selectedDeviceId}

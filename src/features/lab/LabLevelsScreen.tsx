@@ -69,6 +69,7 @@ function LevelCard({ level, title, description, icon, tone, tally, onPress }: Ca
 }
 
 export function LabLevelsScreen({ navigation }: RootScreenProps<'LabLevels'>) {
+  const { isNarrow } = useLayout();
   const { sessions } = useFocusedHistory();
   const { requestLab, openLab, dialog } = useLabFlow();
   const unfinishedLab = selectUnfinishedLab(sessions);
@@ -82,7 +83,7 @@ export function LabLevelsScreen({ navigation }: RootScreenProps<'LabLevels'>) {
       {unfinishedLab && (
         <Card paddingVertical={4} outlineTone="primary">
           <ListRow
-            leading={<IconTile icon={TicketIcon} tone="orange" size="large" />}
+            leading={!isNarrow && <IconTile icon={TicketIcon} tone="orange" size="large" />}
             title="Continue your ticket"
             subtitle={getLabItem(unfinishedLab).ticket.title}
             onPress={() => openLab(unfinishedLab.id)}

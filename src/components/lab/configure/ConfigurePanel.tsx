@@ -1,5 +1,6 @@
 import { useCallback, useRef, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { Device, Network } from '../../../domain/network/network';
 import { Screen } from '../../../ui/Screen';
 import { useLayout } from '../../../ui/useLayout';
@@ -20,16 +21,20 @@ type Props = { header: ReactNode; network: Network; device: Device; form: Device
 
 export function ConfigurePanel({ header, network, device, form }: Props) {
   const scrollMargin = SCROLL_MARGINS[useLayout().isShort ? 'short' : 'tall'];
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollToView = useCallback(
     (view: View) => {
       if (!contentRef.current) return;
       view.measureLayout(contentRef.current, (_, top) =>
-        scrollRef.current?.scrollTo({ y: Math.max(0, top - scrollMargin) }),
+        scrollRef.current?.scrollTo({
+          y: Math.max(0, top - scrollMargin),
+          animated: !isMotionReduced,
+        }),
       );
     },
-    [scrollMargin],
+    [scrollMargin, isMotionReduced],
   );
 
   return (

@@ -66,8 +66,8 @@ export function FaultExplanation({ fault, topology, onOpenTopic }: Props) {
         <RichText text={cause} variant="label" />
       </SectionCard>
       <SectionCard title="What reveals it" caption={`On ${formatList(evidenceDeviceIds)}`}>
-        {evidence.map((entry) => (
-          <Terminal key={entry.command} lines={createExcerpt(entry)} />
+        {evidence.map((entry, index) => (
+          <Terminal key={index} lines={createExcerpt(entry)} />
         ))}
       </SectionCard>
       <SectionCard title="One way to fix it">

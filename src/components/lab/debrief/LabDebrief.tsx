@@ -1,6 +1,6 @@
 import { Fragment, useMemo } from 'react';
-import { createDebrief } from '../../../domain/lab/debrief';
 import type { LabItem } from '../../../domain/history/items';
+import { createDebrief } from '../../../domain/lab/debrief';
 import { Deferred } from '../../../ui/Deferred';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { TopologyDiagram } from '../../topology/TopologyDiagram';
@@ -24,7 +24,6 @@ function FaultExplanations({ item: { ticket }, onOpenTopic }: Props) {
 /** The content of a `Screen` that explains a scored ticket. */
 export function LabDebrief({ item, onOpenTopic }: Props) {
   const { ticket, grade } = item;
-
   if (!grade) return null;
   return (
     <>
