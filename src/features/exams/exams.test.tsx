@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { getOptionElement, listOptionLabels, selectAnswer } from '../../../testing/answers';
-import { buildActiveExam, buildGuidedSession } from '../../../testing/builders/sessions';
+import {
+  buildActiveExam,
+  buildGuidedSession,
+  buildScoredExam,
+} from '../../../testing/builders/sessions';
 import {
   advanceTime,
   openTab,
@@ -12,6 +16,7 @@ import {
   setAppState,
 } from '../../../testing/renderApp';
 import { questions } from '../../catalog/questions';
+import type { Session } from '../../domain/history/session';
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import { stripMarkup } from '../../domain/text/format';
 
@@ -20,7 +25,7 @@ const WITHOUT_AUTO_PAUSE = {
   records: { settings: { ...DEFAULT_SETTINGS, isAutoPauseEnabled: false } },
 };
 
-async function startCheckpoint(options) {
+async function startCheckpoint(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
   await pressButton('Start checkpoint');
   return app;
@@ -198,5 +203,65 @@ describe('Include PBQs', () => {
     await enablePbqs();
     await pressButton('Start checkpoint');
     expect(screen.getByText('Question 1/30')).toBeOnTheScreen();
+  });
+});
+
+describe('results', () => {
+  async function openResults(laterSessions: Session[] = []) {
+    const answers = questions
+      .slice(0, 3)
+      .map((question) => ({ question, isCorrect: false, confidence: null }));
+    const app = await renderApp({
+      records: { sessions: [buildScoredExam(answers), ...laterSessions] },
+    });
+    await openTab('Exams');
+    await pressButton(/^Checkpoint, 0%/);
+    await advanceTime(500);
+    return app;
+  }
+
+  test('reviewing an item shows its explanation', async () => {
+    await openResults();
+    await pressButton(/^Question 2, Incorrect/);
+    expect(screen.getByText(stripMarkup(questions[1].explanation))).toBeOnTheScreen();
+  });
+
+  test('only a reviewed item counts as revealed', async () => {
+    const { readStoredHistory } = await openResults();
+    await pressButton(/^Question 2, Incorrect/);
+    expect((await readStoredHistory()).keyReveals).toMatchObject([{ questionId: questions[1].id }]);
+  });
+
+  test('an answer without a picked confidence is reviewed as Medium', async () => {
+    await openResults();
+    await pressButton(/^Question 2, Incorrect/);
+    expect(screen.getByText('Medium confidence')).toBeOnTheScreen();
+  });
+
+  test('item review withholds a question of the paused exam', async () => {
+    await openResults([buildActiveExam([questions[1]])]);
+    await pressButton(/^Question 2, Incorrect/);
+    expect(screen.getByText('In your paused exam')).toBeOnTheScreen();
+    expect(screen.queryByText(stripMarkup(questions[1].explanation))).toBeNull();
+  });
+
+  test('the objective with the most lost points is listed', async () => {
+    await openResults();
+    expect(screen.getByText('Where you lost the most')).toBeOnTheScreen();
+    expect(screen.getByText('Lost 3 of 3 points')).toBeOnTheScreen();
+  });
+
+  test('the misses can be practiced', async () => {
+    await openResults();
+    await pressButton('Practice 3 missed questions');
+    expect(screen.getByText('1/3')).toBeOnTheScreen();
+  });
+
+  test('a discarded result leaves the review queues', async () => {
+    await openResults();
+    await pressButton('Discard this result');
+    await pressButton('Discard result');
+    await openTab('Home');
+    expect(screen.getByRole('button', { name: 'Missed: 0' })).toBeOnTheScreen();
   });
 });

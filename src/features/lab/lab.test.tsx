@@ -223,20 +223,20 @@ describe('in an exam', () => {
   const ticket = generateTicketOfKind('poeBudgetExceeded', createSeededRandom(1));
   const fault = getElement(ticket.faults, 0);
 
-  async function resumeExamAndRunCommand() {
+  async function resumeExam() {
     const exam = { ...buildActiveExam([]), items: [createLabItem(ticket)], remainingMs: 240_000 };
     await renderApp({ records: { sessions: [exam] } });
     await pressButton('Resume');
-    await runShowPower(fault.deviceId);
   }
 
   test('a ticket has no hints', async () => {
-    await resumeExamAndRunCommand();
+    await resumeExam();
     expect(screen.queryByRole('button', { name: /hint/i })).toBeNull();
   });
 
   test('auto-pause hides the open device and sheet, and Resume restores them', async () => {
-    await resumeExamAndRunCommand();
+    await resumeExam();
+    await runShowPower(fault.deviceId);
     for (const name of ['Terminal', 'Ticket and documentation']) await pressButton(name);
     await setAppState('background');
     expect(screen.queryByText(`${fault.deviceId}# show power`)).toBeNull();
@@ -247,7 +247,8 @@ describe('in an exam', () => {
   });
 
   test('Reset clears the terminal output', async () => {
-    await resumeExamAndRunCommand();
+    await resumeExam();
+    await runShowPower(fault.deviceId);
     await performSteps(listFixSteps(ticket, fault));
     for (const name of ['Reset', 'Reset PBQ']) await pressButton(name);
     await openDevice(fault.deviceId, 'Terminal');
@@ -256,7 +257,8 @@ describe('in an exam', () => {
 
   test('opening a device does not repeat the five-minute announcement', async () => {
     const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
-    await resumeExamAndRunCommand();
+    await resumeExam();
+    await openDevice(fault.deviceId, 'Terminal');
     expect(announce.mock.calls.filter(([text]) => text.includes('five minutes'))).toHaveLength(1);
   });
 });
