@@ -107,7 +107,13 @@ export function DeviceView({
       {tab === 'terminal' && hasTerminal ? (
         <TerminalPanel header={header} topology={topology} terminal={terminal} />
       ) : (
-        <ConfigurePanel header={header} network={ticket.network} device={device} form={form} />
+        <ConfigurePanel
+          header={header}
+          topology={topology}
+          network={ticket.network}
+          device={device}
+          form={form}
+        />
       )}
       {pendingLocation && (
         <UnappliedChangesDialog

@@ -1,5 +1,5 @@
 import { useCallback, useRef, type ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Device, Network } from '../../../domain/network/network';
 import { Screen } from '../../../ui/Screen';
@@ -17,10 +17,18 @@ import type { DeviceForm } from './useDeviceForm';
 /** The distance from the top of the viewport to a field that was scrolled into it. */
 const SCROLL_MARGINS = { short: 16, tall: 160 };
 
-type Props = { header: ReactNode; network: Network; device: Device; form: DeviceForm };
+type Props = {
+  header: ReactNode;
+  /** Shown beside the form on a phone in landscape, while the keypad is closed. */
+  topology: ReactNode;
+  network: Network;
+  device: Device;
+  form: DeviceForm;
+};
 
-export function ConfigurePanel({ header, network, device, form }: Props) {
-  const scrollMargin = SCROLL_MARGINS[useLayout().isShort ? 'short' : 'tall'];
+export function ConfigurePanel({ header, topology, network, device, form }: Props) {
+  const { isShort, isLandscapePhone } = useLayout();
+  const scrollMargin = SCROLL_MARGINS[isShort ? 'short' : 'tall'];
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -41,8 +49,15 @@ export function ConfigurePanel({ header, network, device, form }: Props) {
     <Screen
       scrollRef={scrollRef}
       header={header}
-      hasTallFooter={form.keypad.activeName !== null}
-      footer={<ConfigureFooter network={network} form={form} />}
+      hasTallFooter
+      footer={
+        <>
+          {isLandscapePhone && form.keypad.activeName === null && (
+            <ScrollView>{topology}</ScrollView>
+          )}
+          <ConfigureFooter network={network} form={form} />
+        </>
+      }
     >
       <ScrollToViewContext value={scrollToView}>
         <View ref={contentRef} collapsable={false}>
