@@ -18,7 +18,7 @@ import type { ExamPanel } from './ExamOverlay';
 import { ExamQuestion } from './ExamQuestion';
 import { ExamTask } from './ExamTask';
 import { ExamTimer } from './ExamTimer';
-import { NavigatorPane } from './NavigatorPane';
+import { FooterNavigator } from './NavigatorPane';
 import { NavigatorSidebar } from './NavigatorSidebar';
 import { useExamItems } from './useExamItems';
 
@@ -80,7 +80,7 @@ export const ActiveExam = memo(function ActiveExam({ actor, deviceViewRef, onOpe
         hasTallFooter
         footer={
           <>
-            {isLandscapePhone && <NavigatorPane actor={actor} />}
+            {isLandscapePhone && <FooterNavigator actor={actor} />}
             <ConfidenceSelector
               value={getDisplayedConfidence(item)}
               onChange={(confidence) => editItem({ type: 'setConfidence', confidence })}

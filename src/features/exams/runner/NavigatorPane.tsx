@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import type { ExamActor } from '../../../domain/exam/examMachine';
+import { Stack } from '../../../ui/Stack';
 import { FLAG_OVERHANG, getScrollOffset, NavigatorGrid } from './NavigatorGrid';
 import { useExamItems } from './useExamItems';
 
@@ -27,5 +28,18 @@ export function NavigatorPane({ actor }: { actor: ExamActor }) {
         onOpen={openItem}
       />
     </ScrollView>
+  );
+}
+
+/** Screen readers skip it, so that Next follows the options. They use the navigator sheet. */
+export function FooterNavigator({ actor }: { actor: ExamActor }) {
+  return (
+    <Stack
+      accessibilityElementsHidden
+      importantForAccessibility="no-hide-descendants"
+      box={{ flexShrink: 1 }}
+    >
+      <NavigatorPane actor={actor} />
+    </Stack>
   );
 }
