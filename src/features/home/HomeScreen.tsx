@@ -5,11 +5,19 @@ import { examCode } from '../../catalog/blueprint';
 import { PausedExamCard } from '../../components/PausedExamCard';
 import { isLabSession, type ExamMode } from '../../domain/history/session';
 import { formatCountdown } from '../../domain/plan/countdown';
+import { ExamScoresSection } from '../../flows/ExamScoresSection';
+import { StudyNextSection } from '../../flows/StudyNextSection';
 import { useExamDateFlow } from '../../flows/useExamDateFlow';
 import { useExamFlow } from '../../flows/useExamFlow';
 import { useAppNavigation } from '../../routes';
 import { useFocusedHistory } from '../../state/hooks';
-import { selectCardStates, selectProgress, selectUnfinishedExam } from '../../state/selectors';
+import {
+  selectAccuracy,
+  selectCardStates,
+  selectProgress,
+  selectScoredExams,
+  selectUnfinishedExam,
+} from '../../state/selectors';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Columns } from '../../ui/Columns';
 import { TabHeader } from '../../ui/headers';
@@ -24,7 +32,7 @@ import { TodaySection } from './TodaySection';
 
 export function HomeScreen() {
   const navigation = useAppNavigation();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isTablet } = useLayout();
   const { nowMs, ...history } = useFocusedHistory();
   const { sessions } = history;
   const { examDate, openPicker, sheet } = useExamDateFlow();
@@ -79,6 +87,7 @@ export function HomeScreen() {
             ) : (
               <ExamDatePrompt onPress={openPicker} />
             )}
+            {isTablet && <StudyNextSection accuracy={selectAccuracy(sessions)} />}
           </>
         }
         second={
@@ -95,6 +104,7 @@ export function HomeScreen() {
               onPress={(queueName) => navigation.navigate('Review', { queueName })}
             />
             <DomainReadiness sessions={sessions} />
+            {isTablet && <ExamScoresSection exams={selectScoredExams(sessions)} nowMs={nowMs} />}
           </>
         }
       />

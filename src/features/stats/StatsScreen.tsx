@@ -2,6 +2,8 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import { formatPercent } from '../../components/stats/formatPercent';
 import { getAccuracyPercent } from '../../domain/stats/tally';
 import { formatInteger } from '../../domain/text/format';
+import { ExamScoresSection } from '../../flows/ExamScoresSection';
+import { StudyNextSection } from '../../flows/StudyNextSection';
 import { useStudyFlow } from '../../flows/useStudyFlow';
 import { selectSeenCount } from '../../state/exposureSelectors';
 import { useFocusedHistory } from '../../state/hooks';
@@ -17,9 +19,7 @@ import { Screen } from '../../ui/Screen';
 import { AccuracySection } from './AccuracySection';
 import { CalibrationSection } from './CalibrationSection';
 import { DrillsSection } from './DrillsSection';
-import { ExamScoresSection } from './ExamScoresSection';
 import { LabSection } from './LabSection';
-import { StudyNextSection } from './StudyNextSection';
 
 export function StatsScreen() {
   const { nowMs, ...history } = useFocusedHistory();

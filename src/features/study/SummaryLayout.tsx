@@ -9,6 +9,7 @@ import { ProgressRing } from '../../ui/ProgressRing';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useLayout } from '../../ui/useLayout';
 
 const HEADLINES = { low: 'Gaps found', medium: 'Good progress', high: 'Strong session' };
 
@@ -30,6 +31,8 @@ export function SummaryLayout({
   children,
 }: Props) {
   const navigation = useAppNavigation();
+  const { isLandscapePhone } = useLayout();
+  const textAlign = isLandscapePhone ? 'left' : 'center';
   const percent = (100 * successCount) / Math.max(totalCount, 1);
   const { color, level } = getScoreAppearance(percent);
   const doneAction = { label: 'Done', onPress: navigation.goBack };
@@ -44,7 +47,12 @@ export function SummaryLayout({
         />
       }
     >
-      <Stack align="center">
+      <Stack
+        gap={isLandscapePhone ? 24 : 12}
+        align="center"
+        justify="center"
+        isHorizontal={isLandscapePhone}
+      >
         <ProgressRing percent={percent} diameter={150} strokeWidth={12} color={color}>
           <Text variant="title" isTabular>
             {successCount}/{totalCount}
@@ -53,11 +61,11 @@ export function SummaryLayout({
             {successLabel}
           </Text>
         </ProgressRing>
-        <Stack gap={4}>
-          <Text role="heading" variant="title" align="center">
+        <Stack gap={4} box={{ flexShrink: 1 }}>
+          <Text role="heading" variant="title" align={textAlign}>
             {totalCount === 0 ? 'Session finished' : HEADLINES[level]}
           </Text>
-          <Text variant="label" color="textSecondary" align="center">
+          <Text variant="label" color="textSecondary" align={textAlign}>
             {message}
           </Text>
         </Stack>

@@ -8,12 +8,13 @@ import { formatCount } from '../../../domain/text/format';
 import { useActions, useStoreState } from '../../../state/hooks';
 import { selectCardBox } from '../../../state/selectors';
 import { useStopwatch } from '../../../state/useStopwatch';
-import { Button } from '../../../ui/Button';
+import { Button, type ButtonProps } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { Screen } from '../../../ui/Screen';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useHaptics } from '../../../ui/UiProvider';
+import { useLayout } from '../../../ui/useLayout';
 import { SessionHeader } from '../SessionHeader';
 import { Flashcard } from './Flashcard';
 import { GRADE_BUTTONS } from './gradeButtons';
@@ -27,6 +28,7 @@ export function FlashcardStep({
 }) {
   const { revealCard, gradeCard, advancePastItem } = useActions();
   const playHaptic = useHaptics();
+  const { isLandscapePhone } = useLayout();
   const getElapsedMs = useStopwatch({ resetKey: session.currentIndex });
   const box = useStoreState(({ history }) => selectCardBox(history.sessions, question.id));
   const target = { sessionId: session.id, itemIndex: session.currentIndex };
@@ -45,16 +47,14 @@ export function FlashcardStep({
       },
     };
   });
+  const cardButtons = isRevealed ? gradeButtons : [{ label: 'Show answer', onPress: revealAnswer }];
+  const skipButton: ButtonProps = { label: 'Skip', variant: 'plain', onPress: skipCard };
 
   return (
     <Screen
       layout="fixed"
       header={<SessionHeader session={session} />}
-      footer={
-        <ButtonRow
-          buttons={isRevealed ? gradeButtons : [{ label: 'Show answer', onPress: revealAnswer }]}
-        />
-      }
+      footer={<ButtonRow buttons={isLandscapePhone ? [skipButton, ...cardButtons] : cardButtons} />}
     >
       <Stack justify="center" isFlexible>
         <Flashcard
@@ -64,18 +64,14 @@ export function FlashcardStep({
           onReveal={revealAnswer}
           onSwipe={skipCard}
         />
-        <Row>
-          <Text variant="caption" color="textSecondary" isFlexible>
-            Swipe for the next card
-          </Text>
-          <Button
-            label="Skip"
-            trailingIcon={ChevronRight}
-            variant="secondary"
-            isSmall
-            onPress={skipCard}
-          />
-        </Row>
+        {!isLandscapePhone && (
+          <Row>
+            <Text variant="caption" color="textSecondary" isFlexible>
+              Swipe for the next card
+            </Text>
+            <Button {...skipButton} trailingIcon={ChevronRight} variant="secondary" isSmall />
+          </Row>
+        )}
       </Stack>
     </Screen>
   );

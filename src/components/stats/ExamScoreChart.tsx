@@ -1,14 +1,14 @@
 import { scaleLinear } from 'd3-scale';
 import { Fragment } from 'react';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
-import { formatPercent } from '../../components/stats/formatPercent';
-import { LOW_SCORE_PERCENT } from '../../components/stats/scoreAppearance';
 import { getElement } from '../../domain/collections/arrays';
 import { PASS_PERCENT, type ScoredExam } from '../../domain/exam/scoring';
 import { formatShortDate } from '../../domain/time/format';
 import { Card } from '../../ui/Card';
 import { useTheme } from '../../ui/UiProvider';
 import { useMeasuredWidth } from '../../ui/useMeasuredWidth';
+import { formatPercent } from './formatPercent';
+import { LOW_SCORE_PERCENT } from './scoreAppearance';
 
 const MAX_POINT_COUNT = 12;
 const HEIGHT = 160;
@@ -27,7 +27,7 @@ export function ExamScoreChart({ exams }: { exams: readonly ScoredExam[] }) {
   );
   const linePath = `M${scores.map((score, index) => `${scaleX(index)} ${scaleY(score)}`).join('L')}`;
   const font = { fontFamily: fontFamilies.proportional.medium, fontSize: 11 };
-  const guides = [
+  const gridLines = [
     { percent: PASS_PERCENT, textColor: colors.success, stroke: colors.chartHigh, dashes: [4, 4] },
     { percent: LOW_SCORE_PERCENT, textColor: colors.textSecondary, stroke: colors.border },
   ];
@@ -48,7 +48,7 @@ export function ExamScoreChart({ exams }: { exams: readonly ScoredExam[] }) {
             <Stop offset="1" stopColor={colors.primary} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        {guides.map(({ percent, textColor, stroke, dashes }) => (
+        {gridLines.map(({ percent, textColor, stroke, dashes }) => (
           <Fragment key={percent}>
             <Text {...font} x={16} y={scaleY(percent) + 4} fill={textColor}>
               {formatPercent(percent)}

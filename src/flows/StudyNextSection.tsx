@@ -1,13 +1,13 @@
-import { getObjectiveLabel, objectives } from '../../catalog/blueprint';
-import { formatPercent } from '../../components/stats/formatPercent';
-import { PracticeRow } from '../../components/stats/PracticeRow';
-import { RowScoreRing } from '../../components/stats/scoreRings';
-import { findWeakestObjectives, type Accuracy } from '../../domain/stats/accuracy';
-import { MIN_ATTEMPT_COUNT } from '../../domain/stats/tally';
-import { formatCount } from '../../domain/text/format';
-import { useStudyFlow } from '../../flows/useStudyFlow';
-import { ListCard } from '../../ui/ListCard';
-import { SectionHeader } from '../../ui/SectionHeader';
+import { getObjectiveLabel, objectives } from '../catalog/blueprint';
+import { formatPercent } from '../components/stats/formatPercent';
+import { PracticeRow } from '../components/stats/PracticeRow';
+import { RowScoreRing } from '../components/stats/scoreRings';
+import { findWeakestObjectives, type Accuracy } from '../domain/stats/accuracy';
+import { MIN_ATTEMPT_COUNT } from '../domain/stats/tally';
+import { formatCount } from '../domain/text/format';
+import { ListCard } from '../ui/ListCard';
+import { SectionHeader } from '../ui/SectionHeader';
+import { useStudyFlow } from './useStudyFlow';
 
 export function StudyNextSection({ accuracy }: { accuracy: Accuracy }) {
   const { startPractice } = useStudyFlow();

@@ -1,12 +1,12 @@
 import Timer from 'lucide-react-native/icons/timer';
-import type { ScoredExam } from '../../domain/exam/scoring';
-import { RecentExams } from '../../flows/RecentExams';
-import { useAppNavigation } from '../../routes';
-import { IconTile } from '../../ui/IconTile';
-import { ListCard } from '../../ui/ListCard';
-import { ListRow } from '../../ui/ListRow';
-import { SectionHeader } from '../../ui/SectionHeader';
-import { ExamScoreChart } from './ExamScoreChart';
+import { ExamScoreChart } from '../components/stats/ExamScoreChart';
+import type { ScoredExam } from '../domain/exam/scoring';
+import { useAppNavigation } from '../routes';
+import { IconTile } from '../ui/IconTile';
+import { ListCard } from '../ui/ListCard';
+import { ListRow } from '../ui/ListRow';
+import { SectionHeader } from '../ui/SectionHeader';
+import { RecentExams } from './RecentExams';
 
 export function ExamScoresSection({
   exams,
