@@ -1,6 +1,5 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { ReactElement, Ref } from 'react';
-import { Platform } from 'react-native';
 import { Stack } from './Stack';
 import { SIZES } from './theme/themes';
 import { useScrollDivider } from './useScrollDivider';
@@ -19,10 +18,6 @@ const CONTENT_STYLE = {
   paddingTop: 4,
 };
 const FIRST_ROW_INDEXES = [0];
-// Only LegendList's native scroll view accepts these props.
-const KEYBOARD_PROPS = Platform.select({
-  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
-});
 
 type Props<Row> = {
   rows: readonly Row[];
@@ -69,7 +64,8 @@ export function List<Row>({
           stickyHeaderIndices={isFirstRowSticky ? FIRST_ROW_INDEXES : undefined}
           recycleItems={false}
           tabIndex={0}
-          {...KEYBOARD_PROPS}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           onScroll={isFirstRowSticky ? undefined : onScroll}
           ListHeaderComponent={header && <Stack box={SECTION_BOX}>{header}</Stack>}
           ListFooterComponent={footer && <Stack box={SECTION_BOX}>{footer}</Stack>}
