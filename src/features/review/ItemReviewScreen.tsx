@@ -7,6 +7,7 @@ import type { RootScreenProps } from '../../routes';
 import { useSession } from '../../state/hooks';
 import { BackHeader } from '../../ui/headers';
 import { Screen } from '../../ui/Screen';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { ItemReview } from './ItemReview';
 
 const isReviewable = (session: Session) => isExamSession(session) || isGuidedSession(session);
@@ -15,6 +16,7 @@ export function ItemReviewScreen({ navigation, route }: RootScreenProps<'ItemRev
   const { sessionId, itemIndexes, itemIndex } = route.params;
   const session = useSession(sessionId, isReviewable);
   const item = session?.items[itemIndex];
+  useAnnouncement(item ? `${getItemNoun(item)} ${itemIndex + 1}` : null);
   if (!session || !item) return null;
 
   return (

@@ -4,6 +4,7 @@ import { useActions } from '../../state/hooks';
 import { DestructiveDialog } from '../../ui/DestructiveDialog';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 const SUBTITLES = {
   idle: undefined,
@@ -16,6 +17,7 @@ const SUBTITLES = {
 export function DeleteHistoryRow() {
   const { deleteHistory } = useActions();
   const [status, setStatus] = useState<keyof typeof SUBTITLES>('idle');
+  useAnnouncement(SUBTITLES[status] ?? null);
 
   async function confirmDeletion() {
     setStatus('deleting');

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildBackup, buildSmallHistory } from '../../../testing/builders/backup';
 import { buildActiveExam, TEST_NOW_MS } from '../../../testing/builders/sessions';
 import { createMemoryStorage } from '../../../testing/fakes/createMemoryStorage';
@@ -84,7 +85,7 @@ test('a rejected file names its cause, and another can be chosen', async () => {
   expect(await readStoredHistory()).toEqual(HISTORY);
 });
 
-test('a slow read that was cancelled opens no preview', async () => {
+test('a slow read that was canceled opens no preview', async () => {
   const file = await pickBackupFile();
   const readText = () => new Promise((resolve) => setTimeout(resolve, 5000)).then(file.readText);
   await openSettings({ pickFile: async () => ({ ...file, readText }) });
@@ -148,6 +149,14 @@ test('a backup that cannot be shared shows an error', async () => {
   await pressButton('Save a backup');
 
   expect(screen.getByText("Couldn't save the backup")).toBeOnTheScreen();
+});
+
+test('deleting the history announces its result', async () => {
+  await openSettings({ records: HISTORY });
+  await pressButton('Delete all history');
+  await pressButton('Delete');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('History deleted');
 });
 
 describe('after a read error', () => {

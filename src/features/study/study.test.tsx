@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { getOptionElement, selectAnswer, submitGuidedAnswer } from '../../../testing/answers';
 import { buildQuestion } from '../../../testing/builders/questions';
 import {
@@ -138,6 +139,13 @@ test('the summary retries the missed questions', async () => {
   await pressButton('Next');
   await pressButton('Practice 1 missed');
   expect(screen.getByText(stripMarkup(questions[1].scenario))).toBeOnTheScreen();
+});
+
+test('a reviewed question announces its number', async () => {
+  await continueSession(questions.slice(0, 1));
+  await submitGuidedAnswer();
+  for (const name of ['Next', /^Question 1, /]) await pressButton(name);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Question 1');
 });
 
 test('a correct answer names the queues that its question leaves', async () => {
