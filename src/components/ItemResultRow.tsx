@@ -31,7 +31,7 @@ type Props = { item: ExamItem; itemIndex: number; detail: string; onPress: () =>
 export function ItemResultRow({ item, itemIndex, detail, onPress }: Props) {
   const { icon, tone, label } = getItemVerdict(item);
   const { title, subject } = describeItem(item);
-  const spokenParts = [
+  const accessibleNameParts = [
     `${getItemNoun(item)} ${itemIndex + 1}`,
     label,
     item.isFlagged && 'flagged',
@@ -39,7 +39,7 @@ export function ItemResultRow({ item, itemIndex, detail, onPress }: Props) {
   ];
   return (
     <ListRow
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={accessibleNameParts.filter(Boolean).join(', ')}
       leading={<IconTile icon={icon} tone={tone} />}
       title={`${itemIndex + 1}. ${stripMarkup(title)}`}
       maxTitleLineCount={2}

@@ -20,7 +20,6 @@ export function QuestionReferences({ question }: { question: Question }) {
   return (
     <Stack gap={4}>
       <NoteLink topic={topic} label={`Objective ${objectiveId} · ${topic}`} />
-
       {entries.length > 0 && (
         <Row role="group" aria-label="Acronyms" gap={8} isWrapping>
           {entries.map((entry) => (

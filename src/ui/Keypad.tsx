@@ -20,6 +20,10 @@ const DIGIT_ROWS = [
 ];
 const SYMBOL_LABELS: Record<string, string> = { '.': 'Dot', '/': 'Slash', '–': 'Dash' };
 const KEY_GAP = 6;
+/** Spans two keys and the gap between them. */
+const WIDE_KEY_FLEX = 2.07;
+/** Approximately the width of one digit key. */
+const ACTION_COLUMN_WIDTH = '23.7%';
 
 type KeypadSymbol = '.' | '/' | '–';
 
@@ -72,7 +76,10 @@ const CharacterKeys = memo(function CharacterKeys({
               aria-label={SYMBOL_LABELS[character] ?? character}
               isSelection
               onPress={() => onInsert(character)}
-              style={styles.key(character === '0' && row.length === 2 ? 2.07 : 1, 'surfaceMuted')}
+              style={styles.key(
+                character === '0' && row.length === 2 ? WIDE_KEY_FLEX : 1,
+                'surfaceMuted',
+              )}
             >
               <Text variant="heading" weight="medium">
                 {character}
@@ -129,7 +136,7 @@ export function Keypad({
       )}
       <Row gap={KEY_GAP} align="stretch">
         <CharacterKeys leftSymbol={leftSymbol} rightSymbol={rightSymbol} onInsert={insertText} />
-        <Stack gap={KEY_GAP} box={{ width: '23.7%' }}>
+        <Stack gap={KEY_GAP} box={{ width: ACTION_COLUMN_WIDTH }}>
           <IconKey icon={Delete} label="Delete" onPress={onDelete} onLongPress={onClear} />
           {onNextField && <IconKey icon={ArrowDown} label="Next field" onPress={onNextField} />}
           <Touchable onPress={onSubmit} style={styles.key(1, 'primary')}>

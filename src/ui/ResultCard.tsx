@@ -9,7 +9,7 @@ import { getVerdictAppearance } from './Verdict';
 
 type Props = { isCorrect: boolean; caption: string; text: string; detail?: string };
 
-/** A checked answer, in the place of its `Choice`. */
+/** Replaces a `Choice` once the answer is scored. */
 export function ResultCard({ isCorrect, caption, text, detail }: Props) {
   const { icon, tone } = getVerdictAppearance(isCorrect);
   return (

@@ -1,4 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from './Icon';
 import { SIZES } from './theme/themes';
@@ -12,6 +14,20 @@ export function RowAccessory({ icon, label, ...touchableProps }: Props) {
     <Touchable aria-label={label} style={styles.accessory} {...touchableProps}>
       <Icon icon={icon} color="textSecondary" />
     </Touchable>
+  );
+}
+
+type ExpandProps = { title: string; isExpanded: boolean; onPress: () => void };
+
+/** Expands or collapses the children of the row named `title`. */
+export function ExpandAccessory({ title, isExpanded, onPress }: ExpandProps) {
+  return (
+    <RowAccessory
+      icon={isExpanded ? ChevronUp : ChevronDown}
+      label={`${isExpanded ? 'Collapse' : 'Expand'} ${title}`}
+      isSelection
+      onPress={onPress}
+    />
   );
 }
 

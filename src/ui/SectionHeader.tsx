@@ -6,6 +6,7 @@ import { Touchable } from './Touchable';
 
 type Props = { title: string; link?: { label: string; onPress: () => void } };
 
+/** The negative margins extend the touch target of `link` into the gaps between cards. */
 export function SectionHeader({ title, link }: Props) {
   return (
     <Row

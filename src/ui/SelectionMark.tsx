@@ -8,13 +8,13 @@ const MARK_SIZE = 22;
 
 type Props = { shape: 'radio' | 'checkbox'; isChecked: boolean | 'mixed' };
 
-/** Only the picture of a radio button or checkbox. Its row is the control. */
+/** The indicator of a radio button or checkbox. The parent row has the role and handles presses. */
 export function SelectionMark({ shape, isChecked }: Props) {
   const isFilled = isChecked !== false;
   if (isFilled && shape === 'radio') return <View style={styles.checkedRadio} />;
   return (
     <View style={styles.mark(shape, isFilled)}>
-      {isFilled && shape === 'checkbox' && (
+      {isFilled && (
         <Icon
           icon={isChecked === 'mixed' ? Minus : Check}
           color="onPrimary"

@@ -55,7 +55,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
     borderTopRightRadius: theme.radii.hero,
     backgroundColor: theme.colors.surface,
   },
-
   section: (isLast: boolean) => ({
     gap: 12,
     paddingHorizontal: SIZES.screenMargin,

@@ -1,7 +1,7 @@
 export const DOUBLE_PRESS_WINDOW_MS = 200;
 
 /**
- * Drops the second half of a double press. It is shared by all buttons, because the first press
+ * Ignores the second press of a double press. It is shared by all buttons, because the first press
  * often replaces its button with another: Submit becomes Next.
  */
 export function createPressGuard() {

@@ -23,7 +23,7 @@ export function useKeypadInput<Name extends string>({
   setText,
 }: Options<Name>) {
   const [activeName, setActiveName] = useKeyedState(resetKey, initialName);
-  // A field has no entry while its caret is at the end, where the input keeps it without being told.
+  // A field has no entry while its caret is at the end, which is the input's default.
   const selectionsRef = useRef(new Map<Name, Selection>());
   // Set only by an edit inside the text. Echoing a late native event would move the caret back.
   const [requestedSelection, setRequestedSelection] = useKeyedState<Selection | undefined>(

@@ -32,10 +32,10 @@ export function ScoreBarRow({
 }: Props) {
   const { isNarrowWithLargeText } = useLayout();
   const variant = leading ? 'control' : 'caption';
-  const spokenValue = valueLabel ?? (percent === null ? 'no answers' : formatPercent(percent));
+  const accessibleValue = valueLabel ?? (percent === null ? 'no answers' : formatPercent(percent));
   return (
     <Touchable
-      aria-label={`Practice ${title}, ${spokenValue}`}
+      aria-label={`Practice ${title}, ${accessibleValue}`}
       onPress={onPress}
       style={styles.row}
     >

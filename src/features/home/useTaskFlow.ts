@@ -15,12 +15,11 @@ export function useTaskFlow(sessions: readonly Session[], startExam: (mode: Exam
 
   return function startTask({
     kind,
-    remainingCount,
+    remainingCount: targetCount,
     remainingQuestions: questions,
   }: TaskProgress): void {
     const startStudy = (mode: StudySession['mode']) =>
       startSession({ mode, questions, questionCount: questions.length });
-    const targetCount = remainingCount > 0 ? remainingCount : undefined;
     const starters: Record<TaskKind, () => void> = {
       misses: () => startStudy('review'),
       newQuestions: () => startStudy('guided'),

@@ -1,5 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { domains, getObjectiveLabel } from '../../catalog/blueprint';
 import { NOT_ENOUGH_DATA } from '../../components/stats/scoreAppearance';
@@ -10,7 +8,7 @@ import { getAccuracyPercent, hasEnoughAttempts, MIN_ATTEMPT_COUNT } from '../../
 import { DomainScoreRow } from '../../flows/DomainScoreRow';
 import { useStudyFlow } from '../../flows/useStudyFlow';
 import { Card } from '../../ui/Card';
-import { RowAccessory } from '../../ui/RowAccessory';
+import { ExpandAccessory } from '../../ui/RowAccessory';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Row, Stack } from '../../ui/Stack';
 import { useLayout } from '../../ui/useLayout';
@@ -29,10 +27,9 @@ function DomainAccuracy({ domain, accuracy }: { domain: Domain; accuracy: Accura
             isProvisional={!hasEnoughAttempts(accuracy.byDomainId.get(domain.id))}
           />
         </Stack>
-        <RowAccessory
-          icon={isExpanded ? ChevronUp : ChevronDown}
-          label={`${isExpanded ? 'Collapse' : 'Expand'} ${domain.name}`}
-          isSelection
+        <ExpandAccessory
+          title={domain.name}
+          isExpanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       </Row>

@@ -18,7 +18,7 @@ const scaleBarHeight = scaleLinear([0, 100], [4, 100]);
 
 function CalibrationBar({ level, tally }: { level: Confidence; tally: Tally }) {
   const { colors } = useTheme();
-  // Every narrow column breaks its count alike, which keeps the bars on one baseline.
+  // With `isNarrow`, every count has a line break, which keeps the bars on one baseline.
   const { isNarrow } = useLayout();
   const percent = getAccuracyPercent(tally);
   const height = scaleBarHeight(percent ?? 0);

@@ -1,7 +1,7 @@
 import { Appearance } from 'react-native';
 import { UnistylesRuntime } from 'react-native-unistyles';
 
-/** Keeps the theme in line with `appearance` until the returned function is called. */
+/** Synchronizes the theme with `appearance` until the returned function is called. */
 export function applyAppearance(appearance: 'system' | 'light' | 'dark'): () => void {
   function selectTheme() {
     UnistylesRuntime.setAdaptiveThemes(appearance === 'system');

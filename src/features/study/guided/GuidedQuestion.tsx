@@ -1,6 +1,4 @@
-import { useRef } from 'react';
-import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { View } from 'react-native';
 import { findDomainOfObjective } from '../../../catalog/blueprint';
 import { getDomainAppearance } from '../../../components/domainAppearance';
 import { AnswerFeedback } from '../../../components/question/AnswerFeedback';
@@ -19,12 +17,12 @@ import { Screen } from '../../../ui/Screen';
 import { Row } from '../../../ui/Stack';
 import { useKeyedState } from '../../../ui/useKeyedState';
 import { useLayout } from '../../../ui/useLayout';
-import { SCROLL_MARGIN } from '../../../ui/useScrollTo';
+import { SCROLL_MARGIN, useScrollTo } from '../../../ui/useScrollTo';
 import { SessionHeader } from '../SessionHeader';
 import { GuidedFooter } from './GuidedFooter';
 
 /** Keeps the prompt visible above the feedback, on screens that have the height for it. */
-const PROMPT_CLEARANCE = 68;
+const PROMPT_MARGIN = 68;
 
 export function GuidedQuestion({
   session,
@@ -36,26 +34,18 @@ export function GuidedQuestion({
   const { answerQuestion, advancePastItem } = useActions();
   const { currentIndex } = session;
   const getElapsedMs = useStopwatch({ resetKey: currentIndex });
-  const isMotionReduced = useReducedMotion();
   const { isShort } = useLayout();
-  const scrollRef = useRef<ScrollView>(null);
-  const scrolledIndexRef = useRef<number>(null);
+  const { scrollRef, scrollToLayoutOnce } = useScrollTo(currentIndex);
   const [selectedIds, setSelectedIds] = useKeyedState<string[]>(currentIndex, []);
 
   const target = { sessionId: session.id, itemIndex: currentIndex };
   const item = getElement(session.items, currentIndex);
   const itemSeed = getItemSeed(session.shuffleSeed, currentIndex);
   const domain = findDomainOfObjective(question.objectiveId);
+  const scrollOptions = { margin: isShort ? SCROLL_MARGIN : PROMPT_MARGIN, isAnimated: true };
 
   function submitAnswer(confidence: Confidence) {
     answerQuestion(target, question, { selectedIds, confidence, durationMs: getElapsedMs() });
-  }
-
-  function scrollToFeedbackOnce({ nativeEvent }: LayoutChangeEvent) {
-    if (scrolledIndexRef.current === currentIndex) return;
-    scrolledIndexRef.current = currentIndex;
-    const y = nativeEvent.layout.y - (isShort ? SCROLL_MARGIN : PROMPT_CLEARANCE);
-    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }
 
   return (
@@ -79,7 +69,7 @@ export function GuidedQuestion({
       </Row>
       <QuestionStem question={question} />
       {item.response ? (
-        <View onLayout={scrollToFeedbackOnce}>
+        <View onLayout={(event) => scrollToLayoutOnce(event, scrollOptions)}>
           <AnswerFeedback
             question={question}
             itemSeed={itemSeed}

@@ -1,6 +1,4 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { formatPercent } from '../../../components/stats/formatPercent';
@@ -15,7 +13,7 @@ import type { ScopeNode } from '../../../domain/study/scopeTree';
 import { formatCount } from '../../../domain/text/format';
 import { useAppNavigation } from '../../../routes';
 import { Badge } from '../../../ui/Badge';
-import { RowAccessory } from '../../../ui/RowAccessory';
+import { ExpandAccessory, RowAccessory } from '../../../ui/RowAccessory';
 import { SelectionMark } from '../../../ui/SelectionMark';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -82,10 +80,9 @@ export const ScopeRow = memo(function ScopeRow({
           onPress={() => navigation.push('TopicNote', { topic: node.id })}
         />
       ) : (
-        <RowAccessory
-          icon={isExpanded ? ChevronUp : ChevronDown}
-          label={`${isExpanded ? 'Collapse' : 'Expand'} ${node.title}`}
-          isSelection
+        <ExpandAccessory
+          title={node.title}
+          isExpanded={isExpanded}
           onPress={() => onToggleExpanded(node)}
         />
       )}
