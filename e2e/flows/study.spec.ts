@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { selectAnswer, submitGuidedAnswer } from '../support/answers';
 import { test } from '../support/fixtures';
+import { waitForIdleScreen } from '../support/idle';
 
 test('a guided session ends at its summary', async ({ app }) => {
   await app.launchPreview();
@@ -10,6 +11,16 @@ test('a guided session ends at its summary', async ({ app }) => {
     await app.tapButton('Next');
   }
   await expect(app.getByText('7/10')).toBeVisible();
+});
+
+test('expanding the other options scrolls their rationales into view', async ({ app }) => {
+  await app.launchPreview();
+  await app.tapButton('Start a guided session');
+  await submitGuidedAnswer(app, { isCorrect: false });
+  await waitForIdleScreen(app.page);
+  const expandButton = app.getByRole('button', /^Why not the other/);
+  await expandButton.tap();
+  await expect(expandButton.locator('..')).toBeInViewport({ ratio: 1 });
 });
 
 test('flashcards are skipped by swipe, revealed by tap and graded', async ({ app }) => {

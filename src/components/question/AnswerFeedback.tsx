@@ -1,5 +1,6 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import { sortBy } from '../../domain/collections/arrays';
 import type { Question, QuestionOption } from '../../domain/content/question';
 import { shuffleOptions } from '../../domain/study/answers';
@@ -20,38 +21,59 @@ type Props = {
   selectedIds: readonly string[];
   /** Shown under the explanation: the objective, and where to learn more. */
   references: ReactNode;
+  onLayout?: (event: LayoutChangeEvent) => void;
+  /** Receives the y offset of the expanded rationales in the parent view, to scroll to them. */
+  onExpand?: (y: number) => void;
 };
 
-function OtherOptions({ options }: { options: readonly QuestionOption[] }) {
+type OtherOptionsProps = { options: readonly QuestionOption[]; onExpand: (y: number) => void };
+
+function OtherOptions({ options, onExpand }: OtherOptionsProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <ListCard>
-      <ListRow
-        title={`Why not the other ${options.length === 1 ? 'one' : options.length}?`}
-        aria-expanded={isExpanded}
-        isSelection
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
-      {isExpanded &&
-        options.map(({ id, text, rationale }) => (
-          <Stack key={id} accessible gap={2} box={{ paddingVertical: 12 }}>
-            <RichText text={text} variant="label" weight="semibold" />
-            <RichText text={rationale} variant="label" color="textSecondary" />
-          </Stack>
-        ))}
-    </ListCard>
+    <Stack onLayout={({ nativeEvent }) => isExpanded && onExpand(nativeEvent.layout.y)}>
+      <ListCard>
+        <ListRow
+          title={`Why not the other ${options.length === 1 ? 'one' : options.length}?`}
+          aria-expanded={isExpanded}
+          isSelection
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+        {isExpanded &&
+          options.map(({ id, text, rationale }) => (
+            <Stack key={id} accessible gap={2} box={{ paddingVertical: 12 }}>
+              <RichText text={text} variant="label" weight="semibold" />
+              <RichText text={rationale} variant="label" color="textSecondary" />
+            </Stack>
+          ))}
+      </ListCard>
+    </Stack>
   );
 }
 
 /** The key, the user's answer, the explanation and every option's rationale. */
-export function AnswerFeedback({ question, itemSeed, selectedIds, references }: Props) {
+export function AnswerFeedback({
+  question,
+  itemSeed,
+  selectedIds,
+  references,
+  onLayout,
+  onExpand,
+}: Props) {
+  const offsetYRef = useRef(0);
   const isKey = ({ id }: QuestionOption) => question.correctIds.includes(id);
   const isSelected = ({ id }: QuestionOption) => selectedIds.includes(id);
   const options = shuffleOptions(question, itemSeed);
   const markedOptions = options.filter((option) => isKey(option) || isSelected(option));
   const otherOptions = options.filter((option) => !markedOptions.includes(option));
+
+  function handleLayout(event: LayoutChangeEvent) {
+    offsetYRef.current = event.nativeEvent.layout.y;
+    onLayout?.(event);
+  }
+
   return (
-    <Stack>
+    <Stack onLayout={handleLayout}>
       <Stack gap={8}>
         {sortBy(markedOptions, (option) => (isSelected(option) ? 0 : 1)).map((option) => (
           <ResultCard
@@ -74,7 +96,9 @@ export function AnswerFeedback({ question, itemSeed, selectedIds, references }: 
         <Divider />
         {references}
       </Card>
-      {otherOptions.length > 0 && <OtherOptions options={otherOptions} />}
+      {otherOptions.length > 0 && (
+        <OtherOptions options={otherOptions} onExpand={(y) => onExpand?.(offsetYRef.current + y)} />
+      )}
     </Stack>
   );
 }

@@ -31,7 +31,9 @@ function PbqReview({ item }: { item: PbqItem }) {
   );
 }
 
-export function ItemReview({ item, itemSeed }: { item: ExamItem; itemSeed: number }) {
+type Props = { item: ExamItem; itemSeed: number; onExpand: (y: number) => void };
+
+export function ItemReview({ item, ...questionProps }: Props) {
   const navigation = useAppNavigation();
   const confidence = item.kind === 'question' ? getDisplayedConfidence(item) : null;
   return (
@@ -42,7 +44,7 @@ export function ItemReview({ item, itemSeed }: { item: ExamItem; itemSeed: numbe
         <Badge icon={Timer} label={formatDuration(item.durationMs)} />
         {item.isFlagged && <Badge icon={Flag} tone="warning" label="Flagged" />}
       </Row>
-      {item.kind === 'question' && <QuestionReview item={item} itemSeed={itemSeed} />}
+      {item.kind === 'question' && <QuestionReview item={item} {...questionProps} />}
       {item.kind === 'pbq' && <PbqReview item={item} />}
       {item.kind === 'lab' && (
         <LabDebrief

@@ -8,6 +8,7 @@ import { useSession } from '../../state/hooks';
 import { BackHeader } from '../../ui/headers';
 import { Screen } from '../../ui/Screen';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useScrollTo } from '../../ui/useScrollTo';
 import { ItemReview } from './ItemReview';
 
 const isReviewable = (session: Session) => isExamSession(session) || isGuidedSession(session);
@@ -16,12 +17,14 @@ export function ItemReviewScreen({ navigation, route }: RootScreenProps<'ItemRev
   const { sessionId, itemIndexes, itemIndex } = route.params;
   const session = useSession(sessionId, isReviewable);
   const item = session?.items[itemIndex];
+  const { scrollRef, scrollToOffset } = useScrollTo();
   useAnnouncement(item ? `${getItemNoun(item)} ${itemIndex + 1}` : null);
   if (!session || !item) return null;
 
   return (
     <Screen
       contentKey={itemIndex}
+      scrollRef={scrollRef}
       header={
         <BackHeader
           title={`${getItemNoun(item)} ${itemIndex + 1}/${session.items.length}`}
@@ -38,7 +41,11 @@ export function ItemReviewScreen({ navigation, route }: RootScreenProps<'ItemRev
         />
       }
     >
-      <ItemReview item={item} itemSeed={getItemSeed(session.shuffleSeed, itemIndex)} />
+      <ItemReview
+        item={item}
+        itemSeed={getItemSeed(session.shuffleSeed, itemIndex)}
+        onExpand={(y) => scrollToOffset(y, { isAnimated: true })}
+      />
     </Screen>
   );
 }

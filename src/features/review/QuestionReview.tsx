@@ -9,7 +9,9 @@ import { QuestionReferences } from '../../flows/QuestionReferences';
 import { useActions } from '../../state/hooks';
 import { useIsQuestionWithheld } from '../../state/useIsWithheld';
 
-export function QuestionReview({ item, itemSeed }: { item: QuestionItem; itemSeed: number }) {
+type Props = { item: QuestionItem; itemSeed: number; onExpand: (y: number) => void };
+
+export function QuestionReview({ item, itemSeed, onExpand }: Props) {
   const { questionId } = item;
   const { recordKeyReveal } = useActions();
   const isWithheld = useIsQuestionWithheld(questionId);
@@ -28,6 +30,7 @@ export function QuestionReview({ item, itemSeed }: { item: QuestionItem; itemSee
         itemSeed={itemSeed}
         selectedIds={item.response?.selectedIds ?? []}
         references={<QuestionReferences question={question} />}
+        onExpand={onExpand}
       />
     </>
   );

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { findDomainOfObjective } from '../../../catalog/blueprint';
 import { getDomainAppearance } from '../../../components/domainAppearance';
 import { AnswerFeedback } from '../../../components/question/AnswerFeedback';
@@ -35,7 +34,7 @@ export function GuidedQuestion({
   const { currentIndex } = session;
   const getElapsedMs = useStopwatch({ resetKey: currentIndex });
   const { isShort } = useLayout();
-  const { scrollRef, scrollToLayoutOnce } = useScrollTo(currentIndex);
+  const { scrollRef, scrollToOffset, scrollToLayoutOnce } = useScrollTo(currentIndex);
   const [selectedIds, setSelectedIds] = useKeyedState<string[]>(currentIndex, []);
 
   const target = { sessionId: session.id, itemIndex: currentIndex };
@@ -69,14 +68,14 @@ export function GuidedQuestion({
       </Row>
       <QuestionStem question={question} />
       {item.response ? (
-        <View onLayout={(event) => scrollToLayoutOnce(event, scrollOptions)}>
-          <AnswerFeedback
-            question={question}
-            itemSeed={itemSeed}
-            selectedIds={item.response.selectedIds}
-            references={<QuestionReferences question={question} />}
-          />
-        </View>
+        <AnswerFeedback
+          question={question}
+          itemSeed={itemSeed}
+          selectedIds={item.response.selectedIds}
+          references={<QuestionReferences question={question} />}
+          onLayout={(event) => scrollToLayoutOnce(event, scrollOptions)}
+          onExpand={(y) => scrollToOffset(y, { isAnimated: true })}
+        />
       ) : (
         <OptionList
           question={question}
