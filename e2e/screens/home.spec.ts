@@ -30,8 +30,10 @@ test('stats with history', async ({ app }) => {
   await app.openTab('Stats');
   await app.captureScreen('stats');
   await app.tapRole('button', 'Expand Network Implementation');
-  await app.getByText(/^When you feel sure/).scrollIntoViewIfNeeded();
+  await app.getByRole('heading', 'Accuracy').evaluate((element) => element.scrollIntoView());
   await app.captureScreen('stats-accuracy');
+  await app.getByText(/^Can you trust/).evaluate((element) => element.scrollIntoView());
+  await app.captureScreen('stats-calibration');
   await app.getByText('Streaks').evaluate((element) => element.scrollIntoView());
   await app.captureScreen('stats-drills');
   await app.tapButton('History');

@@ -25,5 +25,11 @@ export function NoteLink({ topic, label }: { topic: string; label: string }) {
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: SIZES.touchTarget },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: SIZES.touchTarget,
+    paddingVertical: 4,
+  },
 });

@@ -10,6 +10,7 @@ import { IconTile } from '../../ui/IconTile';
 import { NodeGraph } from '../../ui/NodeGraph';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useLayout } from '../../ui/useLayout';
 import { HeroScore } from './HeroScore';
 
 function Welcome() {
@@ -37,6 +38,7 @@ type Props = { history: History; nowMs: number; hasResults: boolean };
 export function HomeHero({ history, nowMs, hasResults }: Props) {
   const { openSession, startPractice } = useStudyFlow();
   const studySession = selectOpenStudySession(history.sessions);
+  const buttonIcon = useLayout().isNarrowWithLargeText ? undefined : Play;
 
   return (
     <HeroCard>
@@ -44,14 +46,14 @@ export function HomeHero({ history, nowMs, hasResults }: Props) {
       {studySession ? (
         <Button
           variant="hero"
-          icon={Play}
+          icon={buttonIcon}
           label={`Continue session · ${studySession.currentIndex + 1} of ${studySession.items.length}`}
           onPress={() => openSession(studySession)}
         />
       ) : (
         <Button
           variant="hero"
-          icon={Play}
+          icon={buttonIcon}
           label="Start a guided session"
           onPress={() => startPractice()}
         />

@@ -27,7 +27,7 @@ import { EMPTY_QUEUE_MESSAGE, QueueCard } from './QueueCard';
 const QUEUE_NAMES_BY_URGENCY = ['confidentlyIncorrect', 'missed', 'lowConfidence'] as const;
 
 const DOMAIN_FILTERS = [
-  { value: null, label: 'All domains' },
+  { value: null, label: 'All' },
   ...domains.map(({ id, shortName }) => ({ value: id, label: shortName })),
 ];
 

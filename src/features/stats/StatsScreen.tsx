@@ -38,36 +38,38 @@ export function StatsScreen() {
   return (
     <Screen isWide header={<TabHeader title="Stats" />}>
       {hasHistory ? (
-        <Columns
-          first={
-            <>
-              <Card>
-                <Metrics
-                  metrics={[
-                    { label: 'Answers', value: formatInteger(accuracy.overall.attemptCount) },
-                    {
-                      label: 'Accuracy',
-                      value: formatPercent(getAccuracyPercent(accuracy.overall)),
-                    },
-                    { label: 'Questions seen', value: formatInteger(selectSeenCount(history)) },
-                  ]}
-                />
-              </Card>
-              <StudyNextSection accuracy={accuracy} />
-              <ExamScoresSection exams={exams} nowMs={nowMs} />
+        <>
+          <Card>
+            <Metrics
+              metrics={[
+                { label: 'Answers', value: formatInteger(accuracy.overall.attemptCount) },
+                {
+                  label: 'Accuracy',
+                  value: formatPercent(getAccuracyPercent(accuracy.overall)),
+                },
+                { label: 'Questions seen', value: formatInteger(selectSeenCount(history)) },
+              ]}
+            />
+          </Card>
+          <Columns
+            first={
+              <>
+                <StudyNextSection accuracy={accuracy} />
+                <ExamScoresSection exams={exams} nowMs={nowMs} />
+                <Deferred>
+                  <AccuracySection accuracy={accuracy} />
+                </Deferred>
+              </>
+            }
+            second={
               <Deferred>
-                <AccuracySection accuracy={accuracy} />
+                <CalibrationSection calibration={selectProgress(sessions).calibration} />
+                <LabSection stats={labStats} />
+                <DrillsSection history={history} />
               </Deferred>
-            </>
-          }
-          second={
-            <Deferred>
-              <CalibrationSection calibration={selectProgress(sessions).calibration} />
-              <LabSection stats={labStats} />
-              <DrillsSection history={history} />
-            </Deferred>
-          }
-        />
+            }
+          />
+        </>
       ) : (
         <EmptyState
           icon={ChartNoAxesColumn}

@@ -14,7 +14,7 @@ const ACTIVATION_DISTANCE = 16;
 const SWIPE_DISTANCE = 90;
 const SWIPE_VELOCITY = 700;
 const PERSPECTIVE = 1400;
-const MAX_DECK_HEIGHT = 760;
+const MAX_DECK_HEIGHT = 680;
 const FILL_STYLE = { flex: 1 };
 const FACE_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 

@@ -14,7 +14,7 @@ import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 
-const CARD_PADDING = 20;
+const SECTION_GAP = 16;
 
 function CardQuestion({ question }: { question: Question }) {
   const domain = findDomainOfObjective(question.objectiveId);
@@ -63,7 +63,7 @@ export function CardBack({ question }: { question: Question }) {
   useAnnouncement(announcement);
 
   function scrollToAnswer({ nativeEvent }: LayoutChangeEvent) {
-    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - CARD_PADDING, animated: false });
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - SECTION_GAP, animated: false });
   }
 
   return (
@@ -99,5 +99,5 @@ const styles = StyleSheet.create((theme) => ({
     boxShadow: theme.shadows.control,
   },
   scrollContent: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: 16, padding: CARD_PADDING },
+  content: { flexGrow: 1, gap: SECTION_GAP, padding: 20 },
 }));

@@ -23,7 +23,7 @@ export function PickerFooter({
   onChangeHardOnly,
   onStart,
 }: Props) {
-  const { isLandscapePhone, isNarrow } = useLayout();
+  const { isLandscapePhone, isNarrow, isTablet } = useLayout();
   const [requestedCount, setRequestedCount] = useState(10);
   const questionCount = Math.min(requestedCount, availableCount);
   const hasTooFewQuestions = questionCount > 0 && questionCount < requestedCount;
@@ -34,13 +34,15 @@ export function PickerFooter({
         isHorizontal={!isLandscapePhone}
         align={isLandscapePhone ? 'stretch' : 'center'}
       >
-        <SegmentedControl
-          label="Count"
-          segments={COUNT_SEGMENTS}
-          value={requestedCount}
-          onChange={setRequestedCount}
-          isContentSized={!isLandscapePhone}
-        />
+        <Stack isFlexible={isTablet}>
+          <SegmentedControl
+            label="Count"
+            segments={COUNT_SEGMENTS}
+            value={requestedCount}
+            onChange={setRequestedCount}
+            isContentSized={!isLandscapePhone && !isTablet}
+          />
+        </Stack>
         <Stack isFlexible={!isLandscapePhone}>
           <Switch label="Include hard only" value={isHardOnly} onChange={onChangeHardOnly} />
         </Stack>

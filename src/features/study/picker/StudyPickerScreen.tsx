@@ -12,6 +12,7 @@ import {
 } from '../../../state/selectors';
 import { Screen } from '../../../ui/Screen';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { useLayout } from '../../../ui/useLayout';
 import { PickerFooter } from './PickerFooter';
 import { ScopeList } from './ScopeList';
 import { StudyHeader } from './StudyHeader';
@@ -19,6 +20,7 @@ import { StudyHeader } from './StudyHeader';
 export function StudyPickerScreen() {
   const { sessions, nowMs } = useFocusedHistory();
   const { startSession } = useStudyFlow();
+  const { isLandscapePhone } = useLayout();
   const [mode, setMode] = useState<'guided' | 'flashcards'>('guided');
   const [isHardOnly, setIsHardOnly] = useState(false);
   const [topics, setTopics] = useState<string[]>([]);
@@ -34,6 +36,20 @@ export function StudyPickerScreen() {
   const scope = { ...EMPTY_SCOPE, topics };
   const scopedQuestions = filterByScope(questions, scope);
   const dueCount = getDueQuestions(scopedQuestions, selectCardStates(sessions), nowMs).length;
+  const modeControl = (
+    <SegmentedControl
+      label="Mode"
+      segments={[
+        { value: 'guided', label: 'Guided' },
+        {
+          value: 'flashcards',
+          label: dueCount > 0 ? `Flashcards · ${dueCount} due` : 'Flashcards',
+        },
+      ]}
+      value={mode}
+      onChange={setMode}
+    />
+  );
 
   return (
     <Screen
@@ -41,29 +57,21 @@ export function StudyPickerScreen() {
       header={
         <>
           <StudyHeader />
-          <SegmentedControl
-            label="Mode"
-            segments={[
-              { value: 'guided', label: 'Guided' },
-              {
-                value: 'flashcards',
-                label: dueCount > 0 ? `Flashcards · ${dueCount} due` : 'Flashcards',
-              },
-            ]}
-            value={mode}
-            onChange={setMode}
-          />
+          {!isLandscapePhone && modeControl}
         </>
       }
       hasTallFooter
       footer={
-        <PickerFooter
-          itemNoun={mode === 'guided' ? 'question' : 'card'}
-          availableCount={scopedQuestions.length}
-          isHardOnly={isHardOnly}
-          onChangeHardOnly={setIsHardOnly}
-          onStart={(questionCount) => startSession({ mode, scope, isHardOnly, questionCount })}
-        />
+        <>
+          {isLandscapePhone && modeControl}
+          <PickerFooter
+            itemNoun={mode === 'guided' ? 'question' : 'card'}
+            availableCount={scopedQuestions.length}
+            isHardOnly={isHardOnly}
+            onChangeHardOnly={setIsHardOnly}
+            onStart={(questionCount) => startSession({ mode, scope, isHardOnly, questionCount })}
+          />
+        </>
       }
     >
       <ScopeList
