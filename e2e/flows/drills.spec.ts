@@ -113,3 +113,22 @@ test('subnetting: the longest range fits its field before and after Check', asyn
   await expect(app.getByText(/^3 of 4 correct/)).toBeVisible();
   await expect.poll(getOverflow).toBe(0);
 });
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('subnetting: the next problem starts at the top, in its first field', async ({ app }) => {
+    await app.launchPreview();
+    await openDrill(app, 'Subnetting');
+    await fillSubnetForm(app, -1);
+    await app.tapButton('Check');
+    await app.getByRole('heading', 'Working').scrollIntoViewIfNeeded();
+    await app.tapButton('New problem');
+
+    const networkField = app.getByRole('textbox', 'Network');
+    await expect(networkField).toBeInViewport({ ratio: 1 });
+    await expect(networkField).toBeFocused();
+    await tapKeys(app, '10');
+    await expect(networkField).toHaveValue('10');
+  });
+});

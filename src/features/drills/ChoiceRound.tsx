@@ -4,9 +4,10 @@ import type { ChoiceProblem, DrillOption } from '../../domain/drills/choiceProbl
 import { Button } from '../../ui/Button';
 import { useKeyedState } from '../../ui/useKeyedState';
 import { useScrollTo } from '../../ui/useScrollTo';
-import { DrillFrame, PreviousAnswerLine } from './DrillFrame';
+import { DrillFrame } from './DrillFrame';
 import { OptionButtons } from './OptionButtons';
 import { OptionResults } from './OptionResults';
+import { PreviousAnswerLine } from './PreviousAnswerLine';
 import { ProblemCard } from './ProblemCard';
 import { SolutionCard } from './SolutionCard';
 import type { Drill } from './useDrill';
@@ -40,10 +41,10 @@ export function ChoiceRound({ drill, problem, modeControl, children }: Props) {
   return (
     <DrillFrame
       drill={drill}
+      problemText={`${subject.text}. ${prompt}`}
       result={result}
       modeControl={modeControl}
       scrollRef={scrollRef}
-      contentKey={drill.roundIndex}
     >
       <ProblemCard subject={subject} prompt={prompt} />
       {result ? (

@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode, Ref } from 'react';
 import type { ScrollView } from 'react-native';
 import { formatAnswerTime, isFullyCorrect } from '../../domain/drills/drillStats';
@@ -6,27 +5,19 @@ import type { DrillResult } from '../../domain/history/drillAttempt';
 import { useAppNavigation } from '../../routes';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { Icon } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
-import { Row, Stack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import { useResultAnnouncement } from '../../ui/useResultAnnouncement';
+import { Stack } from '../../ui/Stack';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { Verdict } from '../../ui/Verdict';
 import { DrillHeader } from './DrillHeader';
-import type { Drill, PreviousAnswer } from './useDrill';
+import type { Drill } from './useDrill';
 import { useIsCompact } from './useIsCompact';
 import { getRemainingCount } from './useTarget';
 
-export function PreviousAnswerLine({ fact, durationMs }: PreviousAnswer) {
-  useResultAnnouncement(true, `Correct. ${fact}`);
-  return (
-    <Row gap={8} justify="center">
-      <Icon icon={CircleCheck} color="success" size={18} />
-      <Text variant="caption" color="textSecondary">
-        {`Correct: ${fact} · ${formatAnswerTime(durationMs)}`}
-      </Text>
-    </Row>
-  );
+/** Null for the first problem, which a screen reader reaches as part of the new screen. */
+function describeNextProblem({ roundIndex, previousAnswer }: Drill, problemText: string) {
+  if (roundIndex === 0) return null;
+  return `${previousAnswer ? `Correct. ${previousAnswer.fact}. ` : ''}Next: ${problemText}`;
 }
 
 function describeResult({
@@ -41,20 +32,14 @@ function describeResult({
     : `${score} in ${formatAnswerTime(durationMs)}`;
 }
 
-function ResultActions({ drill: { target, clearTarget, startNextRound } }: { drill: Drill }) {
+function ResultActions({ drill: { target, startNextRound } }: { drill: Drill }) {
   const navigation = useAppNavigation();
-
-  function continueWithoutTarget() {
-    clearTarget();
-    startNextRound();
-  }
-
   if (getRemainingCount(target) > 0)
     return <Button label="New problem" onPress={() => startNextRound()} />;
   return (
     <ButtonRow
       buttons={[
-        { label: 'Keep going', variant: 'secondary', onPress: continueWithoutTarget },
+        { label: 'Keep going', variant: 'secondary', onPress: () => startNextRound() },
         { label: 'Done', onPress: navigation.goBack },
       ]}
     />
@@ -63,6 +48,8 @@ function ResultActions({ drill: { target, clearTarget, startNextRound } }: { dri
 
 type Props = {
   drill: Drill;
+  /** Announced to screen readers. */
+  problemText: string;
   result: DrillResult | null;
   /** Selects the direction or level. It follows the problem where height is scarce. */
   modeControl?: ReactNode;
@@ -71,26 +58,27 @@ type Props = {
   /** The footer until there is a `result`. It then stays mounted for the next problem. */
   keypad?: ReactNode;
   scrollRef: Ref<ScrollView>;
-  contentKey?: number;
+  /** Remounted for each problem. Android cannot focus an input in the commit that enables it. */
   children: ReactNode;
 };
 
 /** The screen structure of every drill: streak, mode, problem, and keypad or verdict. */
 export function DrillFrame({
   drill,
+  problemText,
   result,
   modeControl,
   pinnedProblem,
   keypad,
   scrollRef,
-  contentKey,
   children,
 }: Props) {
   const isCompact = useIsCompact();
+  useAnnouncement(result ? null : describeNextProblem(drill, problemText));
   return (
     <Screen
       scrollRef={scrollRef}
-      contentKey={contentKey}
+      contentKey={drill.roundIndex}
       header={
         <>
           <DrillHeader drill={drill} isAnswered={result !== null} />

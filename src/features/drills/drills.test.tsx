@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildScoredExam } from '../../../testing/builders/sessions';
 import { checkAnswer, CORRECT_ANSWER, openDrill, SUBNET_DRAWS } from '../../../testing/drills';
 import {
@@ -142,6 +143,53 @@ test('showing the solution hides the keypad and the validation errors', async ()
   expect(screen.queryByRole('button', { name: 'Next field' })).toBeNull();
 });
 
+describe('the next problem', () => {
+  test('has no text, error or solution of the skipped subnet problem', async () => {
+    await openDrill(/^Subnetting/, SUBNET_DRAWS);
+    await pressButton('Show working');
+    await checkAnswer({ ...CORRECT_ANSWER, Broadcast: '192' });
+    await pressButton('New problem');
+
+    expect(screen.queryAllByDisplayValue(/./)).toEqual([]);
+    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('heading', { name: 'Working' })).toBeNull();
+  });
+
+  test('is validated, timed and recorded independently of the checked one', async () => {
+    const app = await openDrill(/^Subnetting/, [...SUBNET_DRAWS, ...SUBNET_DRAWS]);
+    await advanceTime(60_000);
+    await pressButton('Show working');
+    await checkAnswer(CORRECT_ANSWER);
+    await pressButton('New problem');
+    await pressButton('Check');
+    await checkAnswer(CORRECT_ANSWER);
+
+    expect((await app.readStoredHistory()).drillAttempts).toMatchObject([
+      { isAssisted: true, durationMs: 60_400 },
+      { isAssisted: false, durationMs: 400, correctFieldCount: 4 },
+    ]);
+  });
+
+  test('ignores the second half of a double press of Check', async () => {
+    await openDrill(/^Ports/);
+    await pressRole('radio', 'Protocol → port');
+    await fillFields({ Port: '21' });
+    await pressButtonTwice('Check');
+
+    expect(screen.getByLabelText('Port')).toHaveDisplayValue('');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('is announced together with the correct answer before it', async () => {
+    await openDrill(/^Ports/);
+    await pressButton('FTP');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Correct. FTP is 20/21. Next: 22. Which protocol uses this port?',
+    );
+  });
+});
+
 describe('a drill that the plan opens', () => {
   const TASK_PATTERN = /^20 port questions/;
 
@@ -168,11 +216,14 @@ describe('a drill that the plan opens', () => {
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
-  test('continues without a target on Keep going', async () => {
+  test.each([
+    ['button', 'Keep going'],
+    ['radio', 'Mixed'],
+  ])('continues without a target on the %s %s', async (role, name) => {
     await completePlannedPorts();
-    await pressButton('Keep going');
+    await pressRole(role, name);
 
-    expect(screen.getByLabelText('Options')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
     expect(screen.queryByText(/\/20$/)).toBeNull();
   });
 });

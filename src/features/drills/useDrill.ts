@@ -3,16 +3,19 @@ import type { EndlessDrillKind } from '../../domain/history/drillAttempt';
 import type { Settings } from '../../domain/settings/settings';
 import type { GeneratorInput } from '../../state/drillActions';
 import { useActions } from '../../state/hooks';
-import { useTarget } from './useTarget';
+import { getRemainingCount, useTarget, type Target } from './useTarget';
 
 /** A correct recalled answer, which is confirmed under the next problem instead of on its own. */
 export type PreviousAnswer = { fact: string; durationMs: number };
 
-export type Drill = ReturnType<typeof useTarget> & {
+export type Drill = {
   kind: EndlessDrillKind;
+  target: Target | null;
+  countAnswer: () => void;
   /** The key of all state that belongs to one problem. */
   roundIndex: number;
   previousAnswer?: PreviousAnswer;
+  /** Once `target` is reached, the drill continues without one. */
   startNextRound: (previousAnswer?: PreviousAnswer) => void;
   /** Saves a changed `value`, and replaces the problem with one that follows it. */
   changeSetting: <Name extends keyof Settings>(name: Name, value: Settings[Name]) => void;
@@ -27,7 +30,7 @@ export function useDrill<Problem>(
   onNextRound?: () => void,
 ): { drill: Drill; problem: Problem } {
   const { getGeneratorInput, updateSettings } = useActions();
-  const targetControls = useTarget();
+  const { target, countAnswer, clearTarget } = useTarget();
   const [{ problem, roundIndex, previousAnswer }, setState] = useState<DrillState<Problem>>(() => ({
     roundIndex: 0,
     problem: generateProblem(getGeneratorInput(kind)),
@@ -35,6 +38,7 @@ export function useDrill<Problem>(
 
   function startNextRound(answer?: PreviousAnswer) {
     onNextRound?.();
+    if (getRemainingCount(target) === 0) clearTarget();
     setState({
       roundIndex: roundIndex + 1,
       problem: generateProblem(getGeneratorInput(kind)),
@@ -50,6 +54,6 @@ export function useDrill<Problem>(
 
   return {
     problem,
-    drill: { ...targetControls, kind, roundIndex, previousAnswer, startNextRound, changeSetting },
+    drill: { kind, target, countAnswer, roundIndex, previousAnswer, startNextRound, changeSetting },
   };
 }

@@ -4,6 +4,7 @@ import { isFullyCorrect } from '../../domain/drills/drillStats';
 import type { DrillResult } from '../../domain/history/drillAttempt';
 import { useActions } from '../../state/hooks';
 import { useStopwatch } from '../../state/useStopwatch';
+import { useHaptics } from '../../ui/UiProvider';
 import { useKeyedState } from '../../ui/useKeyedState';
 import type { Drill } from './useDrill';
 import { getRemainingCount } from './useTarget';
@@ -12,6 +13,7 @@ import { getRemainingCount } from './useTarget';
 export function useRound(drill: Drill, itemKey: string) {
   const { kind, roundIndex, target, countAnswer, startNextRound } = drill;
   const { recordDrillAttempt } = useActions();
+  const playHaptic = useHaptics();
   const getElapsedMs = useStopwatch({ resetKey: roundIndex });
   const submittedIndexRef = useRef<number>(null);
   const [isAssisted, setIsAssisted] = useKeyedState(roundIndex, false);
@@ -33,9 +35,12 @@ export function useRound(drill: Drill, itemKey: string) {
     recordDrillAttempt(submitted);
     countAnswer();
     const isLastRound = getRemainingCount(target) === 1;
-    if (fact !== undefined && isFullyCorrect(submitted) && !isLastRound)
+    if (fact !== undefined && isFullyCorrect(submitted) && !isLastRound) {
+      playHaptic('success');
       startNextRound({ fact, durationMs });
-    else setResult(submitted);
+    } else {
+      setResult(submitted);
+    }
   }
 
   return {

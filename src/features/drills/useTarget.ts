@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import type { RootScreenProps } from '../../routes';
 
-type Target = { answeredCount: number; targetCount: number };
+export type Target = { answeredCount: number; targetCount: number };
 
 /** Counts answers toward the route's `targetCount`. `target` is null while the drill is endless. */
 export function useTarget() {

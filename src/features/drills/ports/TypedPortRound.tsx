@@ -16,10 +16,13 @@ import { TextField } from '../../../ui/TextField';
 import { useKeyedState } from '../../../ui/useKeyedState';
 import { useKeypadInput } from '../../../ui/useKeypadInput';
 import { useScrollTo } from '../../../ui/useScrollTo';
-import { DrillFrame, PreviousAnswerLine } from '../DrillFrame';
+import { DrillFrame } from '../DrillFrame';
+import { PreviousAnswerLine } from '../PreviousAnswerLine';
 import { ProblemCard } from '../ProblemCard';
 import type { Drill } from '../useDrill';
 import { useRound } from '../useRound';
+
+const PROMPT = 'Which port does it use?';
 
 type Props = {
   drill: Drill;
@@ -61,17 +64,17 @@ export function TypedPortRound({
   return (
     <DrillFrame
       drill={drill}
+      problemText={`${fact.protocol}. ${PROMPT}`}
       result={result}
       modeControl={modeControl}
       scrollRef={scrollRef}
-      contentKey={drill.roundIndex}
       keypad={
         <Keypad {...keypadProps} symbols={['/']} submitLabel="Check" onSubmit={checkAnswer} />
       }
     >
       <ProblemCard
         subject={{ kind: 'name', text: fact.protocol, badge: formatTransport(fact) }}
-        prompt={fact.fullName === fact.protocol ? 'Which port does it use?' : fact.fullName}
+        prompt={fact.fullName === fact.protocol ? PROMPT : fact.fullName}
       >
         <Stack box={{ width: '100%', maxWidth: 240, marginTop: 12, marginBottom: 4 }}>
           <TextField

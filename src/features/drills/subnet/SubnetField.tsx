@@ -57,6 +57,8 @@ export function SubnetField({ name, control, cidr, isChecked, onLayout, ...field
           {...FIELD_TEXTS[name]}
           value={displayText}
           multiline={displayText !== field.value}
+          // iOS loses this prop when `multiline` changes, unless it changes in the same update.
+          showSoftInputOnFocus={isChecked}
           variant={fitting.variant}
           editable={!isChecked}
           errorMessage={fieldState.error?.message}

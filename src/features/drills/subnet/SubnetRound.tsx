@@ -1,6 +1,6 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import type { FieldErrors, UseFormReturn } from 'react-hook-form';
 import { getElement } from '../../../domain/collections/arrays';
 import {
@@ -13,6 +13,7 @@ import { OCTET_NAMES } from '../../../domain/drills/notation';
 import { listSolutionSteps, type SubnetProblem } from '../../../domain/drills/subnetProblem';
 import { splitOctets, type Ipv4Address } from '../../../domain/ipv4/address';
 import { getBoundaryOctet } from '../../../domain/ipv4/blocks';
+import { formatCidr } from '../../../domain/ipv4/subnet';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { Deferred } from '../../../ui/Deferred';
 import { Keypad } from '../../../ui/Keypad';
@@ -65,10 +66,6 @@ export function SubnetRound({ drill, problem: { itemKey, cidr }, form, modeContr
     },
   );
 
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [scrollRef, drill.roundIndex]);
-
   function scrollToField(name: SubnetFieldName, clearance = 0) {
     scrollToOffset((fieldOffsetsRef.current.get(name) ?? 0) - clearance);
   }
@@ -119,12 +116,13 @@ export function SubnetRound({ drill, problem: { itemKey, cidr }, form, modeContr
   return (
     <DrillFrame
       drill={drill}
+      problemText={formatCidr(cidr)}
       result={result}
       scrollRef={scrollRef}
       modeControl={!isSolutionShown && modeControl}
       pinnedProblem={<CidrBanner cidr={cidr} isCompact={isCompact || isSolutionShown} />}
       keypad={
-        activeName === null ? (
+        activeName === null && !result ? (
           <ButtonRow
             buttons={[
               { label: 'Keypad', variant: 'secondary', onPress: activateNextField },
