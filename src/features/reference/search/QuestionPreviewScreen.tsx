@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { findQuestion } from '../../../catalog/questions';
 import { AnswerFeedback } from '../../../components/question/AnswerFeedback';
 import { OptionList } from '../../../components/question/OptionList';
@@ -17,6 +16,7 @@ import { useIsQuestionWithheld } from '../../../state/useIsWithheld';
 import { Button } from '../../../ui/Button';
 import { BackHeader } from '../../../ui/headers';
 import { Screen } from '../../../ui/Screen';
+import { Stack } from '../../../ui/Stack';
 import { useScrollTo } from '../../../ui/useScrollTo';
 import { ReferenceHeader } from '../ReferenceHeader';
 
@@ -52,12 +52,12 @@ function QuestionPreview({ question }: { question: Question }) {
     >
       <QuestionStem question={question} />
       {isRevealed ? (
-        <View onLayout={scrollToLayoutOnce}>
+        <Stack onLayout={scrollToLayoutOnce}>
           <AnswerFeedback
             {...answerProps}
             references={<QuestionReferences question={question} />}
           />
-        </View>
+        </Stack>
       ) : (
         <OptionList
           {...answerProps}
