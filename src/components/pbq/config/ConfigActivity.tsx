@@ -1,11 +1,9 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { getElement } from '../../../domain/collections/arrays';
 import type { ConfigColumn, ConfigTask } from '../../../domain/pbq/task';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import { Row, Stack } from '../../../ui/Stack';
-import { SIZES } from '../../../ui/theme/themes';
 import { useLayout } from '../../../ui/useLayout';
 import { TopologyDiagram } from '../../topology/TopologyDiagram';
 import type { ActivityProps } from '../activityProps';
@@ -16,8 +14,6 @@ import { RuleList } from './RuleList';
 import { useConfigForm } from './useConfigForm';
 import { useScrollToField } from './useScrollToField';
 
-const CONTENT_STYLE = { gap: SIZES.cardGap };
-
 export function ConfigActivity({
   task,
   value,
@@ -27,7 +23,7 @@ export function ConfigActivity({
   actions,
   hasNextFieldButton,
 }: ActivityProps<ConfigTask>) {
-  const { isNarrow, isLandscapePhone } = useLayout();
+  const { isNarrow } = useLayout();
   const form = useConfigForm(task, value, onChange);
   const {
     activeField,
@@ -57,7 +53,7 @@ export function ConfigActivity({
       <Row gap={8}>
         <Stack isFlexible>{actions}</Stack>
         <Button
-          label={isNarrow || isLandscapePhone ? 'Next field' : 'Next empty field'}
+          label={isNarrow ? 'Next field' : 'Next empty field'}
           isFlexible
           onPress={() => activateField(emptyField.id)}
         />
@@ -72,7 +68,7 @@ export function ConfigActivity({
       footer={renderFooter()}
       scrollRef={scrollRef}
     >
-      <View ref={contentRef} collapsable={false} style={CONTENT_STYLE}>
+      <Stack ref={contentRef} collapsable={false}>
         {intro}
         <TaskScenario task={task} />
         <TopologyDiagram
@@ -89,7 +85,7 @@ export function ConfigActivity({
           activeRowRef={activeRowRef}
         />
         {task.category === 'acl' && <RuleList task={task} values={form.values} />}
-      </View>
+      </Stack>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { assignChoice, findAssignedChoice, unassignChoice } from '../../../domain/pbq/matching';
 import type { MatchChoice, MatchTask } from '../../../domain/pbq/task';
 import { createSeededRandom, shuffleElements } from '../../../domain/random/random';
@@ -14,6 +14,9 @@ import { ChoiceTray } from './ChoiceTray';
 import { DragPreview } from './DragPreview';
 import { MatchSlot } from './MatchSlot';
 import { useChoiceDrag } from './useChoiceDrag';
+
+/** From this window height, the footer is too far from the slots to hold the choices. */
+const MIN_INLINE_TRAY_WINDOW_HEIGHT = 1100;
 
 /** The first tap of a pair, which may be on the slot or on the choice. */
 type Selection = { slotId?: string; choice?: MatchChoice };
@@ -62,6 +65,16 @@ export function MatchActivity({
     dropChoice,
   );
   const activeSlotId = draggedChoice ? hoveredSlotId : selection.slotId;
+  const isTrayInline = useWindowDimensions().height >= MIN_INLINE_TRAY_WINDOW_HEIGHT;
+  const tray = (
+    <ChoiceTray
+      choices={unassignedChoices}
+      selectedChoiceId={selection.choice?.id}
+      draggedChoiceId={draggedChoice?.id}
+      controller={controller}
+      onPress={selectChoice}
+    />
+  );
   return (
     <Stack gap={0} isFlexible>
       <Screen
@@ -70,35 +83,28 @@ export function MatchActivity({
         hasTallFooter
         footer={
           <>
-            <ChoiceTray
-              choices={unassignedChoices}
-              selectedChoiceId={selection.choice?.id}
-              draggedChoiceId={draggedChoice?.id}
-              controller={controller}
-              onPress={selectChoice}
-            />
+            {!isTrayInline && tray}
             {actions}
           </>
         }
       >
         {intro}
         <TaskScenario task={task} />
-        <View ref={dropAreaRef} collapsable={false}>
-          <Stack gap={8}>
-            {task.slots.map(({ id, text }) => (
-              <MatchSlot
-                key={id}
-                ref={(view) => registerSlot(id, view)}
-                text={text}
-                choice={findAssignedChoice(task, value, id)}
-                isActive={id === activeSlotId}
-                draggedChoiceId={draggedChoice?.id}
-                controller={controller}
-                onPress={() => selectSlot(id)}
-              />
-            ))}
-          </Stack>
-        </View>
+        <Stack ref={dropAreaRef} collapsable={false} gap={8}>
+          {task.slots.map(({ id, text }) => (
+            <MatchSlot
+              key={id}
+              ref={(view) => registerSlot(id, view)}
+              text={text}
+              choice={findAssignedChoice(task, value, id)}
+              isActive={id === activeSlotId}
+              draggedChoiceId={draggedChoice?.id}
+              controller={controller}
+              onPress={() => selectSlot(id)}
+            />
+          ))}
+        </Stack>
+        {isTrayInline && tray}
         <Text variant="caption" color="textSecondary" align="center">
           Drag a choice to its box, or tap one and then the other.
         </Text>

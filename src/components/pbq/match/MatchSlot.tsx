@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { MatchChoice } from '../../../domain/pbq/task';
 import { stripMarkup } from '../../../domain/text/format';
 import { RichText } from '../../../ui/RichText';
+import { Stack } from '../../../ui/Stack';
 import { SIZES } from '../../../ui/theme/themes';
 import { Touchable } from '../../../ui/Touchable';
 import { useLayout } from '../../../ui/useLayout';
@@ -35,7 +36,7 @@ export function MatchSlot({
   const { isNarrow, isTablet, totalTextScale } = useLayout();
   const width = TARGET_WIDTHS[isTablet ? 'tablet' : 'phone'] * totalTextScale;
   return (
-    <View ref={ref} collapsable={false}>
+    <Stack ref={ref} collapsable={false}>
       <Touchable
         aria-label={stripMarkup(
           `${text}: ${choice?.text ?? 'empty'}${isActive ? ', selected' : ''}`,
@@ -48,7 +49,7 @@ export function MatchSlot({
         style={styles.card(isActive, isNarrow)}
       >
         <RichText text={text} variant="label" isFlexible={!isNarrow} />
-        <View style={isNarrow ? undefined : { width }}>
+        <Stack box={isNarrow ? undefined : { width }}>
           {choice ? (
             <DraggableChoice
               choice={choice}
@@ -69,9 +70,9 @@ export function MatchSlot({
           ) : (
             <View style={styles.emptyTarget(isActive)} />
           )}
-        </View>
+        </Stack>
       </Touchable>
-    </View>
+    </Stack>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { arrangeSteps, moveStep, swapSteps } from '../../../domain/pbq/ordering';
 import type { OrderStep, OrderTask } from '../../../domain/pbq/task';
@@ -75,7 +75,7 @@ export function OrderActivity({
     <Screen header={header} footer={actions} scrollRef={attachScrollView}>
       {intro}
       <TaskScenario task={task} />
-      <View ref={dropAreaRef} collapsable={false}>
+      <Stack ref={dropAreaRef} collapsable={false}>
         <StepList
           key={dropCount}
           steps={steps}
@@ -83,7 +83,7 @@ export function OrderActivity({
           onSwap={(firstIndex, secondIndex) => onChange(swapSteps(steps, firstIndex, secondIndex))}
           onDrop={dropStep}
         />
-      </View>
+      </Stack>
       <Text variant="caption" color="textSecondary" align="center">
         Drag a step, or tap two to swap them.
       </Text>
