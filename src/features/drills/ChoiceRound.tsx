@@ -46,7 +46,7 @@ export function ChoiceRound({ drill, problem, modeControl, children }: Props) {
       modeControl={modeControl}
       scrollRef={scrollRef}
     >
-      <ProblemCard subject={subject} prompt={prompt} />
+      <ProblemCard subject={subject} prompt={prompt} isAnswered={result !== null} />
       {result ? (
         <OptionResults
           options={options}

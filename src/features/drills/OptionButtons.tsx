@@ -7,7 +7,7 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useLayout } from '../../ui/useLayout';
 
-/** Options of at most this many characters fit in two columns. */
+/** Options of at most this many characters are drawn as tiles. */
 const MAX_TILE_TEXT_LENGTH = 10;
 const ROW_HEIGHT = 56;
 const TILE_HEIGHT = 96;
@@ -15,12 +15,13 @@ const TILE_HEIGHT = 96;
 type Props = { options: readonly DrillOption[]; onSelect: (option: DrillOption) => void };
 
 export function OptionButtons({ options, onSelect }: Props) {
-  const { isNarrow, isShort } = useLayout();
-  const isGrid =
+  const { isNarrow, isShort, isWide, isLandscapePhone } = useLayout();
+  const hasTiles =
     !isNarrow &&
     options.every(
       ({ text, detail }) => !detail && stripMarkup(text).length <= MAX_TILE_TEXT_LENGTH,
     );
+  const isGrid = hasTiles || (isLandscapePhone && isWide);
   return (
     <Stack gap={8} isHorizontal={isGrid} isWrapping={isGrid} role="group" aria-label="Options">
       {options.map((option, index) => (
@@ -28,13 +29,13 @@ export function OptionButtons({ options, onSelect }: Props) {
           key={index}
           aria-label={[stripMarkup(option.text), option.detail].filter(Boolean).join(', ')}
           onPress={() => onSelect(option)}
-          style={styles.option(isGrid, isGrid && !isShort ? TILE_HEIGHT : ROW_HEIGHT)}
+          style={styles.option(isGrid, hasTiles && !isShort ? TILE_HEIGHT : ROW_HEIGHT)}
         >
           <RichText
             text={option.text}
-            variant={isGrid ? 'heading' : 'body'}
-            weight={isGrid || option.detail ? 'semibold' : 'regular'}
-            align={isGrid ? 'center' : 'left'}
+            variant={hasTiles ? 'heading' : 'body'}
+            weight={hasTiles || option.detail ? 'semibold' : 'regular'}
+            align={hasTiles ? 'center' : 'left'}
           />
           {option.detail !== undefined && (
             <Text variant="caption" color="textSecondary" isTabular>
@@ -48,9 +49,9 @@ export function OptionButtons({ options, onSelect }: Props) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  option: (isTile: boolean, minHeight: number) => ({
-    flexBasis: isTile ? '40%' : 'auto',
-    flexGrow: isTile ? 1 : 0,
+  option: (isGridCell: boolean, minHeight: number) => ({
+    flexBasis: isGridCell ? '40%' : 'auto',
+    flexGrow: isGridCell ? 1 : 0,
     justifyContent: 'center',
     minHeight,
     paddingHorizontal: 16,

@@ -1,29 +1,57 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import type { ChoiceProblem } from '../../domain/drills/choiceProblem';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { HeroCard } from '../../ui/HeroCard';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useLayout } from '../../ui/useLayout';
 import { useFittedVariant } from './useFittedVariant';
 import { useIsCompact } from './useIsCompact';
 
-type Props = Pick<ChoiceProblem, 'subject' | 'prompt'> & { children?: ReactNode };
+/** The height of the safe areas, the header and the tallest options, at the default text size. */
+const RESERVED_HEIGHT = 640;
+const MAX_HEIGHT = 320;
+
+/** The height that the options leave free. A card that takes it moves them nearer to the thumb. */
+function useFreeHeight(): number {
+  const { totalTextScale } = useLayout();
+  const freeHeight = useWindowDimensions().height - RESERVED_HEIGHT * totalTextScale;
+  return Math.min(Math.max(freeHeight, 0), MAX_HEIGHT);
+}
+
+type Props = Pick<ChoiceProblem, 'subject' | 'prompt'> & {
+  isAnswered: boolean;
+  children?: ReactNode;
+};
 
 /** An address to calculate with is on the hero gradient, and an item to recall is on a plain card. */
-export function ProblemCard({ subject: { kind, text, badge }, prompt, children }: Props) {
+export function ProblemCard({
+  subject: { kind, text, badge },
+  prompt,
+  isAnswered,
+  children,
+}: Props) {
   const isCompact = useIsCompact();
+  const { isTablet } = useLayout();
+  const freeHeight = useFreeHeight();
   const isHero = kind === 'address';
   const isSentence = kind === 'sentence';
   const isMonospace = isHero || kind === 'number';
   const { variant, onLayout } = useFittedVariant(
     text,
-    isCompact || isHero ? 'title' : 'display',
+    isCompact || (isHero && !isTablet) ? 'title' : 'display',
     isMonospace,
   );
+  const paddingVertical = isHero ? 12 : 24;
   const content = (
-    <Stack gap={4} align="center" box={{ paddingVertical: isCompact ? 0 : isHero ? 12 : 24 }}>
+    <Stack
+      gap={4}
+      align="center"
+      justify="center"
+      box={isCompact ? undefined : { paddingVertical, minHeight: isAnswered ? 0 : freeHeight }}
+    >
       {badge !== undefined && !isCompact && <Badge label={badge} />}
       <Text
         role="heading"
@@ -46,7 +74,7 @@ export function ProblemCard({ subject: { kind, text, badge }, prompt, children }
     </Stack>
   );
   return (
-    <View onLayout={onLayout}>
+    <Stack onLayout={onLayout}>
       {isHero ? (
         <HeroCard padding={12}>{content}</HeroCard>
       ) : (
@@ -54,6 +82,6 @@ export function ProblemCard({ subject: { kind, text, badge }, prompt, children }
           {content}
         </Card>
       )}
-    </View>
+    </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { RichText } from '../../ui/RichText';
@@ -16,22 +16,20 @@ type Props = Pick<ViewProps, 'onLayout'> & {
 
 export function SolutionCard({ steps, badge, onLayout, children }: Props) {
   return (
-    <View onLayout={onLayout}>
-      <Card gap={8}>
-        <Row justify="space-between" gap={4} isWrapping>
-          <Text role="heading" variant="subheading">
-            Working
-          </Text>
-          {badge !== undefined && <Badge label={badge} />}
+    <Card gap={8} onLayout={onLayout}>
+      <Row justify="space-between" gap={4} isWrapping>
+        <Text role="heading" variant="subheading">
+          Working
+        </Text>
+        {badge !== undefined && <Badge label={badge} />}
+      </Row>
+      {children}
+      {steps.map((step, index) => (
+        <Row key={index} gap={8} align="flex-start" accessible>
+          <StepNumber number={index + 1} />
+          <RichText text={step} variant="label" isFlexible />
         </Row>
-        {children}
-        {steps.map((step, index) => (
-          <Row key={index} gap={8} align="flex-start" accessible>
-            <StepNumber number={index + 1} />
-            <RichText text={step} variant="label" isFlexible />
-          </Row>
-        ))}
-      </Card>
-    </View>
+      ))}
+    </Card>
   );
 }

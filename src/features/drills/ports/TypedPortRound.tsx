@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { formatTransport } from '../../../domain/content/port';
 import {
   describePortFact,
@@ -75,6 +74,7 @@ export function TypedPortRound({
       <ProblemCard
         subject={{ kind: 'name', text: fact.protocol, badge: formatTransport(fact) }}
         prompt={fact.fullName === fact.protocol ? PROMPT : fact.fullName}
+        isAnswered={result !== null}
       >
         <Stack box={{ width: '100%', maxWidth: 240, marginTop: 12, marginBottom: 4 }}>
           <TextField
@@ -97,14 +97,14 @@ export function TypedPortRound({
         )}
       </ProblemCard>
       {result && (
-        <View onLayout={scrollToLayout}>
+        <Stack onLayout={scrollToLayout}>
           <ResultCard
             isCorrect
             caption={isFullyCorrect(result) ? 'On the exam' : 'Correct answer'}
             text={describePortFact(fact)}
             detail={fact.note}
           />
-        </View>
+        </Stack>
       )}
       {!result && drill.previousAnswer && <PreviousAnswerLine {...drill.previousAnswer} />}
       {!result && children}

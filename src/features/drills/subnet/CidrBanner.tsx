@@ -1,24 +1,30 @@
-import { View } from 'react-native';
 import { formatAddress } from '../../../domain/ipv4/address';
 import { formatCidr, type Cidr } from '../../../domain/ipv4/subnet';
 import { HeroCard } from '../../../ui/HeroCard';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { useLayout } from '../../../ui/useLayout';
 import { useFittedVariant } from '../useFittedVariant';
 
 export function CidrBanner({ cidr, isCompact }: { cidr: Cidr; isCompact: boolean }) {
-  const { variant, onLayout } = useFittedVariant(formatCidr(cidr), 'figure', true);
+  const { isTablet } = useLayout();
+  const paddingVertical = isTablet ? 40 : 12;
+  const { variant, onLayout } = useFittedVariant(
+    formatCidr(cidr),
+    isTablet ? 'display' : 'figure',
+    true,
+  );
   const typography = { variant, weight: 'medium', isMonospace: true } as const;
   return (
-    <View onLayout={onLayout}>
+    <Stack onLayout={onLayout}>
       <HeroCard padding={12}>
-        <Stack box={{ paddingVertical: isCompact ? 0 : 12 }}>
+        <Stack box={isCompact ? undefined : { paddingVertical }}>
           <Text {...typography} role="heading" color="heroText" align="center">
             {formatAddress(cidr.address)}
             <Text {...typography} color="heroAccent">{`/${cidr.prefixLength}`}</Text>
           </Text>
         </Stack>
       </HeroCard>
-    </View>
+    </Stack>
   );
 }
