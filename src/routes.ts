@@ -58,7 +58,7 @@ export type RootStackParams = ReferenceParams & {
   /** Pages through the session's items at `itemIndexes`, starting from `itemIndex`. */
   ItemReview: SessionParams & { itemIndexes: number[]; itemIndex: number };
 
-  PbqList: undefined;
+  PbqList: { kindFilter: PbqKind } | undefined;
   /** `kindFilter` limits the tasks that Next PBQ opens. */
   PbqActivity: { taskId: string; kindFilter?: PbqKind };
   /** With `targetCount`, the drill shows its progress and offers to end after that many answers. */

@@ -165,6 +165,25 @@ test.describe('on a small phone', () => {
   });
 });
 
+test.describe('on a tablet', () => {
+  test.use({ viewport: { width: 1024, height: 1366 } });
+
+  test('a kind row of the Drills hub opens the list with that filter', async ({ app }) => {
+    await app.launchPreview();
+    await app.openTab('Drills');
+    await app.tapButton(/^Ordering/);
+    await expect(app.getByRole('radio', 'Ordering')).toBeChecked();
+  });
+
+  test('a choice is dragged from the tray inside the scroll view', async ({ app }) => {
+    await startTask(app, matchTask);
+    const slot = getRow(app, getElement(pairs, 0).slotText);
+    const choice = app.getByRole('radio', 'Physical');
+    await app.dragByTouch(await getDragPoint(choice), await getDragPoint(slot));
+    await expect(slot).toContainText('Physical');
+  });
+});
+
 for (const taskId of [
   'config-divide-24-four-ways',
   'config-set-access-and-trunk-ports',

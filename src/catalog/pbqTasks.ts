@@ -2,7 +2,7 @@ import configTasks from '../../content/pbq/config.json';
 import matchTasks from '../../content/pbq/match.json';
 import orderTasks from '../../content/pbq/order.json';
 import { sortBy } from '../domain/collections/arrays';
-import type { PbqTask } from '../domain/pbq/task';
+import type { PbqKind, PbqTask } from '../domain/pbq/task';
 
 const taskFiles: unknown[][] = [matchTasks, orderTasks, configTasks];
 
@@ -15,4 +15,9 @@ export const pbqTasks: readonly PbqTask[] = sortBy(
 /** Returns undefined for a stored id whose task has been removed. */
 export function findPbqTask(taskId: string): PbqTask | undefined {
   return pbqTasks.find(({ id }) => id === taskId);
+}
+
+/** An undefined `kindFilter` keeps every task. */
+export function filterPbqTasks(kindFilter: PbqKind | undefined): PbqTask[] {
+  return pbqTasks.filter(({ kind }) => kindFilter === undefined || kind === kindFilter);
 }

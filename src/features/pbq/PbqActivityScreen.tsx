@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { findPbqTask } from '../../catalog/pbqTasks';
+import { filterPbqTasks, findPbqTask } from '../../catalog/pbqTasks';
 import { WithheldItem } from '../../components/question/WithheldItem';
 import type { PbqAnswer } from '../../domain/pbq/answer';
 import { findNextTaskId } from '../../domain/pbq/bestScores';
@@ -10,7 +10,6 @@ import { useActions, useStoreState } from '../../state/hooks';
 import { selectBestPbqScores, selectWithheldTaskIds } from '../../state/pbqSelectors';
 import { BackHeader } from '../../ui/headers';
 import { Screen } from '../../ui/Screen';
-import { filterTasks } from './filterTasks';
 import { PbqAttempt } from './PbqAttempt';
 import { ScoredAttempt, type Submission } from './ScoredAttempt';
 
@@ -51,7 +50,7 @@ export function PbqActivityScreen({ route, navigation }: RootScreenProps<'PbqAct
   if (!task) throw new Error(`taskId "${taskId}" is not in the catalog`);
 
   function openNextTask() {
-    const taskIds = filterTasks(kindFilter)
+    const taskIds = filterPbqTasks(kindFilter)
       .map(({ id }) => id)
       .filter((id) => !withheldIds.has(id));
     const nextTaskId = findNextTaskId(taskIds, taskId, selectBestPbqScores(history));

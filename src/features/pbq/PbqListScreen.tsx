@@ -1,12 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { findDomainOfObjective, getObjectiveLabel } from '../../catalog/blueprint';
+import { filterPbqTasks } from '../../catalog/pbqTasks';
 import { PBQ_KINDS } from '../../components/pbq/pbqKinds';
 import { formatPercent } from '../../components/stats/formatPercent';
 import { getScoreAppearance } from '../../components/stats/scoreAppearance';
 import { groupBy } from '../../domain/collections/arrays';
 import type { PbqKind, PbqTask } from '../../domain/pbq/task';
-import { useAppNavigation } from '../../routes';
+import type { RootScreenProps } from '../../routes';
 import { useFocusedHistory } from '../../state/hooks';
 import { selectBestPbqScores } from '../../state/pbqSelectors';
 import { Badge } from '../../ui/Badge';
@@ -18,12 +18,11 @@ import { ListCardSegment } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SIZES } from '../../ui/theme/themes';
 import { useLayout } from '../../ui/useLayout';
-import { filterTasks } from './filterTasks';
 
-const SECTION_HEADER_STYLE = { paddingBottom: SIZES.cardGap };
 const KIND_FILTERS = [
   { value: undefined, label: 'All' },
   ...(['match', 'order', 'config'] as const).map((kind) => ({
@@ -36,7 +35,7 @@ type Entry = { task: PbqTask; domainName: string; isFirst: boolean; isLast: bool
 
 function listEntries(kindFilter: PbqKind | undefined): Entry[] {
   const groups = groupBy(
-    filterTasks(kindFilter),
+    filterPbqTasks(kindFilter),
     ({ objectiveId }) => findDomainOfObjective(objectiveId)?.name ?? '',
   );
   return [...groups].flatMap(([domainName, tasks]) =>
@@ -49,9 +48,14 @@ function listEntries(kindFilter: PbqKind | undefined): Entry[] {
   );
 }
 
-type RowProps = { task: PbqTask; bestPercent: number | undefined; onPress: () => void };
+type RowProps = {
+  task: PbqTask;
+  bestPercent: number | undefined;
+  hasKindLabel: boolean;
+  onPress: () => void;
+};
 
-function TaskRow({ task, bestPercent, onPress }: RowProps) {
+function TaskRow({ task, bestPercent, hasKindLabel, onPress }: RowProps) {
   const { isNarrow } = useLayout();
   const { label, icon, tone } = PBQ_KINDS[task.kind];
   const isAttempted = bestPercent !== undefined;
@@ -61,7 +65,7 @@ function TaskRow({ task, bestPercent, onPress }: RowProps) {
     <ListRow
       aria-label={[task.title, label, objectiveLabel, status].join(', ')}
       title={task.title}
-      subtitle={`${label} · ${objectiveLabel}`}
+      subtitle={hasKindLabel ? `${label} · ${objectiveLabel}` : objectiveLabel}
       leading={!isNarrow && <IconTile icon={icon} tone={tone} />}
       trailing={
         isAttempted ? (
@@ -73,23 +77,23 @@ function TaskRow({ task, bestPercent, onPress }: RowProps) {
   );
 }
 
-export function PbqListScreen() {
-  const navigation = useAppNavigation();
+export function PbqListScreen({ route, navigation }: RootScreenProps<'PbqList'>) {
   const bestScores = selectBestPbqScores(useFocusedHistory());
-  const [kindFilter, setKindFilter] = useState<PbqKind>();
+  const [kindFilter, setKindFilter] = useState(route.params?.kindFilter);
   const entries = useMemo(() => listEntries(kindFilter), [kindFilter]);
   const renderEntry = useCallback(
     ({ task, domainName, isFirst, isLast }: Entry) => (
       <>
         {isFirst && (
-          <View style={SECTION_HEADER_STYLE}>
+          <Stack box={{ paddingBottom: SIZES.cardGap }}>
             <SectionHeader title={domainName} />
-          </View>
+          </Stack>
         )}
         <ListCardSegment isFirst={isFirst} isLast={isLast}>
           <TaskRow
             task={task}
             bestPercent={bestScores.get(task.id)}
+            hasKindLabel={kindFilter === undefined}
             onPress={() => navigation.navigate('PbqActivity', { taskId: task.id, kindFilter })}
           />
         </ListCardSegment>
@@ -103,9 +107,6 @@ export function PbqListScreen() {
       header={
         <>
           <BackHeader title="PBQ activities" onBack={navigation.goBack} />
-          <Text variant="caption" color="textSecondary" align="center">
-            Performance-based questions (PBQs)
-          </Text>
           <FilterChips
             label="Kind of PBQ"
             filters={KIND_FILTERS}
@@ -121,6 +122,13 @@ export function PbqListScreen() {
         getKey={({ task }) => task.id}
         renderRow={renderEntry}
         estimatedRowHeight={72}
+        header={
+          <Stack box={{ paddingHorizontal: 4 }}>
+            <Text variant="caption" color="textSecondary">
+              Practice for performance-based questions (PBQs).
+            </Text>
+          </Stack>
+        }
       />
     </Screen>
   );

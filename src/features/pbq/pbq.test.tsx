@@ -11,10 +11,10 @@ import {
   renderApp,
   setAppState,
 } from '../../../testing/renderApp';
+import { filterPbqTasks } from '../../catalog/pbqTasks';
 import { questions } from '../../catalog/questions';
 import { createPbqItem } from '../../domain/history/items';
 import type { Session } from '../../domain/history/session';
-import { filterTasks } from './filterTasks';
 
 async function openTask(kindLabel: string, title: string, sessions: Session[] = []) {
   const app = await renderApp({ records: { sessions } });
@@ -163,7 +163,7 @@ test("a result links to the notes of the task's objective", async () => {
 });
 
 describe('a task of the paused exam', () => {
-  const [previousTask, task, nextTask] = filterTasks('order');
+  const [previousTask, task, nextTask] = filterPbqTasks('order');
   const pausedExam = { ...buildActiveExam([]), items: [createPbqItem(task)] };
 
   test('is withheld in practice', async () => {

@@ -1,17 +1,17 @@
 import Flame from 'lucide-react-native/icons/flame';
-import { DRILL_APPEARANCES } from '../../components/drillAppearance';
-import { formatAnswerTime } from '../../domain/drills/drillStats';
-import type { EndlessDrillKind } from '../../domain/history/drillAttempt';
-import { useAppNavigation } from '../../routes';
-import { selectDrillStats } from '../../state/drillSelectors';
-import { useFocusedHistory } from '../../state/hooks';
-import { Badge } from '../../ui/Badge';
-import { Card } from '../../ui/Card';
-import { IconTile } from '../../ui/IconTile';
-import { ListRow } from '../../ui/ListRow';
-import { Row, Stack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import { useLayout } from '../../ui/useLayout';
+import { DRILL_APPEARANCES } from '../../../components/drillAppearance';
+import { formatAnswerTime } from '../../../domain/drills/drillStats';
+import type { EndlessDrillKind } from '../../../domain/history/drillAttempt';
+import { useAppNavigation } from '../../../routes';
+import { selectDrillStats } from '../../../state/drillSelectors';
+import { useFocusedHistory } from '../../../state/hooks';
+import { Badge } from '../../../ui/Badge';
+import { Card } from '../../../ui/Card';
+import { IconTile } from '../../../ui/IconTile';
+import { ListRow } from '../../../ui/ListRow';
+import { Row, Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { useLayout } from '../../../ui/useLayout';
 
 type Props = { kind: EndlessDrillKind };
 

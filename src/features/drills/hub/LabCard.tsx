@@ -1,14 +1,14 @@
-import { getLabItem } from '../../domain/lab/labItem';
-import { useLabFlow } from '../../flows/useLabFlow';
-import { useAppNavigation } from '../../routes';
-import { useFocusedHistory } from '../../state/hooks';
-import { selectUnfinishedLab } from '../../state/labSelectors';
-import { ButtonRow } from '../../ui/ButtonRow';
-import { HeroCard } from '../../ui/HeroCard';
-import { Stack } from '../../ui/Stack';
-import { parseTranscript, Terminal } from '../../ui/Terminal';
-import { Text } from '../../ui/Text';
-import { useLayout } from '../../ui/useLayout';
+import { getLabItem } from '../../../domain/lab/labItem';
+import { useLabFlow } from '../../../flows/useLabFlow';
+import { useAppNavigation } from '../../../routes';
+import { useFocusedHistory } from '../../../state/hooks';
+import { selectUnfinishedLab } from '../../../state/labSelectors';
+import { ButtonRow } from '../../../ui/ButtonRow';
+import { HeroCard } from '../../../ui/HeroCard';
+import { Stack } from '../../../ui/Stack';
+import { parseTranscript, Terminal } from '../../../ui/Terminal';
+import { Text } from '../../../ui/Text';
+import { useLayout } from '../../../ui/useLayout';
 
 const SAMPLE_LINES = parseTranscript('C:\\> ping 10.4.20.10\nRequest timed out.');
 
