@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { ChoiceProblem } from '../../domain/drills/choiceProblem';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
@@ -8,18 +7,8 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/useLayout';
 import { useFittedVariant } from './useFittedVariant';
+import { useFreeHeight } from './useFreeHeight';
 import { useIsCompact } from './useIsCompact';
-
-/** The height of the safe areas, the header and the tallest options, at the default text size. */
-const RESERVED_HEIGHT = 640;
-const MAX_HEIGHT = 320;
-
-/** The height that the options leave free. A card that takes it moves them nearer to the thumb. */
-function useFreeHeight(): number {
-  const { totalTextScale } = useLayout();
-  const freeHeight = useWindowDimensions().height - RESERVED_HEIGHT * totalTextScale;
-  return Math.min(Math.max(freeHeight, 0), MAX_HEIGHT);
-}
 
 type Props = Pick<ChoiceProblem, 'subject' | 'prompt'> & {
   isAnswered: boolean;

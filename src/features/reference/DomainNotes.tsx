@@ -1,4 +1,4 @@
-import { useState, type ComponentProps } from 'react';
+import { Fragment, useState, type ComponentProps } from 'react';
 import { getObjectiveLabel } from '../../catalog/blueprint';
 import { getDomainAppearance } from '../../components/domainAppearance';
 import { sumBy } from '../../domain/collections/arrays';
@@ -34,9 +34,9 @@ export function DomainNotes({ domain }: Props) {
   const navigation = useAppNavigation();
   const { tone } = getDomainAppearance(domain);
   return domain.objectives.map(({ id, topics }, index) => (
-    <Stack key={id}>
+    <Fragment key={id}>
       {index > 0 && <Divider />}
-      <Stack gap={0}>
+      <Stack gap={0} box={{ paddingTop: 12 }}>
         <Text role="heading" variant="caption" weight="semibold" color={tone}>
           {getObjectiveLabel(id)}
         </Text>
@@ -48,7 +48,7 @@ export function DomainNotes({ domain }: Props) {
           />
         ))}
       </Stack>
-    </Stack>
+    </Fragment>
   ));
 }
 

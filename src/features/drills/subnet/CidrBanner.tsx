@@ -5,13 +5,17 @@ import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useLayout } from '../../../ui/useLayout';
 import { useFittedVariant } from '../useFittedVariant';
+import { useFreeHeight } from '../useFreeHeight';
+
+const LARGE_BANNER_HEIGHT = 160;
 
 export function CidrBanner({ cidr, isCompact }: { cidr: Cidr; isCompact: boolean }) {
   const { isTablet } = useLayout();
-  const paddingVertical = isTablet ? 40 : 12;
+  const isLarge = useFreeHeight() > LARGE_BANNER_HEIGHT && isTablet;
+  const paddingVertical = isLarge ? 40 : 12;
   const { variant, onLayout } = useFittedVariant(
     formatCidr(cidr),
-    isTablet ? 'display' : 'figure',
+    isLarge ? 'display' : 'figure',
     true,
   );
   const typography = { variant, weight: 'medium', isMonospace: true } as const;
