@@ -7,6 +7,7 @@ import {
   getSubject,
   listOptionLabels,
   openDrill,
+  submitCorrectPorts,
 } from '../support/drills';
 import { test } from '../support/fixtures';
 import { tapKeys } from '../support/keypad';
@@ -23,12 +24,7 @@ test('ports: a streak spans both directions, and a miss ends it', async ({ app }
   await expect(app.getByRole('img', 'Streak: 1')).toBeVisible();
 
   await app.tapRole('radio', 'Protocol → port');
-  const shownProtocol = await getSubject(app).innerText();
-  await tapKeys(
-    app,
-    portFacts.find(({ protocol }) => protocol === shownProtocol)?.ports.join('/') ?? '',
-  );
-  await app.tapButton('Check');
+  await submitCorrectPorts(app);
   await expect(app.getByRole('img', 'Streak: 2')).toBeVisible();
 
   await tapKeys(app, '9');

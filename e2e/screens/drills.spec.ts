@@ -1,5 +1,11 @@
 import { expect } from '@playwright/test';
-import { answerUntilVerdict, fillSubnetForm, getSubject, openDrill } from '../support/drills';
+import {
+  answerUntilVerdict,
+  fillSubnetForm,
+  getSubject,
+  openDrill,
+  submitCorrectPorts,
+} from '../support/drills';
 import { test } from '../support/fixtures';
 import { tapKeys } from '../support/keypad';
 
@@ -14,6 +20,8 @@ test('drills hub and drill statistics', async ({ app }) => {
 
 test('ports drill', async ({ app }) => {
   await app.launchPreview();
+  await app.openTab('Drills');
+  await app.captureScreen('drills-empty');
   await openDrill(app, 'Ports');
   await app.captureScreen('drill-ports-choice');
   await answerUntilVerdict(app);
@@ -26,6 +34,9 @@ test('ports drill', async ({ app }) => {
   await app.captureScreen('drill-ports-typed');
   await app.tapButton('Check');
   await app.captureScreen('drill-ports-typed-miss');
+  await app.tapButton('New problem');
+  await submitCorrectPorts(app);
+  await app.captureScreen('drill-ports-typed-next');
 });
 
 test('subnetting lab', async ({ app }) => {

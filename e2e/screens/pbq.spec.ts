@@ -12,6 +12,7 @@ function getTextLength(task: PbqTask): number {
 
 test('a matching task, its dialogs, its result and the list', async ({ app }) => {
   await openPbqList(app);
+  await app.captureScreen('pbq-list-unfiltered');
   await openPbqTask(app, requirePbqTask('match', 'match-pick-right-tool'));
   await app.tapRole('button', /^Find one/);
   await app.tapRole('radio', 'Toner probe');

@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { portFacts } from '../../src/catalog/ports';
 import { formatAddress } from '../../src/domain/ipv4/address';
 import { formatShortRange } from '../../src/domain/ipv4/range';
 import { getSubnet, requireCidr } from '../../src/domain/ipv4/subnet';
@@ -29,6 +30,14 @@ export async function answerUntilVerdict(app: AppDriver) {
     const [label = ''] = await listOptionLabels(app);
     await app.tapButton(label);
   }
+}
+
+export async function submitCorrectPorts(app: AppDriver) {
+  const shownProtocol = await getSubject(app).innerText();
+  const fact = portFacts.find(({ protocol }) => protocol === shownProtocol);
+  if (!fact) throw new Error(`protocol "${shownProtocol}" is not in portFacts`);
+  await tapKeys(app, fact.ports.join('/'));
+  await app.tapButton('Check');
 }
 
 /** Fills the form of a /24 to /30 problem. A nonzero `broadcastOffset` makes that field incorrect. */
