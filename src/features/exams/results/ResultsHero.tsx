@@ -74,7 +74,11 @@ export function ResultsHero({ exam, previousExam }: Props) {
         ]}
       />
       {previousExam && (
-        <Text variant="caption" color="heroTextSecondary" align="center">
+        <Text
+          variant="caption"
+          color="heroTextSecondary"
+          align={isNarrow || isWeighted ? 'left' : 'center'}
+        >
           {describeChange(exam, previousExam)}
         </Text>
       )}
