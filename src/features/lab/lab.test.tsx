@@ -69,6 +69,26 @@ test.each(faultKindSchema.options)('a %s fault can be fixed through the forms', 
   expect(isSolved(scoreLabItem(item))).toBe(true);
 });
 
+describe('the topology', () => {
+  const ticket = generateTicketOfKind('wrongMask', createSeededRandom(1));
+  const labView = (
+    <LabView ticket={ticket} value={[]} onChange={() => {}} header={null} actions={null} />
+  );
+
+  test('has no string as a child of a View', () => {
+    render(labView);
+    const children = screen.root.findAllByType('View').flatMap((view) => view.children);
+    expect(children.filter((child) => typeof child === 'string')).toEqual([]);
+  });
+
+  test('announces the selected device', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    render(labView);
+    await pressButton(createTitlePattern('SW1'));
+    expect(announce).toHaveBeenCalledWith('SW1 selected');
+  });
+});
+
 test('applied edits and hints survive a relaunch', async () => {
   const { fixSteps, relaunchApp } = await openTicket('shutdownPort');
   await performSteps(fixSteps);
