@@ -3,6 +3,7 @@ import { Modal, Pressable, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { useIsHidden } from './Hideable';
+import { ColumnWidthContext } from './useLayout';
 
 type Props = { label: string; onClose: () => void; children: ReactNode };
 
@@ -25,7 +26,7 @@ export function Overlay({ label, onClose, children }: Props) {
     >
       <View style={styles.scrim} onAccessibilityEscape={onClose}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-        {children}
+        <ColumnWidthContext value={null}>{children}</ColumnWidthContext>
       </View>
     </Modal>
   );

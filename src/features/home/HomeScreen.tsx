@@ -1,6 +1,4 @@
 import SettingsIcon from 'lucide-react-native/icons/settings';
-import Target from 'lucide-react-native/icons/target';
-import Timer from 'lucide-react-native/icons/timer';
 import { examCode } from '../../catalog/blueprint';
 import { PausedExamCard } from '../../components/PausedExamCard';
 import { isLabSession, type ExamMode } from '../../domain/history/session';
@@ -18,7 +16,6 @@ import {
   selectScoredExams,
   selectUnfinishedExam,
 } from '../../state/selectors';
-import { ButtonRow } from '../../ui/ButtonRow';
 import { Columns } from '../../ui/Columns';
 import { TabHeader } from '../../ui/headers';
 import { IconButton } from '../../ui/IconButton';
@@ -28,11 +25,12 @@ import { DomainReadiness } from './DomainReadiness';
 import { ExamDatePrompt } from './ExamDatePrompt';
 import { HomeHero } from './HomeHero';
 import { QueueCounts } from './QueueCounts';
+import { QuickActions } from './QuickActions';
 import { TodaySection } from './TodaySection';
 
 export function HomeScreen() {
   const navigation = useAppNavigation();
-  const { isNarrow, isTablet } = useLayout();
+  const { isTablet } = useLayout();
   const { nowMs, ...history } = useFocusedHistory();
   const { sessions } = history;
   const { examDate, openPicker, sheet } = useExamDateFlow();
@@ -45,7 +43,6 @@ export function HomeScreen() {
     sessions.some(isLabSession);
   const unfinishedExam = selectUnfinishedExam(sessions);
   const { startExam, resumeExam, dialog } = useExamFlow(unfinishedExam);
-  const openReview = () => navigation.navigate('Review');
 
   /** A simulation starts from its card, which has the PBQ option. */
   function openPlannedExam(mode: ExamMode): void {
@@ -92,12 +89,9 @@ export function HomeScreen() {
         }
         second={
           <>
-            <ButtonRow
-              isStacked={isNarrow}
-              buttons={[
-                { label: 'Start checkpoint', icon: Timer, onPress: () => startExam('checkpoint') },
-                { label: 'Review weak areas', icon: Target, onPress: openReview },
-              ].map((button) => ({ ...button, variant: 'secondary', isSmall: true }))}
+            <QuickActions
+              onStartCheckpoint={() => startExam('checkpoint')}
+              onOpenReview={() => navigation.navigate('Review')}
             />
             <QueueCounts
               sessions={sessions}

@@ -25,19 +25,19 @@ const TREND_LABELS: Record<SpeedTrend, string> = {
 type EntryProps = { kind: EndlessDrillKind; stats: DrillStats; onPress: () => void };
 
 function StreakCard({ kind, stats: { streak, bestStreak }, onPress }: EntryProps) {
-  const { isNarrow } = useLayout();
+  const { isNarrow, isNarrowWithLargeText } = useLayout();
   const { title, icon, tone } = DRILL_APPEARANCES[kind];
   return (
     <Card
       gap={4}
-      isFlexible={!isNarrow}
+      isFlexible={!isNarrowWithLargeText}
       paddingVertical={12}
       paddingHorizontal={12}
       aria-label={`${title} streak ${streak}, best ${bestStreak}`}
       onPress={onPress}
     >
       <Row gap={8}>
-        <IconTile icon={icon} tone={tone} />
+        {!isNarrow && <IconTile icon={icon} tone={tone} />}
         <Text variant="label" weight="semibold" isFlexible>
           {title}
         </Text>
@@ -69,7 +69,7 @@ function DrillStatsRow({ kind, stats, onPress }: EntryProps) {
 
 export function DrillsSection({ history }: { history: History }) {
   const navigation = useAppNavigation();
-  const { isNarrow } = useLayout();
+  const { isNarrowWithLargeText } = useLayout();
   const getEntryProps = (kind: EndlessDrillKind): EntryProps => ({
     kind,
     stats: selectDrillStats(history.drillAttempts, kind),
@@ -78,7 +78,7 @@ export function DrillsSection({ history }: { history: History }) {
   return (
     <>
       <SectionHeader title="Streaks" />
-      <Stack gap={8} isHorizontal={!isNarrow}>
+      <Stack gap={8} isHorizontal={!isNarrowWithLargeText}>
         <StreakCard {...getEntryProps('port')} />
         <StreakCard {...getEntryProps('subnet')} />
       </Stack>
