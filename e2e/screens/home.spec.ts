@@ -35,7 +35,7 @@ test('stats with history', async ({ app }) => {
   await app.getByText(/^Can you trust/).evaluate((element) => element.scrollIntoView());
   await app.captureScreen('stats-calibration');
   await app.getByText('Streaks').evaluate((element) => element.scrollIntoView());
-  await app.captureScreen('stats-drills');
+  await app.captureScreen('stats-streaks');
   await app.tapButton('History');
   await app.captureScreen('exam-history');
 });
