@@ -143,6 +143,16 @@ test('showing the solution hides the keypad and the validation errors', async ()
   expect(screen.queryByRole('button', { name: 'Next field' })).toBeNull();
 });
 
+test('a checked range changes `showSoftInputOnFocus` together with `multiline`', async () => {
+  await openDrill(/^Subnetting/, SUBNET_DRAWS);
+  await checkAnswer({ ...CORRECT_ANSWER, 'Usable range': '192.168.10.65–192.168.10.126' });
+
+  expect(screen.getByLabelText('Usable range, correct').props).toMatchObject({
+    multiline: true,
+    showSoftInputOnFocus: true,
+  });
+});
+
 describe('the next problem', () => {
   test('has no text, error or solution of the skipped subnet problem', async () => {
     await openDrill(/^Subnetting/, SUBNET_DRAWS);
@@ -168,6 +178,14 @@ describe('the next problem', () => {
       { isAssisted: true, durationMs: 60_400 },
       { isAssisted: false, durationMs: 400, correctFieldCount: 4 },
     ]);
+  });
+
+  test('has new inputs, which Android can focus', async () => {
+    await openDrill(/^Subnetting/);
+    const previousInput = screen.getByLabelText('Network');
+    await pressButton('New problem');
+
+    expect(previousInput).not.toBeOnTheScreen();
   });
 
   test('ignores the second half of a double press of Check', async () => {
