@@ -81,6 +81,24 @@ test('resetting a PBQ leaves it unanswered', async ({ app }) => {
   await expect(app.getByRole('button', 'PBQ 2, unanswered, current')).toBeVisible();
 });
 
+test('a partly filled PBQ counts as incomplete', async ({ app }) => {
+  await startPbqSimulation(app);
+  await app.tapButton('Next');
+  await fillSlots(app, MATCH_TASK.slots.slice(0, 1));
+  await app.tapButton('Question navigator');
+  await expect(app.getByText('1 incomplete')).toBeVisible();
+});
+
+test('the navigator opens at the current question', async ({ app }) => {
+  await app.launchPreview();
+  await app.openTab('Exams');
+  await app.tapButton('Start simulation');
+  await app.tapButton('Question navigator');
+  await app.tapButton('Question 90, unanswered');
+  await app.tapButton('Question navigator');
+  await expect(app.getByRole('button', 'Question 90, unanswered, current')).toBeInViewport();
+});
+
 test('in landscape, the navigator scrolls to the current question', async ({ app, page }) => {
   await app.launchPreview();
   await app.tapButton('Start checkpoint');

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from './IconButton';
@@ -12,6 +12,8 @@ type Props = {
   title: string;
   trailing?: ReactNode;
   footer?: ReactNode;
+  /** The offset in `children` that is scrolled to the middle of the sheet on layout. */
+  centeredOffset?: number;
   onClose: () => void;
   children: ReactNode;
 };
@@ -23,7 +25,15 @@ export function useSheetContentWidth(): number {
 }
 
 /** A bottom sheet, shown inside an `Overlay`. */
-export function SheetPanel({ title, trailing, footer, onClose, children }: Props) {
+export function SheetPanel({ title, trailing, footer, centeredOffset, onClose, children }: Props) {
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollToCenter({ nativeEvent }: LayoutChangeEvent) {
+    if (centeredOffset === undefined) return;
+    const y = Math.max(centeredOffset - nativeEvent.layout.height / 2, 0);
+    scrollRef.current?.scrollTo({ y, animated: false });
+  }
+
   return (
     <View style={styles.panel}>
       <View style={styles.section(false)}>
@@ -35,7 +45,7 @@ export function SheetPanel({ title, trailing, footer, onClose, children }: Props
           <IconButton icon={X} label="Close" onPress={onClose} />
         </Row>
       </View>
-      <ScrollView tabIndex={0}>
+      <ScrollView ref={scrollRef} tabIndex={0} onLayout={scrollToCenter}>
         <View style={styles.section(!footer)}>{children}</View>
       </ScrollView>
       {footer && <View style={styles.section(true)}>{footer}</View>}

@@ -3,13 +3,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { getItemNoun } from '../../../components/itemAppearance';
-import { isItemAnswered } from '../../../domain/exam/examSession';
 import type { ExamItem } from '../../../domain/history/session';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { SIZES } from '../../../ui/theme/themes';
 import { Touchable } from '../../../ui/Touchable';
+import { getAnswerState, type AnswerState } from './answerState';
 
 const CELL_GAP = 8;
 const MIN_CELL_WIDTH = 48;
@@ -20,6 +20,7 @@ export const FLAG_OVERHANG = 6;
 const CELL_COLORS = {
   current: { background: 'primary', border: 'primary', text: 'onPrimary' },
   answered: { background: 'primarySubtle', border: 'primarySubtle', text: 'primary' },
+  incomplete: { background: 'warningSubtle', border: 'warning', text: 'warning' },
   unanswered: { background: 'surface', border: 'controlBorder', text: 'textSecondary' },
 } as const;
 
@@ -30,7 +31,7 @@ type CellProps = {
   itemIndex: number;
   width: number;
   isCurrent: boolean;
-  isAnswered: boolean;
+  answerState: AnswerState;
   isFlagged: boolean;
   onOpen: (itemIndex: number) => void;
 };
@@ -40,11 +41,10 @@ const Cell = memo(function Cell({
   itemIndex,
   width,
   isCurrent,
-  isAnswered,
+  answerState,
   isFlagged,
   onOpen,
 }: CellProps) {
-  const answerState = isAnswered ? 'answered' : 'unanswered';
   const state = isCurrent ? 'current' : answerState;
   const labelParts = [
     `${noun} ${itemIndex + 1}`,
@@ -110,7 +110,7 @@ export function NavigatorGrid({ items, currentIndex, width, onOpen }: Props) {
           itemIndex={itemIndex}
           width={cellWidth}
           isCurrent={itemIndex === currentIndex}
-          isAnswered={isItemAnswered(item)}
+          answerState={getAnswerState(item)}
           isFlagged={item.isFlagged}
           onOpen={onOpen}
         />

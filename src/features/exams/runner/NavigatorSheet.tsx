@@ -5,7 +5,7 @@ import { SheetPanel, useSheetContentWidth } from '../../../ui/SheetPanel';
 import { useLayout } from '../../../ui/useLayout';
 import { ExamTimerBadge } from './ExamTimer';
 import { ItemCounts } from './ItemCounts';
-import { NavigatorGrid } from './NavigatorGrid';
+import { getScrollOffset, NavigatorGrid } from './NavigatorGrid';
 import { useExamItems } from './useExamItems';
 
 type Props = { actor: ExamActor; onSubmit: () => void; onClose: () => void };
@@ -27,6 +27,7 @@ export function NavigatorSheet({ actor, onSubmit, onClose }: Props) {
       title="Questions"
       trailing={!isNarrow && <ExamTimerBadge actor={actor} />}
       onClose={onClose}
+      centeredOffset={getScrollOffset(currentIndex, width)}
       footer={
         <ButtonRow
           buttons={
