@@ -29,7 +29,6 @@ type Props<Row> = {
   /** Keeps the rows that a tall `header` pushes out of the viewport from the first render. */
   estimatedHeaderHeight?: number;
   footer?: ReactElement;
-  emptyState?: ReactElement;
   /** Keeps the first row at the top while the others scroll. */
   isFirstRowSticky?: boolean;
   listRef?: Ref<LegendListRef>;
@@ -44,7 +43,6 @@ export function List<Row>({
   header,
   estimatedHeaderHeight,
   footer,
-  emptyState,
   isFirstRowSticky = false,
   listRef,
 }: Props<Row>) {
@@ -69,7 +67,7 @@ export function List<Row>({
           onScroll={isFirstRowSticky ? undefined : onScroll}
           ListHeaderComponent={header && <Stack box={SECTION_BOX}>{header}</Stack>}
           ListFooterComponent={footer && <Stack box={SECTION_BOX}>{footer}</Stack>}
-          ListEmptyComponent={emptyState}
+
           style={LIST_STYLE}
           contentContainerStyle={CONTENT_STYLE}
         />

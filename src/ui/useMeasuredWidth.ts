@@ -5,10 +5,12 @@ import { SIZES } from './theme/themes';
 /** Measures a view. Until its first layout, the width is that of a screen's reading column. */
 export function useMeasuredWidth() {
   const windowWidth = useWindowDimensions().width;
-  const [measuredWidth, setMeasuredWidth] = useState(0);
   const columnWidth = Math.min(windowWidth - 2 * SIZES.screenMargin, SIZES.readingWidth);
+  const [width, setWidth] = useState(columnWidth);
   return {
-    width: measuredWidth || columnWidth,
-    onLayout: (event: LayoutChangeEvent) => setMeasuredWidth(event.nativeEvent.layout.width),
+    width,
+    // A hidden view reports a width of 0.
+
+    onLayout: (event: LayoutChangeEvent) => setWidth(event.nativeEvent.layout.width || width),
   };
 }
