@@ -11,7 +11,7 @@ export type QueueAppearance = { title: string; description: string; icon: Lucide
 export const REVIEW_QUEUE_APPEARANCES: Record<ReviewQueueName, QueueAppearance> = {
   missed: {
     title: 'Missed',
-    description: 'Wrong on your latest try.',
+    description: 'Wrong or left blank last time.',
     icon: CircleX,
     tone: 'danger',
   },

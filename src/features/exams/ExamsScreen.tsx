@@ -69,7 +69,12 @@ export function ExamsScreen() {
   const exams = selectScoredExams(sessions);
   const lastSimulation = exams.filter(({ mode }) => mode === 'simulation').at(-1);
   return (
-    <Screen isWide header={<TabHeader title="Exams" />}>
+    <Screen
+      isWide
+      // Brings the card of a newly paused exam into view.
+      contentKey={unfinishedExam?.id}
+      header={<TabHeader title="Exams" />}
+    >
       {unfinishedExam?.status === 'paused' && (
         <PausedExamCard exam={unfinishedExam} onResume={resumeExam} />
       )}

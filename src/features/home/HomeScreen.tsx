@@ -53,6 +53,8 @@ export function HomeScreen() {
   return (
     <Screen
       isWide
+      // Brings the card of a newly paused exam into view.
+      contentKey={unfinishedExam?.id}
       header={
         <TabHeader
           title="Home"
