@@ -49,6 +49,9 @@ const UNSUPPORTED_PROPERTIES = [
   })),
 ];
 
+const RAW_TEXT_SELECTOR =
+  'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/][expression.raw!="null"])';
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.perf-test.tsx'];
 
 const WHOLE_PACKAGE_IMPORTS = ['lucide-react-native', 'date-fns', '@expo-google-fonts/inter'].map(
@@ -86,6 +89,10 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...UNSUPPORTED_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: RAW_TEXT_SELECTOR, message: 'React Native renders a string only inside Text.' },
       ],
       'no-restricted-globals': [
         'error',

@@ -15,19 +15,19 @@ type Props = {
   lastExamPercent?: number;
 };
 
-function Caption(props: TextProps) {
+function CaptionText(props: TextProps) {
   return <Text variant="caption" color="heroTextSecondary" {...props} />;
 }
 
 function LastExam({ percent }: { percent?: number }) {
-  if (percent === undefined) return <Caption>No exam taken yet</Caption>;
+  if (percent === undefined) return <CaptionText>No exam taken yet</CaptionText>;
   return (
-    <Caption>
+    <CaptionText>
       Last exam{' '}
-      <Caption weight="semibold" color="heroText">
+      <CaptionText weight="semibold" color="heroText">
         {formatPercent(percent)}
-      </Caption>
-    </Caption>
+      </CaptionText>
+    </CaptionText>
   );
 }
 
@@ -36,13 +36,13 @@ export function ScoreSummary({ percent, label, title, range, footnote, lastExamP
   const { isNarrow } = useLayout();
   const header = (
     <Row gap={4} justify="space-between">
-      <Caption>{label}</Caption>
+      <CaptionText>{label}</CaptionText>
       <Icon icon={Info} color="heroTextSecondary" size={16} />
     </Row>
   );
   const details = (
     <Stack gap={2}>
-      {range !== undefined && <Caption>{range}</Caption>}
+      {range !== undefined && <CaptionText>{range}</CaptionText>}
       <LastExam percent={lastExamPercent} />
     </Stack>
   );
@@ -60,7 +60,7 @@ export function ScoreSummary({ percent, label, title, range, footnote, lastExamP
         </Stack>
       </Row>
       {isNarrow && details}
-      {footnote !== undefined && <Caption>{footnote}</Caption>}
+      {footnote !== undefined && <CaptionText>{footnote}</CaptionText>}
     </Stack>
   );
 }
