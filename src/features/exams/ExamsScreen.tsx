@@ -3,6 +3,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { PausedExamCard } from '../../components/PausedExamCard';
 import { EXAM_FORMATS } from '../../domain/exam/examFormats';
 import type { ScoredExam } from '../../domain/exam/scoring';
+import { ExamScoresSection } from '../../flows/ExamScoresSection';
 import { RecentExams } from '../../flows/RecentExams';
 import { useExamFlow } from '../../flows/useExamFlow';
 import { useAppNavigation } from '../../routes';
@@ -19,6 +20,7 @@ import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useLayout } from '../../ui/useLayout';
 import { SimulationCard } from './SimulationCard';
 
 function CheckpointCard({ onStart }: { onStart: () => void }) {
@@ -63,11 +65,13 @@ function RecentSection({ exams, nowMs }: { exams: readonly ScoredExam[]; nowMs: 
 }
 
 export function ExamsScreen() {
+  const { isTablet } = useLayout();
   const { sessions, nowMs } = useFocusedHistory();
   const unfinishedExam = selectUnfinishedExam(sessions);
   const { startExam, resumeExam, dialog } = useExamFlow(unfinishedExam);
   const exams = selectScoredExams(sessions);
   const lastSimulation = exams.filter(({ mode }) => mode === 'simulation').at(-1);
+  const checkpointCard = <CheckpointCard onStart={() => startExam('checkpoint')} />;
   return (
     <Screen
       isWide
@@ -80,16 +84,23 @@ export function ExamsScreen() {
       )}
       <Columns
         first={
-          <SimulationCard
-            lastScorePercent={lastSimulation?.scorePercent}
-            onStart={() => startExam('simulation')}
-          />
+          <>
+            <SimulationCard
+              lastScorePercent={lastSimulation?.scorePercent}
+              onStart={() => startExam('simulation')}
+            />
+            {isTablet && checkpointCard}
+          </>
         }
         second={
-          <>
-            <CheckpointCard onStart={() => startExam('checkpoint')} />
-            <RecentSection exams={exams} nowMs={nowMs} />
-          </>
+          isTablet && exams.length > 0 ? (
+            <ExamScoresSection exams={exams} nowMs={nowMs} />
+          ) : (
+            <>
+              {!isTablet && checkpointCard}
+              <RecentSection exams={exams} nowMs={nowMs} />
+            </>
+          )
         }
       />
       {dialog}
