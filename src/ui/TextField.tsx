@@ -63,7 +63,11 @@ export function TextField({
   return (
     <Stack gap={4}>
       <View
-        style={styles.frame(statusColor ?? (hasRing ? 'primary' : 'border'), hasRing, isCompact)}
+        style={styles.frame(
+          statusColor ?? (hasRing ? 'primary' : 'controlBorder'),
+          hasRing,
+          isCompact,
+        )}
       >
         {leading}
         <TextInput

@@ -16,7 +16,6 @@ import { useIsQuestionWithheld } from '../../../state/useIsWithheld';
 import { Button } from '../../../ui/Button';
 import { BackHeader } from '../../../ui/headers';
 import { Screen } from '../../../ui/Screen';
-import { Stack } from '../../../ui/Stack';
 import { useScrollTo } from '../../../ui/useScrollTo';
 import { ReferenceHeader } from '../ReferenceHeader';
 
@@ -25,7 +24,7 @@ function QuestionPreview({ question }: { question: Question }) {
   const navigation = useAppNavigation();
   const { random } = useServices();
   const { recordKeyReveal } = useActions();
-  const { scrollRef, scrollToLayoutOnce } = useScrollTo();
+  const { scrollRef, scrollToLayoutOnce, scrollToOffset } = useScrollTo();
   const [itemSeed] = useState(() => drawSeed(random));
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -52,12 +51,12 @@ function QuestionPreview({ question }: { question: Question }) {
     >
       <QuestionStem question={question} />
       {isRevealed ? (
-        <Stack onLayout={scrollToLayoutOnce}>
-          <AnswerFeedback
-            {...answerProps}
-            references={<QuestionReferences question={question} />}
-          />
-        </Stack>
+        <AnswerFeedback
+          {...answerProps}
+          references={<QuestionReferences question={question} />}
+          onLayout={scrollToLayoutOnce}
+          onExpand={(y) => scrollToOffset(y, { isAnimated: true })}
+        />
       ) : (
         <OptionList
           {...answerProps}
