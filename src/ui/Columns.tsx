@@ -5,7 +5,7 @@ import { Stack } from './Stack';
 import { SIZES } from './theme/themes';
 import { ColumnWidthContext, useLayout } from './useLayout';
 
-const COLUMN_GAP = 20;
+export const COLUMN_GAP = 20;
 
 /** Two columns where they fit, and otherwise `first` above `second`. */
 export function Columns({ first, second }: { first: ReactNode; second: ReactNode }) {

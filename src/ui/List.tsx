@@ -67,7 +67,6 @@ export function List<Row>({
           onScroll={isFirstRowSticky ? undefined : onScroll}
           ListHeaderComponent={header && <Stack box={SECTION_BOX}>{header}</Stack>}
           ListFooterComponent={footer && <Stack box={SECTION_BOX}>{footer}</Stack>}
-
           style={LIST_STYLE}
           contentContainerStyle={CONTENT_STYLE}
         />

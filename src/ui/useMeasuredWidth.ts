@@ -10,7 +10,6 @@ export function useMeasuredWidth() {
   return {
     width,
     // A hidden view reports a width of 0.
-
     onLayout: (event: LayoutChangeEvent) => setWidth(event.nativeEvent.layout.width || width),
   };
 }

@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { Fragment } from 'react';
+import { Fragment, useId } from 'react';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
 import { getElement } from '../../domain/collections/arrays';
 import { PASS_PERCENT, type ScoredExam } from '../../domain/exam/scoring';
@@ -17,6 +17,7 @@ const PLOT = { top: 22, bottom: 122, left: 56, rightMargin: 22 };
 export function ExamScoreChart({ exams }: { exams: readonly ScoredExam[] }) {
   const { colors, fontFamilies } = useTheme();
   const { width, onLayout } = useMeasuredWidth();
+  const gradientId = useId();
   const plottedExams = exams.slice(-MAX_POINT_COUNT);
   const scores = plottedExams.map((exam) => exam.scorePercent);
   const right = width - PLOT.rightMargin;
@@ -43,7 +44,7 @@ export function ExamScoreChart({ exams }: { exams: readonly ScoredExam[] }) {
     >
       <Svg width="100%" height={HEIGHT}>
         <Defs>
-          <LinearGradient id="scoreArea" x1="0" y1="0" x2="0" y2="1">
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={colors.primary} stopOpacity={0.25} />
             <Stop offset="1" stopColor={colors.primary} stopOpacity={0} />
           </LinearGradient>
@@ -63,7 +64,7 @@ export function ExamScoreChart({ exams }: { exams: readonly ScoredExam[] }) {
             />
           </Fragment>
         ))}
-        <Path d={`${linePath}V${PLOT.bottom}H${PLOT.left}Z`} fill="url(#scoreArea)" />
+        <Path d={`${linePath}V${PLOT.bottom}H${PLOT.left}Z`} fill={`url(#${gradientId})`} />
         <Path
           d={linePath}
           stroke={colors.primary}

@@ -1,5 +1,5 @@
 import type { EndlessDrillKind } from '../../domain/history/drillAttempt';
-import { Columns } from '../../ui/Columns';
+import { COLUMN_GAP, Columns } from '../../ui/Columns';
 import { TabHeader } from '../../ui/headers';
 import { ListCard } from '../../ui/ListCard';
 import { Screen } from '../../ui/Screen';
@@ -9,9 +9,6 @@ import { DrillCard, DrillRow } from './hub/drillEntries';
 import { DrillStatsCard } from './hub/DrillStatsCard';
 import { LabCard } from './hub/LabCard';
 import { PbqCard, PbqRow } from './hub/pbqEntries';
-
-/** The gap of `Columns`. */
-const TABLET_GAP = 20;
 
 function PhoneHub() {
   return (
@@ -40,7 +37,7 @@ function PhoneHub() {
 
 function DrillStatsRow({ kinds }: { kinds: readonly EndlessDrillKind[] }) {
   return (
-    <Row gap={TABLET_GAP} align="stretch" box={{ flexGrow: 1 }}>
+    <Row gap={COLUMN_GAP} align="stretch" box={{ flexGrow: 1 }}>
       {kinds.map((kind) => (
         <DrillStatsCard key={kind} kind={kind} />
       ))}
@@ -50,7 +47,7 @@ function DrillStatsRow({ kinds }: { kinds: readonly EndlessDrillKind[] }) {
 
 function TabletHub() {
   return (
-    <Stack gap={TABLET_GAP} box={{ flexGrow: 1, paddingBottom: 8 }}>
+    <Stack gap={COLUMN_GAP} box={{ flexGrow: 1, paddingBottom: 8 }}>
       <DrillStatsRow kinds={['port', 'subnet']} />
       <Columns first={<LabCard />} second={<PbqCard />} />
       <DrillStatsRow kinds={['route', 'sizing']} />

@@ -1,12 +1,8 @@
-import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Timer from 'lucide-react-native/icons/timer';
 import { PausedExamCard } from '../../components/PausedExamCard';
 import { EXAM_FORMATS } from '../../domain/exam/examFormats';
-import type { ScoredExam } from '../../domain/exam/scoring';
 import { ExamScoresSection } from '../../flows/ExamScoresSection';
-import { RecentExams } from '../../flows/RecentExams';
 import { useExamFlow } from '../../flows/useExamFlow';
-import { useAppNavigation } from '../../routes';
 import { useFocusedHistory } from '../../state/hooks';
 import { selectScoredExams, selectUnfinishedExam } from '../../state/selectors';
 import { Button } from '../../ui/Button';
@@ -14,10 +10,7 @@ import { Card } from '../../ui/Card';
 import { Columns } from '../../ui/Columns';
 import { TabHeader } from '../../ui/headers';
 import { IconTile } from '../../ui/IconTile';
-import { ListCard } from '../../ui/ListCard';
-import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
-import { SectionHeader } from '../../ui/SectionHeader';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/useLayout';
@@ -40,27 +33,6 @@ function CheckpointCard({ onStart }: { onStart: () => void }) {
       </Row>
       <Button label="Start checkpoint" variant="secondary" isSmall onPress={onStart} />
     </Card>
-  );
-}
-
-function RecentSection({ exams, nowMs }: { exams: readonly ScoredExam[]; nowMs: number }) {
-  const navigation = useAppNavigation();
-  const historyLink = { label: 'History', onPress: () => navigation.navigate('ExamHistory') };
-  return (
-    <>
-      <SectionHeader title="Recent" link={exams.length > 0 ? historyLink : undefined} />
-      {exams.length > 0 ? (
-        <RecentExams exams={exams} nowMs={nowMs} />
-      ) : (
-        <ListCard>
-          <ListRow
-            leading={<IconTile icon={ChartNoAxesColumn} tone="neutral" />}
-            title="No results yet"
-            subtitle="Finish an exam to see your score here."
-          />
-        </ListCard>
-      )}
-    </>
   );
 }
 
@@ -93,14 +65,10 @@ export function ExamsScreen() {
           </>
         }
         second={
-          isTablet && exams.length > 0 ? (
-            <ExamScoresSection exams={exams} nowMs={nowMs} />
-          ) : (
-            <>
-              {!isTablet && checkpointCard}
-              <RecentSection exams={exams} nowMs={nowMs} />
-            </>
-          )
+          <>
+            {!isTablet && checkpointCard}
+            <ExamScoresSection exams={exams} nowMs={nowMs} hasChart={isTablet} />
+          </>
         }
       />
       {dialog}
