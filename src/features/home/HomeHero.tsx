@@ -48,6 +48,7 @@ export function HomeHero({ history, nowMs, hasResults }: Props) {
           variant="hero"
           icon={buttonIcon}
           label={`Continue session · ${studySession.currentIndex + 1} of ${studySession.items.length}`}
+          caption={studySession.mode === 'flashcards' ? 'Flashcards' : undefined}
           onPress={() => openSession(studySession)}
         />
       ) : (
