@@ -34,6 +34,11 @@ test.each<[string, string, Edit]>([
   ['CSV', 'foreign', () => 'question,answer\n1,a\n'],
   ['UTF-16', 'wrongEncoding', (text) => Buffer.from(`\uFEFF${text}`, 'utf16le').toString()],
   ['version 2', 'newer', () => '{"format":"network-trainer-backup","version":2}'],
+  [
+    'an invalid setting',
+    'invalidRecord',
+    (text) => text.replace(/"examDate":[^,]+/, '"examDate":"01/03/2027"'),
+  ],
   ['a missing collection', 'invalidRecord', (text) => text.replace('"bookmarks"', '"other"')],
   [
     'an index out of range',

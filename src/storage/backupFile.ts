@@ -28,10 +28,16 @@ const SMALL_RECORD_LIMITS: RecordLimits = {
 
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().catch(0) });
 
+/** `settingsSchema` replaces an invalid field with its default, which a restore would then save. */
+function hasValidFields(fields: Record<string, unknown>): boolean {
+  const entries = Object.entries(settingsSchema.safeParse(fields).data ?? {});
+  return entries.every(([name, value]) => !(name in fields) || fields[name] === value);
+}
+
 const bodySchema = z.object({
   version: z.literal(FORMAT_VERSION),
   createdAt: timestampSchema,
-  settings: settingsSchema,
+  settings: z.record(z.string(), z.unknown()).refine(hasValidFields).pipe(settingsSchema),
   sessions: z.array(z.unknown()),
   drillAttempts: z.array(z.unknown()),
   bookmarks: z.array(z.unknown()),

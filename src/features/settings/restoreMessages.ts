@@ -98,6 +98,6 @@ export const RESTORE_MESSAGES: Record<RestoreStatus, RestoreMessage> = {
   ),
   invalidRecord: describeRejection(
     'This backup is damaged',
-    'Some of its history was altered after it was saved.',
+    'Part of it was altered after it was saved.',
   ),
 };
