@@ -1,4 +1,5 @@
-export const DOUBLE_PRESS_WINDOW_MS = 200;
+/** Android's double-tap timeout. */
+export const DOUBLE_PRESS_WINDOW_MS = 300;
 
 /**
  * Ignores the second press of a double press. It is shared by all buttons, because the first press

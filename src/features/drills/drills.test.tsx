@@ -76,7 +76,7 @@ test('selecting the current level keeps the problem and the typed text', async (
 
 test('a correct port shows its answer time under the next problem', async () => {
   await openDrill(/^Ports/);
-  await advanceTime(1700);
+  await advanceTime(1600);
   await pressButton('FTP');
 
   expect(screen.getByText('Correct: FTP is 20/21 · 1.9 s')).toBeOnTheScreen();
@@ -175,8 +175,8 @@ describe('the next problem', () => {
     await checkAnswer(CORRECT_ANSWER);
 
     expect((await app.readStoredHistory()).drillAttempts).toMatchObject([
-      { isAssisted: true, durationMs: 60_400 },
-      { isAssisted: false, durationMs: 400, correctFieldCount: 4 },
+      { isAssisted: true, durationMs: 60_600 },
+      { isAssisted: false, durationMs: 600, correctFieldCount: 4 },
     ]);
   });
 
