@@ -128,3 +128,12 @@ test.describe('on a small phone', () => {
     await expect(networkField).toHaveValue('10');
   });
 });
+
+test('leaving a subnet problem with typed text needs a confirmation', async ({ app }) => {
+  await app.launchPreview();
+  await openDrill(app, 'Subnetting');
+  await app.getByRole('textbox', 'Network').fill('10.0.0.0');
+  await app.tapButton('Back');
+  await app.tapButton('Leave');
+  await expect(app.getByRole('heading', 'Drills')).toBeVisible();
+});

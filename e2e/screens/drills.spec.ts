@@ -49,6 +49,9 @@ test('subnetting lab', async ({ app }) => {
   await expect(getSubject(app)).toBeInViewport({ ratio: 0.99 });
   await expect(app.getByRole('textbox', 'Usable hosts')).toBeInViewport({ ratio: 0.99 });
   await app.captureScreen('drill-subnet');
+  await app.tapButton('Back');
+  await app.captureScreen('drill-subnet-leave-dialog');
+  await app.tapButton('Keep working');
   await app.tapButton('Check');
   await app.captureScreen('drill-subnet-checked');
   await app.tapButton('New problem');

@@ -28,6 +28,7 @@ import { useIsCompact } from '../useIsCompact';
 import { useRound } from '../useRound';
 import { BitView } from './BitView';
 import { CidrBanner } from './CidrBanner';
+import { LeaveGuard } from './LeaveGuard';
 import { SubnetField } from './SubnetField';
 
 /** Keeps the previous field's value visible above the active field. */
@@ -172,6 +173,7 @@ export function SubnetRound({ drill, problem: { itemKey, cidr }, form, modeContr
           isStacked={isNarrow}
         />
       )}
+      {!result && <LeaveGuard control={control} />}
     </DrillFrame>
   );
 }
