@@ -1,6 +1,4 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { getObjectiveLabel } from '../../catalog/blueprint';
 import { PBQ_KINDS } from '../../components/pbq/pbqKinds';
@@ -9,6 +7,7 @@ import { getPbqProgress, type PbqAnswer } from '../../domain/pbq/answer';
 import type { PbqTask } from '../../domain/pbq/task';
 import { drawSeed } from '../../domain/random/random';
 import { formatCount } from '../../domain/text/format';
+import { LeaveGuard } from '../../flows/LeaveGuard';
 import { useAppNavigation } from '../../routes';
 import { useServices } from '../../state/hooks';
 import { useStopwatch } from '../../state/useStopwatch';
@@ -21,7 +20,6 @@ import { Row } from '../../ui/Stack';
 const MAX_DURATION_MS = 90 * 60_000;
 
 type Props = { task: PbqTask; onSubmit: (answer: PbqAnswer | null, durationMs: number) => void };
-type OpenDialog = { kind: 'submit' } | { kind: 'leave'; action: NavigationAction };
 
 function describeMissingInput({ kind }: PbqTask, missingCount: number): string {
   return kind === 'match'
@@ -35,20 +33,11 @@ export function PbqAttempt({ task, onSubmit }: Props) {
   const getDurationMs = useStopwatch({ maxDurationMs: MAX_DURATION_MS });
   const [seed] = useState(() => drawSeed(random));
   const [answer, setAnswer] = useState<PbqAnswer | null>(null);
-  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const [isSubmitDialogOpen, setIsSubmitDialogOpen] = useState(false);
   const { filledCount, inputCount } = getPbqProgress(task, answer);
   const isComplete = filledCount === inputCount;
   const submitAnswer = () => onSubmit(answer, getDurationMs());
-  const closeDialog = () => setDialog(null);
-
-  usePreventRemove(answer !== null, ({ data }) =>
-    setDialog({ kind: 'leave', action: data.action }),
-  );
-
-  function leaveTask(action: NavigationAction) {
-    closeDialog();
-    navigation.dispatch(action);
-  }
+  const closeDialog = () => setIsSubmitDialogOpen(false);
 
   return (
     <>
@@ -73,12 +62,12 @@ export function PbqAttempt({ task, onSubmit }: Props) {
             }
             variant={isComplete ? 'primary' : 'secondary'}
             isDisabled={answer === null}
-            onPress={isComplete ? submitAnswer : () => setDialog({ kind: 'submit' })}
+            onPress={isComplete ? submitAnswer : () => setIsSubmitDialogOpen(true)}
           />
         }
         hasNextFieldButton
       />
-      {dialog?.kind === 'submit' && (
+      {isSubmitDialogOpen && (
         <Dialog
           icon={CircleAlert}
           tone="warning"
@@ -91,19 +80,11 @@ export function PbqAttempt({ task, onSubmit }: Props) {
           onClose={closeDialog}
         />
       )}
-      {dialog?.kind === 'leave' && (
-        <Dialog
-          icon={LogOut}
-          tone="warning"
-          title="Leave this PBQ?"
-          message="Your work on it won't be saved."
-          buttons={[
-            { label: 'Keep working', onPress: closeDialog },
-            { label: 'Leave', variant: 'danger', onPress: () => leaveTask(dialog.action) },
-          ]}
-          onClose={closeDialog}
-        />
-      )}
+      <LeaveGuard
+        isEnabled={answer !== null}
+        title="Leave this PBQ?"
+        message="Your work on it won't be saved."
+      />
     </>
   );
 }

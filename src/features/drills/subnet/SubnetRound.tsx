@@ -28,8 +28,8 @@ import { useIsCompact } from '../useIsCompact';
 import { useRound } from '../useRound';
 import { BitView } from './BitView';
 import { CidrBanner } from './CidrBanner';
-import { LeaveGuard } from './LeaveGuard';
 import { SubnetField } from './SubnetField';
+import { SubnetLeaveGuard } from './SubnetLeaveGuard';
 
 /** Keeps the previous field's value visible above the active field. */
 const FIELD_CLEARANCE = 44;
@@ -173,7 +173,7 @@ export function SubnetRound({ drill, problem: { itemKey, cidr }, form, modeContr
           isStacked={isNarrow}
         />
       )}
-      {!result && <LeaveGuard control={control} />}
+      {!result && <SubnetLeaveGuard control={control} />}
     </DrillFrame>
   );
 }
