@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useCallback, useDeferredValue, useEffect, useLayoutEffect, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -21,8 +21,7 @@ function LoadedApp() {
   const services = useServices();
   const { handleBackground, pauseExam } = useActions();
   const appearance = useStoreState(({ settings }) => settings.appearance);
-  // Every mounted text renders again, so the control that changed the size is painted first.
-  const textScale = useDeferredValue(useStoreState(({ settings }) => settings.textScale));
+  const textScale = useStoreState(({ settings }) => settings.textScale);
   const isHapticsEnabled = useStoreState(({ settings }) => settings.isHapticsEnabled);
   const isDarkTheme = useUnistyles().rt.themeName === 'dark';
 

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 import { DrillsScreen } from '../features/drills/DrillsScreen';
 import { ExamsScreen } from '../features/exams/ExamsScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
@@ -8,15 +9,29 @@ import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { StatsScreen } from '../features/stats/StatsScreen';
 import type { HomeStackParams, TabParams } from '../routes';
 import { Deferred } from '../ui/Deferred';
+import { ScreenAppearance } from './ScreenAppearance';
 import { StudyNavigator } from './StudyNavigator';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 const HomeStack = createNativeStackNavigator<HomeStackParams>();
 
+type LayoutProps = { children: ReactNode };
+
+function renderScreen({ children }: LayoutProps) {
+  return <ScreenAppearance>{children}</ScreenAppearance>;
+}
+
+/** Mounts a tab in the background after launch, so that its first visit only has to show it. */
+const PRELOADED_TAB = {
+  options: { lazy: false },
+  layout: ({ children }: LayoutProps) =>
+    renderScreen({ children: <Deferred>{children}</Deferred> }),
+};
+
 function HomeNavigator() {
   return (
-    <HomeStack.Navigator screenOptions={{ headerShown: false }}>
+    <HomeStack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreen}>
       <HomeStack.Screen name="Home" component={HomeScreen} />
       <HomeStack.Screen name="Review" component={ReviewScreen} />
       <HomeStack.Screen name="Settings" component={SettingsScreen} />
@@ -28,19 +43,14 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={renderScreen}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="HomeTab" component={HomeNavigator} />
-      {/* A nested stack and a list take too long to mount within a tap. */}
-      <Tabs.Screen
-        name="StudyTab"
-        component={StudyNavigator}
-        options={{ lazy: false }}
-        layout={({ children }) => <Deferred>{children}</Deferred>}
-      />
+      <Tabs.Screen name="StudyTab" component={StudyNavigator} {...PRELOADED_TAB} />
       <Tabs.Screen name="DrillsTab" component={DrillsScreen} />
       <Tabs.Screen name="ExamsTab" component={ExamsScreen} />
-      <Tabs.Screen name="StatsTab" component={StatsScreen} />
+      <Tabs.Screen name="StatsTab" component={StatsScreen} {...PRELOADED_TAB} />
     </Tabs.Navigator>
   );
 }

@@ -1,32 +1,26 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from './Icon';
+import { Surface } from './Surface';
 import { Text } from './Text';
 import type { Tone } from './theme/colors';
+
+const BADGE_BOX = { gap: 5, maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 5 } as const;
 
 type Props = { label: string; tone?: Tone; icon?: LucideIcon };
 
 export function Badge({ label, tone = 'neutral', icon }: Props) {
   return (
-    <View style={styles.badge(tone)}>
+    <Surface
+      isHorizontal
+      align="center"
+      background={`${tone}Subtle`}
+      radius="button"
+      box={BADGE_BOX}
+    >
       {icon && <Icon icon={icon} color={tone} size={14} />}
       <Text variant="badge" color={tone}>
         {label}
       </Text>
-    </View>
+    </Surface>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  badge: (tone: Tone) => ({
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
-    maxWidth: '100%',
-    paddingHorizontal: 10,
-    paddingVertical: 5,
-    borderRadius: theme.radii.button,
-    backgroundColor: theme.colors[`${tone}Subtle`],
-  }),
-}));

@@ -1,5 +1,6 @@
-import { View, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { Surface } from './Surface';
 import type { Tone } from './theme/colors';
 import { SIZES, type Spacing } from './theme/themes';
 import { Touchable } from './Touchable';
@@ -26,23 +27,33 @@ export function Card({
   outlineTone,
   isFlexible,
   onPress,
+  children,
   ...viewProps
 }: Props) {
-  const appearance = { gap, paddingVertical, paddingHorizontal, tone, outlineTone, isFlexible };
+  const background = tone && (`${tone}Subtle` as const);
+  const surfaceProps = {
+    gap,
+    background: background ?? 'surface',
+    border: outlineTone ?? background ?? 'border',
+    radius: 'card',
+  } as const;
+  const box = { paddingVertical, paddingHorizontal, borderWidth: SIZES.cardBorder };
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.card(appearance)} {...viewProps} />
+    <Touchable onPress={onPress} style={styles.target(isFlexible)} {...viewProps}>
+      <Surface {...surfaceProps} box={{ ...box, flexGrow: 1 }}>
+        {children}
+      </Surface>
+    </Touchable>
   ) : (
-    <View style={styles.card(appearance)} {...viewProps} />
+    <Surface {...surfaceProps} box={box} isFlexible={isFlexible} {...viewProps}>
+      {children}
+    </Surface>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  card: ({ tone, outlineTone, isFlexible, ...spacing }: Appearance) => ({
-    ...spacing,
+  target: (isFlexible?: boolean) => ({
     flex: isFlexible ? 1 : undefined,
     borderRadius: theme.radii.card,
-    borderWidth: SIZES.cardBorder,
-    borderColor: theme.colors[outlineTone ?? (tone ? (`${tone}Subtle` as const) : 'border')],
-    backgroundColor: theme.colors[tone ? (`${tone}Subtle` as const) : 'surface'],
   }),
 }));

@@ -1,11 +1,6 @@
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { Surface } from './Surface';
 import type { ColorName } from './theme/colors';
 
 export function Divider({ color = 'border' }: { color?: ColorName }) {
-  return <View style={styles.divider(color)} />;
+  return <Surface background={color} box={{ height: 1 }} />;
 }
-
-const styles = StyleSheet.create((theme) => ({
-  divider: (color: ColorName) => ({ height: 1, backgroundColor: theme.colors[color] }),
-}));

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import type { ViewProps } from 'react-native';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { SIZES } from './theme/themes';
 import { useLayout } from './useLayout';
 
 const LABEL_WIDTH = 76;
+const SIDE_LABEL_BOX = {
+  alignSelf: 'flex-start',
+  justifyContent: 'center',
+  minHeight: SIZES.touchTarget,
+} as const;
 
 type Props = Pick<ViewProps, 'onLayout'> & { label: string; children: ReactNode };
 
@@ -15,21 +19,14 @@ export function FieldRow({ label, onLayout, children }: Props) {
   const { isNarrow, totalTextScale } = useLayout();
   return (
     <Stack gap={isNarrow ? 2 : 8} isHorizontal={!isNarrow} onLayout={onLayout}>
-      <View style={!isNarrow && styles.sideLabel(totalTextScale)}>
+      <Stack
+        box={isNarrow ? undefined : { ...SIDE_LABEL_BOX, width: LABEL_WIDTH * totalTextScale }}
+      >
         <Text variant="caption" weight="semibold" color="textSecondary">
           {label}
         </Text>
-      </View>
+      </Stack>
       <Stack isFlexible={!isNarrow}>{children}</Stack>
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  sideLabel: (textScale: number) => ({
-    alignSelf: 'flex-start',
-    justifyContent: 'center',
-    width: LABEL_WIDTH * textScale,
-    minHeight: SIZES.touchTarget,
-  }),
-});

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native';
+import { Surface } from './Surface';
 import type { Spacing } from './theme/themes';
 import { useTheme } from './UiProvider';
 
@@ -14,24 +14,14 @@ type Props = { children: ReactNode; padding?: Spacing };
 export function HeroCard({ children, padding = 20 }: Props) {
   const { colors } = useTheme();
   return (
-    <View style={styles.card(padding)}>
+    <Surface gap={16} background="heroEnd" radius="hero" box={{ padding, overflow: 'hidden' }}>
       <LinearGradient
         colors={[colors.heroStart, colors.heroEnd]}
         start={TOP_LEFT}
         end={BOTTOM_RIGHT}
-        style={StyleSheet.absoluteFillObject}
+        style={StyleSheet.absoluteFill}
       />
       {children}
-    </View>
+    </Surface>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  card: (padding: number) => ({
-    gap: 16,
-    padding,
-    borderRadius: theme.radii.hero,
-    overflow: 'hidden',
-    backgroundColor: theme.colors.heroEnd,
-  }),
-}));

@@ -1,8 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from './Icon';
-import type { ColorName, Tone } from './theme/colors';
+import { getSquareBox, Surface } from './Surface';
+import type { Tone } from './theme/colors';
 
 const TILE_SIZES = { small: 34, large: 44 };
 
@@ -16,19 +15,12 @@ type Props = {
 
 export function IconTile({ icon, tone, size = 'small', isOnTintedCard = false }: Props) {
   return (
-    <View style={styles.tile(isOnTintedCard ? 'surface' : `${tone}Subtle`, TILE_SIZES[size])}>
+    <Surface
+      background={isOnTintedCard ? 'surface' : `${tone}Subtle`}
+      radius={TILE_SIZES[size] * 0.3}
+      box={getSquareBox(TILE_SIZES[size])}
+    >
       <Icon icon={icon} color={tone} size={size === 'small' ? 18 : 22} />
-    </View>
+    </Surface>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  tile: (background: ColorName, size: number) => ({
-    width: size,
-    height: size,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: size * 0.3,
-    backgroundColor: theme.colors[background],
-  }),
-}));

@@ -1,9 +1,10 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import type { ViewStyle } from 'react-native';
 import { Card } from './Card';
 import { Divider } from './Divider';
+import { Surface } from './Surface';
 import { SIZES } from './theme/themes';
+import { useTheme } from './UiProvider';
 
 /** A card of rows with a divider between each two. */
 export function ListCard({ children }: { children: ReactNode }) {
@@ -28,27 +29,23 @@ type SegmentProps = {
 
 /** One row of a virtualized list, drawn so that consecutive rows look like one `ListCard`. */
 export function ListCardSegment({ isFirst, isLast, isOutlined = false, children }: SegmentProps) {
-  return (
-    <View style={styles.segment(isFirst, isLast, isOutlined)}>
-      {!isFirst && <Divider />}
-      {children}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create((theme) => ({
-  segment: (isFirst: boolean, isLast: boolean, isOutlined: boolean) => ({
+  const { radii } = useTheme();
+  const topRadius = isFirst ? radii.card : 0;
+  const bottomRadius = isLast ? radii.card : 0;
+  const box: ViewStyle = {
     marginBottom: isLast ? SIZES.cardGap : 0,
     paddingHorizontal: 16,
-    borderColor: isOutlined ? theme.colors.primary : theme.colors.border,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
     borderTopWidth: isFirst ? 1 : 0,
     borderBottomWidth: isLast ? 1 : 0,
-    borderTopLeftRadius: isFirst ? theme.radii.card : 0,
-    borderTopRightRadius: isFirst ? theme.radii.card : 0,
-    borderBottomLeftRadius: isLast ? theme.radii.card : 0,
-    borderBottomRightRadius: isLast ? theme.radii.card : 0,
-    backgroundColor: theme.colors.surface,
-  }),
-}));
+    borderTopLeftRadius: topRadius,
+    borderTopRightRadius: topRadius,
+    borderBottomLeftRadius: bottomRadius,
+    borderBottomRightRadius: bottomRadius,
+  };
+  return (
+    <Surface gap={0} background="surface" border={isOutlined ? 'primary' : 'border'} box={box}>
+      {!isFirst && <Divider />}
+      {children}
+    </Surface>
+  );
+}

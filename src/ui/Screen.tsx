@@ -5,12 +5,25 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { ScreenFooter } from './ScreenFooter';
+import { Stack } from './Stack';
 import { SIZES } from './theme/themes';
 import { useLayout } from './useLayout';
 import { useScrollDivider } from './useScrollDivider';
 
 const FILL_STYLE = { flex: 1 };
 const SCROLL_THROTTLE_MS = 16;
+const CENTERED_COLUMN = {
+  width: '100%',
+  alignSelf: 'center',
+  paddingHorizontal: SIZES.screenMargin,
+} as const;
+const HEADER_BOX = { ...CENTERED_COLUMN, paddingVertical: 8 };
+const CONTENT_BOX = {
+  ...CENTERED_COLUMN,
+  gap: SIZES.cardGap,
+  paddingTop: 4,
+  paddingBottom: SIZES.cardGap,
+};
 
 type Props = {
   header?: ReactNode;
@@ -72,16 +85,20 @@ export function Screen({
 
   const screen = (
     <View style={styles.screen(insets, footerVariant === 'side')}>
-      <View style={styles.main(hasBottomFooter ? 0 : bottomInset)}>
-        {header && <View style={styles.header(maxWidth)}>{header}</View>}
+      <Stack gap={0} isFlexible box={{ paddingBottom: hasBottomFooter ? 0 : bottomInset }}>
+        {header && <Stack box={{ ...HEADER_BOX, maxWidth }}>{header}</Stack>}
         {layout === 'scroll' && (
           <ScrollContent key={contentKey} scrollRef={scrollRef}>
-            <View style={styles.content(maxWidth, false)}>{children}</View>
+            <Stack box={{ ...CONTENT_BOX, maxWidth, flexGrow: 1 }}>{children}</Stack>
           </ScrollContent>
         )}
-        {layout === 'fixed' && <View style={styles.content(maxWidth, true)}>{children}</View>}
+        {layout === 'fixed' && (
+          <Stack isFlexible box={{ ...CONTENT_BOX, maxWidth }}>
+            {children}
+          </Stack>
+        )}
         {layout === 'list' && children}
-      </View>
+      </Stack>
       {footer && (
         <ScreenFooter variant={footerVariant} bottomInset={bottomInset}>
           {footer}
@@ -102,12 +119,6 @@ export function Screen({
   );
 }
 
-const CENTERED_COLUMN = {
-  width: '100%',
-  alignSelf: 'center',
-  paddingHorizontal: SIZES.screenMargin,
-} as const;
-
 const styles = StyleSheet.create((theme) => ({
   screen: (insets: EdgeInsets, isHorizontal: boolean) => ({
     flex: 1,
@@ -117,15 +128,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingRight: insets.right,
     backgroundColor: theme.colors.background,
   }),
-  main: (paddingBottom: number) => ({ flex: 1, paddingBottom }),
-  header: (maxWidth: number) => ({ ...CENTERED_COLUMN, maxWidth, gap: 12, paddingVertical: 8 }),
   scrollContent: { flexGrow: 1 },
-  content: (maxWidth: number, isFixed: boolean) => ({
-    ...CENTERED_COLUMN,
-    ...(isFixed ? { flex: 1 } : { flexGrow: 1 }),
-    maxWidth,
-    gap: SIZES.cardGap,
-    paddingTop: 4,
-    paddingBottom: SIZES.cardGap,
-  }),
 }));

@@ -1,19 +1,32 @@
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from './Icon';
+import { getSquareBox, Surface } from './Surface';
 
-const MARK_SIZE = 22;
+export const MARK_BOX = { ...getSquareBox(22), borderWidth: 1.5 };
 
 type Props = { shape: 'radio' | 'checkbox'; isChecked: boolean | 'mixed' };
 
 /** The indicator of a radio button or checkbox. The parent row has the role and handles presses. */
 export function SelectionMark({ shape, isChecked }: Props) {
   const isFilled = isChecked !== false;
-  if (isFilled && shape === 'radio') return <View style={styles.checkedRadio} />;
+  if (isFilled && shape === 'radio') {
+    return (
+      <Surface
+        background="onPrimary"
+        border="primary"
+        radius="pill"
+        box={{ ...MARK_BOX, borderWidth: 7 }}
+      />
+    );
+  }
   return (
-    <View style={styles.mark(shape, isFilled)}>
+    <Surface
+      background={isFilled ? 'primary' : undefined}
+      border={isFilled ? 'primary' : 'controlBorder'}
+      radius={shape === 'radio' ? 'pill' : 7}
+      box={MARK_BOX}
+    >
       {isFilled && (
         <Icon
           icon={isChecked === 'mixed' ? Minus : Check}
@@ -22,27 +35,6 @@ export function SelectionMark({ shape, isChecked }: Props) {
           strokeWidth={3}
         />
       )}
-    </View>
+    </Surface>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  mark: (shape: Props['shape'], isFilled: boolean) => ({
-    width: MARK_SIZE,
-    height: MARK_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: shape === 'radio' ? MARK_SIZE / 2 : 7,
-    borderWidth: 1.5,
-    borderColor: isFilled ? theme.colors.primary : theme.colors.controlBorder,
-    backgroundColor: isFilled ? theme.colors.primary : theme.colors.transparent,
-  }),
-  checkedRadio: {
-    width: MARK_SIZE,
-    height: MARK_SIZE,
-    borderRadius: MARK_SIZE / 2,
-    borderWidth: 7,
-    borderColor: theme.colors.primary,
-    backgroundColor: theme.colors.onPrimary,
-  },
-}));

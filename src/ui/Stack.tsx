@@ -15,7 +15,7 @@ type Arrangement = {
   box?: FlexStyle;
 };
 
-type Props = Omit<ComponentPropsWithRef<typeof PlainView>, 'style'> & Arrangement;
+export type StackProps = Omit<ComponentPropsWithRef<typeof PlainView>, 'style'> & Arrangement;
 
 /** The view for all layout that does not depend on the theme. */
 export function Stack({
@@ -27,7 +27,7 @@ export function Stack({
   isFlexible,
   box,
   ...viewProps
-}: Props) {
+}: StackProps) {
   const style: ViewStyle = {
     gap,
     alignItems: align,
@@ -40,6 +40,6 @@ export function Stack({
   return <PlainView style={style} {...viewProps} />;
 }
 
-export function Row(props: Omit<Props, 'isHorizontal'>) {
+export function Row(props: Omit<StackProps, 'isHorizontal'>) {
   return <Stack isHorizontal align="center" {...props} />;
 }

@@ -1,7 +1,5 @@
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { getSquareBox, Surface } from './Surface';
 import { Text } from './Text';
-import type { ColorName } from './theme/colors';
 import { useLayout } from './useLayout';
 
 const DIAMETER = 24;
@@ -19,21 +17,10 @@ export function StepNumber({ number, variant = 'neutral' }: Props) {
   const { totalTextScale } = useLayout();
   const { text, background } = VARIANT_COLORS[variant];
   return (
-    <View style={styles.circle(DIAMETER * totalTextScale, background)}>
+    <Surface background={background} radius="pill" box={getSquareBox(DIAMETER * totalTextScale)}>
       <Text variant="badge" color={text} isTabular>
         {number}
       </Text>
-    </View>
+    </Surface>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  circle: (diameter: number, background: ColorName) => ({
-    width: diameter,
-    height: diameter,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: theme.radii.pill,
-    backgroundColor: theme.colors[background],
-  }),
-}));

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { Stack } from './Stack';
+import { getSquareBox, Surface } from './Surface';
 import { Text } from './Text';
-import type { ColorName } from './theme/colors';
 import { DURATIONS_MS, SIZES } from './theme/themes';
 import { Touchable } from './Touchable';
 import { useAnimatedNumber } from './useAnimatedNumber';
@@ -65,17 +64,25 @@ export function Switch({
           </Text>
         )}
       </Stack>
-      <View style={styles.track(value ? palette.track : 'controlBorder')}>
+      <Surface
+        align="flex-start"
+        background={value ? palette.track : 'controlBorder'}
+        radius="pill"
+        box={{ width: 50, padding: 3 }}
+      >
         <Animated.View style={offsetStyle}>
-          {/* Unistyles applies a theme outside React, whose diff could then skip the color update. */}
-          <View key={String(value)} style={styles.thumb(value ? palette.thumb : 'heroText')} />
+          <Surface
+            background={value ? palette.thumb : 'heroText'}
+            radius="pill"
+            box={getSquareBox(24)}
+          />
         </Animated.View>
-      </View>
+      </Surface>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   row: (isListRow: boolean) => ({
     flexDirection: 'row',
     alignItems: 'center',
@@ -83,17 +90,4 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: SIZES.touchTarget,
     paddingVertical: isListRow ? 11 : 0,
   }),
-  track: (color: ColorName) => ({
-    width: 50,
-    alignItems: 'flex-start',
-    padding: 3,
-    borderRadius: theme.radii.pill,
-    backgroundColor: theme.colors[color],
-  }),
-  thumb: (color: ColorName) => ({
-    width: 24,
-    height: 24,
-    borderRadius: theme.radii.pill,
-    backgroundColor: theme.colors[color],
-  }),
-}));
+});

@@ -1,7 +1,7 @@
-import { ScrollView, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { ScrollView } from 'react-native';
 import { Card } from './Card';
 import { Stack } from './Stack';
+import { Surface } from './Surface';
 import {
   CARD_PADDING,
   COLUMN_GAP,
@@ -13,6 +13,8 @@ import {
 import { Text } from './Text';
 import { useLayout } from './useLayout';
 import { useMeasuredWidth } from './useMeasuredWidth';
+
+const ROW_BOX = { gap: COLUMN_GAP, paddingVertical: 7, borderWidth: 0 };
 
 type Props = {
   columns: readonly string[];
@@ -34,9 +36,15 @@ export function Table({ columns, rows, hasRowHeaders = false }: Props) {
   return (
     <Card paddingVertical={4} paddingHorizontal={CARD_PADDING} onLayout={onLayout}>
       <ScrollView horizontal bounces={false} tabIndex={0} persistentScrollbar>
-        <View role="table">
+        <Stack role="table" gap={0}>
           {[columns, ...rows].map((cells, rowIndex) => (
-            <View key={rowIndex} role="row" style={styles.row(rowIndex > 0)}>
+            <Surface
+              key={rowIndex}
+              role="row"
+              isHorizontal
+              border="border"
+              box={{ ...ROW_BOX, borderTopWidth: rowIndex > 0 ? 1 : 0 }}
+            >
               {cells.map((cell, columnIndex) => {
                 const isColumnHeader = rowIndex === 0;
                 const isRowHeader = hasRowHeaders && columnIndex === 0;
@@ -62,20 +70,10 @@ export function Table({ columns, rows, hasRowHeaders = false }: Props) {
                   </Stack>
                 );
               })}
-            </View>
+            </Surface>
           ))}
-        </View>
+        </Stack>
       </ScrollView>
     </Card>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  row: (hasDivider: boolean) => ({
-    flexDirection: 'row',
-    gap: COLUMN_GAP,
-    paddingVertical: 7,
-    borderTopWidth: hasDivider ? 1 : 0,
-    borderColor: theme.colors.border,
-  }),
-}));

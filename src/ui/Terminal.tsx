@@ -1,9 +1,11 @@
 import { memo } from 'react';
-import { Text as NativeText, ScrollView, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { ScrollView } from 'react-native';
 import { MONOSPACE_ADVANCE } from '../domain/text/textWidth';
+import { PlainText } from './plainElements';
 import { Stack } from './Stack';
+import { Surface } from './Surface';
 import type { ColorName } from './theme/colors';
+import { useTheme } from './UiProvider';
 import { useLayout } from './useLayout';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
@@ -30,10 +32,13 @@ export function parseTranscript(text: string): TerminalLine[] {
 }
 
 function HighlightedText({ text, range: [start, end] }: { text: string; range: [number, number] }) {
+  const { colors, fontFamilies } = useTheme();
   return (
     <>
       {text.slice(0, start)}
-      <NativeText style={styles.highlight}>{text.slice(start, end)}</NativeText>
+      <PlainText style={{ fontFamily: fontFamilies.monospace.bold, color: colors.heroWarning }}>
+        {text.slice(start, end)}
+      </PlainText>
       {text.slice(end)}
     </>
   );
@@ -45,18 +50,31 @@ const OutputLine = memo(function OutputLine({
   highlightRange,
   fontSize,
 }: TerminalLine & { fontSize: number }) {
+  const { colors, fontFamilies } = useTheme();
+  const style = {
+    fontFamily: fontFamilies.monospace.regular,
+    fontSize,
+    lineHeight: fontSize * 1.55,
+    color: colors[color],
+  };
   return (
-    <NativeText allowFontScaling={false} style={styles.line(fontSize, color)}>
+    <PlainText allowFontScaling={false} style={style}>
       {highlightRange ? <HighlightedText text={text} range={highlightRange} /> : text || ' '}
-    </NativeText>
+    </PlainText>
   );
 });
+
+type Props = {
+  lines: readonly TerminalLine[];
+  /** The number of lines dropped before `lines`. With it, a line keeps its key as the output scrolls. */
+  droppedLineCount?: number;
+};
 
 /**
  * Command output never wraps, because its columns carry meaning. The font shrinks until the longest
  * line fits. With enlarged text it shrinks less, and the output scrolls sideways.
  */
-export function Terminal({ lines }: { lines: readonly TerminalLine[] }) {
+export function Terminal({ lines, droppedLineCount = 0 }: Props) {
   const { totalTextScale } = useLayout();
   const { width, onLayout } = useMeasuredWidth();
   const columnCount = Math.max(1, ...lines.map(({ text }) => text.length));
@@ -66,29 +84,14 @@ export function Terminal({ lines }: { lines: readonly TerminalLine[] }) {
     MIN_FONT_SIZE * Math.max(1, totalTextScale / 1.3),
   );
   return (
-    <View onLayout={onLayout} style={styles.frame}>
+    <Surface background="terminal" radius="button" box={{ overflow: 'hidden' }} onLayout={onLayout}>
       <ScrollView horizontal bounces={false}>
         <Stack gap={0} box={{ padding: PADDING }}>
           {lines.map((line, index) => (
-            <OutputLine key={index} {...line} fontSize={fontSize} />
+            <OutputLine key={droppedLineCount + index} {...line} fontSize={fontSize} />
           ))}
         </Stack>
       </ScrollView>
-    </View>
+    </Surface>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  frame: {
-    borderRadius: theme.radii.button,
-    overflow: 'hidden',
-    backgroundColor: theme.colors.terminal,
-  },
-  highlight: { fontFamily: theme.fontFamilies.monospace.bold, color: theme.colors.heroWarning },
-  line: (fontSize: number, color: ColorName) => ({
-    fontFamily: theme.fontFamilies.monospace.regular,
-    fontSize,
-    lineHeight: fontSize * 1.55,
-    color: theme.colors[color],
-  }),
-}));

@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useDeferredValue, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 import type { HapticKind } from '../services/services';
@@ -28,6 +28,21 @@ export function UiProvider({ textScale, playHaptic, children }: Props) {
         </TextScaleContext>
       </HapticsContext>
     </PressGuardContext>
+  );
+}
+
+type BoundaryProps = { isDeferred: boolean; children: ReactNode };
+
+/** While `isDeferred`, a new theme or text scale reaches `children` in a render that input can interrupt. */
+export function AppearanceBoundary({ isDeferred, children }: BoundaryProps) {
+  const theme = useTheme();
+  const textScale = useTextScale();
+  const deferredTheme = useDeferredValue(theme);
+  const deferredTextScale = useDeferredValue(textScale);
+  return (
+    <TextScaleContext value={isDeferred ? deferredTextScale : textScale}>
+      <ThemeContext value={isDeferred ? deferredTheme : theme}>{children}</ThemeContext>
+    </TextScaleContext>
   );
 }
 

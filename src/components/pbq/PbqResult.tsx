@@ -1,7 +1,5 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import type { PbqAnswer } from '../../domain/pbq/answer';
 import { scorePbq, type PartResult } from '../../domain/pbq/scorePbq';
 import type { PbqTask } from '../../domain/pbq/task';
@@ -11,6 +9,7 @@ import { Deferred } from '../../ui/Deferred';
 import { IconTile } from '../../ui/IconTile';
 import { RichText } from '../../ui/RichText';
 import { Row, Stack } from '../../ui/Stack';
+import { Surface } from '../../ui/Surface';
 import { Text } from '../../ui/Text';
 import type { Tone } from '../../ui/theme/colors';
 import { getVerdictAppearance } from '../../ui/Verdict';
@@ -25,7 +24,12 @@ type AnswerBoxProps = { caption: string; lines: readonly string[]; tone: Tone; n
 
 function AnswerBox({ caption, lines, tone, note }: AnswerBoxProps) {
   return (
-    <View style={styles.answerBox(tone)}>
+    <Surface
+      gap={2}
+      background={`${tone}Subtle`}
+      radius="field"
+      box={{ paddingHorizontal: 12, paddingVertical: 8 }}
+    >
       <Text variant="caption" weight="semibold" color={tone}>
         {caption}
       </Text>
@@ -33,7 +37,7 @@ function AnswerBox({ caption, lines, tone, note }: AnswerBoxProps) {
         <RichText key={line} text={line} variant="label" weight="medium" />
       ))}
       {note !== undefined && <RichText text={note} variant="caption" color={tone} />}
-    </View>
+    </Surface>
   );
 }
 
@@ -89,13 +93,3 @@ export function PbqResult({ task, answer, references }: Props) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  answerBox: (tone: Tone) => ({
-    gap: 2,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-    borderRadius: theme.radii.field,
-    backgroundColor: theme.colors[`${tone}Subtle`],
-  }),
-}));

@@ -1,9 +1,8 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
+import { Surface } from '../../ui/Surface';
 import { useLayout } from '../../ui/useLayout';
 
 type Props = { title: string; subtitle: string; leading?: ReactNode; onPress: () => void };
@@ -17,18 +16,10 @@ export function PracticeRow({ leading, ...props }: Props) {
       leading={!isNarrowWithLargeText && leading}
       aria-label={`Practice ${props.title}, ${props.subtitle}`}
       trailing={
-        <View style={styles.playMark}>
+        <Surface background="primarySubtle" radius="pill" box={{ padding: 12 }}>
           <Icon icon={Play} color="primary" size={18} />
-        </View>
+        </Surface>
       }
     />
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  playMark: {
-    padding: 12,
-    borderRadius: theme.radii.pill,
-    backgroundColor: theme.colors.primarySubtle,
-  },
-}));

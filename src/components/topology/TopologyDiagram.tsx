@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { describeNode, describeTopology } from '../../domain/topology/describeTopology';
 import { layoutTopology } from '../../domain/topology/layoutTopology';
@@ -7,11 +6,14 @@ import type { Topology } from '../../domain/topology/topology';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Stack } from '../../ui/Stack';
+import { Surface } from '../../ui/Surface';
 import { SIZES } from '../../ui/theme/themes';
 import { Touchable } from '../../ui/Touchable';
 import { useMeasuredWidth } from '../../ui/useMeasuredWidth';
 import { DEVICE_ICONS } from './deviceIcons';
 import { TopologyCanvas } from './TopologyCanvas';
+
+const NODE_RADIUS = 13;
 
 type Props = {
   topology: Topology;
@@ -33,17 +35,32 @@ export function TopologyDiagram({
   const layout = useMemo(() => layoutTopology(topology, canvasWidth), [topology, canvasWidth]);
   return (
     <Card paddingHorizontal={0} paddingVertical={0} onLayout={onLayout}>
-      <View accessible role="img" aria-label={describeTopology(topology)} style={styles.canvas}>
+      <Surface
+        accessible
+        role="img"
+        aria-label={describeTopology(topology)}
+        radius="card"
+        box={{ overflow: 'hidden' }}
+      >
         <TopologyCanvas layout={layout} width={canvasWidth} />
-      </View>
+      </Surface>
       {layout.nodes.map(({ node, box }) => {
         const isSelected = node.id === selectedNodeId;
-        const icon = (
-          <Icon
-            icon={DEVICE_ICONS[node.kind]}
-            color={isSelected ? 'onPrimary' : 'text'}
-            size={22}
-          />
+        const tile = (
+          <Surface
+            isFlexible
+            align="center"
+            justify="center"
+            background={isSelected ? 'primary' : 'surface'}
+            border={isSelected ? 'primary' : 'controlBorder'}
+            radius={NODE_RADIUS}
+          >
+            <Icon
+              icon={DEVICE_ICONS[node.kind]}
+              color={isSelected ? 'onPrimary' : 'text'}
+              size={22}
+            />
+          </Surface>
         );
         return (
           <Stack key={node.id} box={{ ...box, top: box.top - layout.top, position: 'absolute' }}>
@@ -52,12 +69,12 @@ export function TopologyDiagram({
                 aria-label={describeNode(node)}
                 isSelection
                 onPress={() => onSelectNode(node.id)}
-                style={styles.node(isSelected)}
+                style={styles.node}
               >
-                {icon}
+                {tile}
               </Touchable>
             ) : (
-              <View style={styles.node(isSelected)}>{icon}</View>
+              tile
             )}
           </Stack>
         );
@@ -66,15 +83,4 @@ export function TopologyDiagram({
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  canvas: { overflow: 'hidden', borderRadius: theme.radii.card },
-  node: (isSelected: boolean) => ({
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 13,
-    borderWidth: 1,
-    borderColor: isSelected ? theme.colors.primary : theme.colors.controlBorder,
-    backgroundColor: isSelected ? theme.colors.primary : theme.colors.surface,
-  }),
-}));
+const styles = StyleSheet.create({ node: { flex: 1, borderRadius: NODE_RADIUS } });

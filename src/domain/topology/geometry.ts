@@ -1,14 +1,9 @@
-import { createRange } from '../collections/arrays';
-
 export type Point = { x: number; y: number };
 export type Size = { width: number; height: number };
 export type Box = { left: number; top: number } & Size;
 export type Segment = { start: Point; end: Point };
 
-const SEGMENT_SAMPLE_COUNT = 24;
-const SAMPLE_FRACTIONS = createRange(SEGMENT_SAMPLE_COUNT).map(
-  (index) => index / SEGMENT_SAMPLE_COUNT,
-);
+const STROKE_WIDTH = 2;
 
 export function centerBox({ x, y }: Point, { width, height }: Size): Box {
   return { left: x - width / 2, top: y - height / 2, width, height };
@@ -40,9 +35,19 @@ export function getPointAt({ start, end }: Segment, fraction: number): Point {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
-export function isCrossing(segment: Segment, box: Box): boolean {
-  return SAMPLE_FRACTIONS.some((fraction) => {
-    const point = getPointAt(segment, fraction);
-    return isOverlapping(box, centerBox(point, { width: 2, height: 2 }));
-  });
+/** True if `segment`, drawn `STROKE_WIDTH` wide, passes through `box`. */
+export function isCrossing({ start, end }: Segment, box: Box): boolean {
+  const spanX = end.x - start.x;
+  const spanY = end.y - start.y;
+  const halfWidth = (box.width + STROKE_WIDTH) / 2;
+  const halfHeight = (box.height + STROKE_WIDTH) / 2;
+  const offsetX = (start.x + end.x) / 2 - (box.left + box.width / 2);
+  const offsetY = (start.y + end.y) / 2 - (box.top + box.height / 2);
+  // The separating axis test: along x, along y, and along the normal of the segment.
+  return (
+    Math.abs(offsetX) < halfWidth + Math.abs(spanX) / 2 &&
+    Math.abs(offsetY) < halfHeight + Math.abs(spanY) / 2 &&
+    Math.abs(offsetX * spanY - offsetY * spanX) <=
+      halfWidth * Math.abs(spanY) + halfHeight * Math.abs(spanX)
+  );
 }

@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { EXAM_FORMATS } from '../../domain/exam/examFormats';
 import type { TaskKind } from '../../domain/plan/planTask';
 import type { TaskProgress } from '../../domain/plan/taskProgress';
 import { formatCount } from '../../domain/text/format';
 import { Icon } from '../../ui/Icon';
 import { Chevron, ListRow } from '../../ui/ListRow';
+import { MARK_BOX } from '../../ui/SelectionMark';
 import { Row } from '../../ui/Stack';
+import { Surface } from '../../ui/Surface';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/useLayout';
 
@@ -39,9 +39,14 @@ export function TaskRow({ task, note, onStart }: Props) {
     <ListRow
       aria-label={[title, ...summary].join(', ')}
       leading={
-        <View style={styles.mark(isDone)}>
+        <Surface
+          background={isDone ? 'success' : undefined}
+          border={isDone ? 'success' : 'controlBorder'}
+          radius="pill"
+          box={MARK_BOX}
+        >
           {isDone && <Icon icon={Check} color="surface" size={14} strokeWidth={3} />}
-        </View>
+        </Surface>
       }
       title={title}
       titleColor={isDone ? 'textSecondary' : 'text'}
@@ -60,16 +65,3 @@ export function TaskRow({ task, note, onStart }: Props) {
     />
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  mark: (isDone: boolean) => ({
-    width: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 11,
-    borderWidth: 1.5,
-    borderColor: isDone ? theme.colors.success : theme.colors.controlBorder,
-    backgroundColor: isDone ? theme.colors.success : theme.colors.transparent,
-  }),
-}));

@@ -1,18 +1,18 @@
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import type { PacketPath } from '../../../domain/lab/packetPath';
 import type { Topology } from '../../../domain/topology/topology';
 import { IconTile } from '../../../ui/IconTile';
 import { Row, Stack } from '../../../ui/Stack';
+import { Surface } from '../../../ui/Surface';
 import { Text } from '../../../ui/Text';
 import type { ColorName } from '../../../ui/theme/colors';
 import { useMeasuredWidth } from '../../../ui/useMeasuredWidth';
 import { DEVICE_ICONS } from '../../topology/deviceIcons';
 
 const MIN_HOP_WIDTH = 44;
+const LINK_BOX = { flex: 1, height: 2 };
 
 /** `laterTone` and `laterLinkColor` apply after the device that has the fault. */
 export const PATH_OUTCOMES = {
@@ -56,7 +56,7 @@ export function PacketPathDiagram({ path, topology }: { path: PacketPath; topolo
       {nodes.map(({ id, kind }, index) => (
         <Stack key={index} gap={4} box={{ width: hopWidth, paddingVertical: 2 }}>
           <Row gap={2}>
-            <View style={styles.link(getLinkColor(path, index))} />
+            <Surface background={getLinkColor(path, index)} box={LINK_BOX} />
             {index === stopIndex ? (
               <IconTile icon={icon} tone="danger" />
             ) : (
@@ -65,7 +65,7 @@ export function PacketPathDiagram({ path, topology }: { path: PacketPath; topolo
                 tone={index < stopIndex ? 'success' : laterTone}
               />
             )}
-            <View style={styles.link(getLinkColor(path, index + 1))} />
+            <Surface background={getLinkColor(path, index + 1)} box={LINK_BOX} />
           </Row>
           <Text variant="micro" align="center">
             {id}
@@ -75,7 +75,3 @@ export function PacketPathDiagram({ path, topology }: { path: PacketPath; topolo
     </Row>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  link: (color: ColorName) => ({ flex: 1, height: 2, backgroundColor: theme.colors[color] }),
-}));

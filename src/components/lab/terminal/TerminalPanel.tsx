@@ -87,6 +87,7 @@ export function TerminalPanel({ header, topology, terminal }: Props) {
     >
       <TerminalWindow
         lines={terminal.lines}
+        droppedLineCount={terminal.droppedLineCount}
         prompt={formatPrompt(terminal.device)}
         commandLine={commandLine}
       />

@@ -1,8 +1,9 @@
 import { memo, useEffect, useRef } from 'react';
-import { ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, TextInput } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { MAX_INPUT_LENGTH } from '../../../domain/terminal/runCommand';
 import { Row } from '../../../ui/Stack';
+import { Surface } from '../../../ui/Surface';
 import { Terminal, type TerminalLine } from '../../../ui/Terminal';
 import { Text } from '../../../ui/Text';
 import { SIZES } from '../../../ui/theme/themes';
@@ -77,7 +78,9 @@ function StaticPrompt({
   );
 }
 
-export function TerminalWindow({ lines, ...promptProps }: PromptProps & { lines: TerminalLine[] }) {
+type Props = PromptProps & { lines: TerminalLine[]; droppedLineCount: number };
+
+export function TerminalWindow({ lines, droppedLineCount, ...promptProps }: Props) {
   const scrollRef = useRef<ScrollView>(null);
   const scrollToPrompt = () => scrollRef.current?.scrollToEnd({ animated: false });
   const { input, isTyping } = promptProps.commandLine;
@@ -85,7 +88,7 @@ export function TerminalWindow({ lines, ...promptProps }: PromptProps & { lines:
     scrollRef.current?.scrollToEnd({ animated: false });
   }, [input, lines]);
   return (
-    <View style={styles.window}>
+    <Surface isFlexible background="terminal" radius="card" box={{ overflow: 'hidden' }}>
       <ScrollView
         ref={scrollRef}
         indicatorStyle="white"
@@ -94,24 +97,18 @@ export function TerminalWindow({ lines, ...promptProps }: PromptProps & { lines:
         onContentSizeChange={scrollToPrompt}
         contentContainerStyle={styles.content}
       >
-        {lines.length > 0 && <Scrollback lines={lines} />}
+        {lines.length > 0 && <Scrollback lines={lines} droppedLineCount={droppedLineCount} />}
         {isTyping ? (
           <EditablePrompt {...promptProps} />
         ) : (
           <StaticPrompt {...promptProps} hasOutput={lines.length > 0} />
         )}
       </ScrollView>
-    </View>
+    </Surface>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  window: {
-    flex: 1,
-    overflow: 'hidden',
-    borderRadius: theme.radii.card,
-    backgroundColor: theme.colors.terminal,
-  },
   content: { flexGrow: 1 },
   staticPrompt: {
     flexGrow: 1,

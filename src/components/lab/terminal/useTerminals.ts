@@ -17,6 +17,8 @@ const MAX_SCROLLBACK_LINE_COUNT = 200;
 
 type Transcript = {
   lines: TerminalLine[];
+  /** The number of earlier lines that the scrollback no longer holds. */
+  droppedLineCount: number;
   /** Most recent first, without duplicates. */
   commands: string[];
 };
@@ -43,7 +45,7 @@ export function useTerminals(ticket: Ticket, editedDevices: readonly Device[]) {
 
   return (deviceId: string): DeviceTerminal => {
     const device = getDevice(state.network, deviceId);
-    const { lines = [], commands = [] } = transcripts[deviceId] ?? {};
+    const { lines = [], droppedLineCount = 0, commands = [] } = transcripts[deviceId] ?? {};
 
     function appendCommand(command: string) {
       const output = runCommand(state, deviceId, command);
@@ -53,8 +55,10 @@ export function useTerminals(ticket: Ticket, editedDevices: readonly Device[]) {
         ...createLines(wrapLine(`${formatPrompt(device)} ${command}`), 'heroAccent'),
         ...createLines(output, 'terminalText'),
       ];
+      const excessLineCount = Math.max(0, allLines.length - MAX_SCROLLBACK_LINE_COUNT);
       const transcript = {
-        lines: allLines.slice(-MAX_SCROLLBACK_LINE_COUNT),
+        lines: allLines.slice(excessLineCount),
+        droppedLineCount: droppedLineCount + excessLineCount,
         commands: [...new Set([command, ...commands])],
       };
       setTranscripts({ ...transcripts, [deviceId]: transcript });
@@ -64,6 +68,7 @@ export function useTerminals(ticket: Ticket, editedDevices: readonly Device[]) {
     return {
       device,
       lines,
+      droppedLineCount,
       commands,
       listCompletions: (input) =>
         listCompletions({ deviceId, state, documentedState, reportedTargets }, input),

@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { DRILL_APPEARANCES } from '../../../components/drillAppearance';
 import { formatPercent } from '../../../components/stats/formatPercent';
 import { formatAnswerTime, type DrillStats } from '../../../domain/drills/drillStats';
@@ -13,8 +11,8 @@ import { IconTile } from '../../../ui/IconTile';
 import { Chevron } from '../../../ui/ListRow';
 import { Metrics } from '../../../ui/Metrics';
 import { Row, Stack } from '../../../ui/Stack';
+import { Surface } from '../../../ui/Surface';
 import { Text } from '../../../ui/Text';
-import type { Tone } from '../../../ui/theme/colors';
 
 const SAMPLE_PROBLEMS: Record<EndlessDrillKind, string> = {
   port: '3389 → RDP',
@@ -60,23 +58,18 @@ export function DrillStatsCard({ kind }: { kind: EndlessDrillKind }) {
         <Chevron />
       </Row>
       <Stack aria-hidden box={{ flexGrow: 1 }}>
-        <View style={styles.sample(tone)}>
+        <Surface
+          justify="center"
+          background={`${tone}Subtle`}
+          radius="button"
+          box={{ flexGrow: 1, padding: 12 }}
+        >
           <Text variant="heading" weight="medium" color={tone} align="center" isMonospace>
             {SAMPLE_PROBLEMS[kind]}
           </Text>
-        </View>
+        </Surface>
         <Metrics metrics={metrics} />
       </Stack>
     </Card>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  sample: (tone: Tone) => ({
-    flexGrow: 1,
-    justifyContent: 'center',
-    padding: 12,
-    borderRadius: theme.radii.button,
-    backgroundColor: theme.colors[`${tone}Subtle`],
-  }),
-}));

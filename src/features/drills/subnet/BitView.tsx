@@ -1,8 +1,7 @@
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import type { BoundaryOctet } from '../../../domain/ipv4/blocks';
 import { formatCount } from '../../../domain/text/format';
 import { Row, Stack } from '../../../ui/Stack';
+import { Surface } from '../../../ui/Surface';
 import { Text } from '../../../ui/Text';
 
 /** The bits of the octet in which the network part ends, under their positional values. */
@@ -32,7 +31,13 @@ export function BitView({
             <Text variant="micro" weight="regular" color="textSecondary" align="center" isMonospace>
               {2 ** (7 - index)}
             </Text>
-            <View style={styles.bit(index < networkBitCount)}>
+            <Surface
+              align="center"
+              justify="center"
+              background={index < networkBitCount ? 'primary' : 'surfaceMuted'}
+              radius={10}
+              box={{ minHeight: 36 }}
+            >
               <Text
                 variant="control"
                 color={index < networkBitCount ? 'onPrimary' : 'text'}
@@ -40,7 +45,7 @@ export function BitView({
               >
                 {bit}
               </Text>
-            </View>
+            </Surface>
           </Stack>
         ))}
       </Row>
@@ -55,13 +60,3 @@ export function BitView({
     </Stack>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  bit: (isNetworkBit: boolean) => ({
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: 36,
-    borderRadius: 10,
-    backgroundColor: isNetworkBit ? theme.colors.primary : theme.colors.surfaceMuted,
-  }),
-}));
