@@ -10,6 +10,7 @@ import { answerLabItem, createLabItem, revealHint, scoreLabItem } from '../domai
 import type { FaultKind, LabLevel } from '../domain/lab/ticket';
 import type { Device } from '../domain/network/network';
 import { toTimestamp } from '../domain/time/timestamp';
+import { selectUnfinishedLab } from './labSelectors';
 import type { StoreContext } from './storeContext';
 
 export type LabRequest = { level: LabLevel } | { faultKind: FaultKind };
@@ -29,6 +30,10 @@ export function createLabActions(context: StoreContext) {
   }
 
   return {
+    findUnfinishedLabId(): string | undefined {
+      return selectUnfinishedLab(store.getState().history.sessions)?.id;
+    },
+
     /** Abandons any unfinished ticket. Returns the id of the new session. */
     startLab(request: LabRequest): string {
       const ticket =

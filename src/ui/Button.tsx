@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
+import { AnimatedView } from './AnimatedView';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -59,7 +60,7 @@ export function Button({
     scale.set(withTiming(value, { duration: DURATIONS_MS.press }));
 
   return (
-    <Animated.View style={[isFlexible && FLEXIBLE_STYLE, scaleStyle]}>
+    <AnimatedView style={[isFlexible && FLEXIBLE_STYLE, scaleStyle]}>
       <Touchable
         aria-label={caption ? `${label}, ${caption}` : label}
         accessibilityHint={hint}
@@ -82,7 +83,7 @@ export function Button({
           </Text>
         )}
       </Touchable>
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

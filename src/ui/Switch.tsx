@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useAnimatedStyle } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
+import { AnimatedView } from './AnimatedView';
 import { Stack } from './Stack';
 import { getSquareBox, Surface } from './Surface';
 import { Text } from './Text';
@@ -70,13 +71,13 @@ export function Switch({
         radius="pill"
         box={{ width: 50, padding: 3 }}
       >
-        <Animated.View style={offsetStyle}>
+        <AnimatedView style={offsetStyle}>
           <Surface
             background={value ? palette.thumb : 'heroText'}
             radius="pill"
             box={getSquareBox(24)}
           />
-        </Animated.View>
+        </AnimatedView>
       </Surface>
     </Touchable>
   );

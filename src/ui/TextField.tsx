@@ -1,18 +1,30 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import type { TextInput, TextInputProps, TextStyle, ViewStyle } from 'react-native';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
+import { PlainTextInput } from './plainElements';
 import { Stack } from './Stack';
-import type { ColorName } from './theme/colors';
+import { Surface } from './Surface';
 import { SIZES, type TextVariant } from './theme/themes';
-import { getFontStyle, type Typography } from './theme/typography';
+import { getFontStyle } from './theme/typography';
 import { useTextScale, useTheme } from './UiProvider';
 import { getVerdictAppearance } from './Verdict';
 
 const PADDING = 10;
 const ICON_GAP = 8;
 const VERDICT_ICON_SIZE = 18;
+const INPUT_STYLE: TextStyle = {
+  // On iOS, a line height shifts the text of a single-line input downward.
+  lineHeight: undefined,
+  flex: 1,
+  minWidth: 0,
+  minHeight: SIZES.touchTarget,
+  paddingHorizontal: 0,
+  paddingVertical: 10,
+  // The frame draws the focus ring.
+  outlineWidth: 0,
+  outlineStyle: 'solid',
+};
 
 /** The width that a regular field's border, padding and verdict icon take from its text. */
 export function getFieldInset(hasVerdict: boolean): number {
@@ -52,25 +64,38 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
-  const { colors } = useTheme();
+  const theme = useTheme();
   const textScale = useTextScale();
   const [isFocused, setIsFocused] = useState(false);
   const verdict = isCorrect === undefined ? undefined : getVerdictAppearance(isCorrect);
   const hasRing = (isActive || isFocused) && !verdict;
   const statusColor = errorMessage ? 'danger' : verdict?.tone;
-  const typography: Typography = { variant, isMonospace, weight: 'medium' };
+  const frameStyle: ViewStyle = {
+    paddingHorizontal: isCompact ? PADDING / 2 : PADDING,
+    outlineWidth: hasRing ? 3 : 0,
+    outlineStyle: 'solid',
+    outlineColor: theme.colors.primarySubtle,
+  };
+  const inputStyle: TextStyle = {
+    ...getFontStyle(theme, { variant, isMonospace, weight: 'medium' }, textScale),
+    ...INPUT_STYLE,
+    color: theme.colors[verdict?.tone ?? 'text'],
+    textAlign: isCentered ? 'center' : 'left',
+  };
 
   return (
     <Stack gap={4}>
-      <View
-        style={styles.frame(
-          statusColor ?? (hasRing ? 'primary' : 'controlBorder'),
-          hasRing,
-          isCompact,
-        )}
+      <Surface
+        isHorizontal
+        align="center"
+        gap={ICON_GAP}
+        background="surface"
+        border={statusColor ?? (hasRing ? 'primary' : 'controlBorder')}
+        radius="field"
+        box={frameStyle}
       >
         {leading}
-        <TextInput
+        <PlainTextInput
           aria-label={verdict ? `${label}, ${verdict.label.toLowerCase()}` : label}
           autoCapitalize="none"
           autoComplete="off"
@@ -78,7 +103,7 @@ export function TextField({
           spellCheck={false}
           disableFullscreenUI
           allowFontScaling={false}
-          placeholderTextColor={colors.textSecondary}
+          placeholderTextColor={theme.colors.textSecondary}
           onFocus={() => {
             setIsFocused(true);
             onFocus?.();
@@ -87,43 +112,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.();
           }}
-          style={styles.input(typography, textScale, verdict?.tone ?? 'text', isCentered)}
+          style={inputStyle}
           {...inputProps}
         />
         {verdict && <Icon icon={verdict.icon} color={verdict.tone} size={VERDICT_ICON_SIZE} />}
-      </View>
+      </Surface>
       {errorMessage !== undefined && <FieldError message={errorMessage} fieldLabel={label} />}
     </Stack>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  frame: (borderColor: ColorName, hasRing: boolean, isCompact: boolean) => ({
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: ICON_GAP,
-    paddingHorizontal: isCompact ? PADDING / 2 : PADDING,
-    borderRadius: theme.radii.field,
-    borderWidth: 1,
-    borderColor: theme.colors[borderColor],
-    outlineWidth: hasRing ? 3 : 0,
-    outlineStyle: 'solid',
-    outlineColor: theme.colors.primarySubtle,
-    backgroundColor: theme.colors.surface,
-  }),
-  input: (typography: Typography, textScale: number, color: ColorName, isCentered: boolean) => ({
-    ...getFontStyle(theme, typography, textScale),
-    // On iOS, a line height shifts the text of a single-line input downward.
-    lineHeight: undefined,
-    flex: 1,
-    minWidth: 0,
-    minHeight: SIZES.touchTarget,
-    paddingHorizontal: 0,
-    paddingVertical: 10,
-    // The frame draws the focus ring.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    color: theme.colors[color],
-    textAlign: isCentered ? 'center' : 'left',
-  }),
-}));

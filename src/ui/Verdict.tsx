@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useAnimatedStyle } from 'react-native-reanimated';
+import { AnimatedView } from './AnimatedView';
 import { IconTile } from './IconTile';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -21,7 +22,7 @@ export function Verdict({ isCorrect, detail }: { isCorrect: boolean; detail: str
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useResultAnnouncement(isCorrect, `${label}. ${detail}`);
   return (
-    <Animated.View style={fadeStyle}>
+    <AnimatedView style={fadeStyle}>
       <Row>
         <IconTile icon={icon} tone={tone} size="large" />
         <Stack gap={0} isFlexible>
@@ -33,6 +34,6 @@ export function Verdict({ isCorrect, detail }: { isCorrect: boolean; detail: str
           </Text>
         </Stack>
       </Row>
-    </Animated.View>
+    </AnimatedView>
   );
 }

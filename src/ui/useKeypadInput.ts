@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { TextInput, TextInputSelectionChangeEvent } from 'react-native';
 import { useKeyedState } from './useKeyedState';
 
@@ -31,13 +31,6 @@ export function useKeypadInput<Name extends string>({
     undefined,
   );
   const activeInputRef = useRef<TextInput>(null);
-  // On iOS and Android, Unistyles 3.3.0 never resets an object ref, but runs a callback ref's cleanup.
-  const attachActiveInput = useCallback((input: TextInput | null) => {
-    activeInputRef.current = input;
-    return () => {
-      activeInputRef.current = null;
-    };
-  }, []);
   useEffect(() => selectionsRef.current.clear(), [resetKey]);
   useEffect(() => activeInputRef.current?.focus(), [activeName, resetKey]);
 
@@ -75,7 +68,7 @@ export function useKeypadInput<Name extends string>({
   function getFieldProps(name: Name) {
     const isActive = name === activeName;
     return {
-      ref: isActive ? attachActiveInput : undefined,
+      ref: isActive ? activeInputRef : undefined,
       isActive,
       showSoftInputOnFocus: false,
       selection: isActive ? requestedSelection : undefined,

@@ -1,8 +1,9 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Point } from '../../../domain/topology/geometry';
+import { AnimatedView } from '../../../ui/AnimatedView';
 import { RichText } from '../../../ui/RichText';
 import { measureView, type Bounds } from '../measureView';
 
@@ -29,13 +30,13 @@ export function DragPreview({ text, pointer }: Props) {
   return (
     <View ref={layerRef} aria-hidden collapsable={false} style={styles.layer}>
       {layer && (
-        <Animated.View
+        <AnimatedView
           style={[{ width: FRAME_WIDTH, left: -layer.left, top: -layer.top }, followStyle]}
         >
           <View style={styles.chip}>
             <RichText text={text} variant="control" weight="semibold" color="onPrimary" />
           </View>
-        </Animated.View>
+        </AnimatedView>
       )}
     </View>
   );

@@ -2,7 +2,7 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import Animated, {
+import {
   useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
@@ -12,6 +12,7 @@ import Animated, {
 import { StyleSheet } from 'react-native-unistyles';
 import { scheduleOnRN } from 'react-native-worklets';
 import { stripMarkup } from '../../../domain/text/format';
+import { AnimatedView } from '../../../ui/AnimatedView';
 import { Icon } from '../../../ui/Icon';
 import { RichText } from '../../../ui/RichText';
 import { Stack } from '../../../ui/Stack';
@@ -116,7 +117,7 @@ export function StepRow({
       gesture={addDragHandlers(Gesture.Pan().activateAfterLongPress(DRAG_HOLD_DURATION_MS))}
       touchAction="pan-y"
     >
-      <Animated.View
+      <AnimatedView
         onLayout={({ nativeEvent }) => onMeasure(nativeEvent.layout.height)}
         style={[{ zIndex: isDragged ? 1 : 0 }, dragStyle]}
       >
@@ -137,7 +138,7 @@ export function StepRow({
             </View>
           </GestureDetector>
         </Touchable>
-      </Animated.View>
+      </AnimatedView>
     </GestureDetector>
   );
 }

@@ -1,4 +1,5 @@
-import { useForm } from 'react-hook-form';
+import { memo } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { SubnetAnswer } from '../../../domain/drills/gradeSubnetField';
 import { generateSubnetProblem } from '../../../domain/drills/subnetProblem';
 import { useStoreState } from '../../../state/hooks';
@@ -14,9 +15,9 @@ const LEVELS = [
 
 const EMPTY_ANSWER: SubnetAnswer = { network: '', broadcast: '', usableRange: '', hostCount: '' };
 
-export function SubnetDrill() {
+/** Memoized, because `useForm` renders its component a second time on mount. */
+const SubnetRounds = memo(function SubnetRounds({ form }: { form: UseFormReturn<SubnetAnswer> }) {
   const level = useStoreState(({ settings }) => settings.minSubnetPrefixLength);
-  const form = useForm({ defaultValues: EMPTY_ANSWER, shouldFocusError: false });
   const { drill, problem } = useDrill(
     'subnet',
     ({ settings, random }) => generateSubnetProblem(settings.minSubnetPrefixLength, random),
@@ -37,4 +38,9 @@ export function SubnetDrill() {
       }
     />
   );
+});
+
+export function SubnetDrill() {
+  const form = useForm({ defaultValues: EMPTY_ANSWER, shouldFocusError: false });
+  return <SubnetRounds form={form} />;
 }

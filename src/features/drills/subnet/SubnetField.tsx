@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import {
   gradeSubnetField,
@@ -26,28 +27,24 @@ function wrapRange(text: string): string {
   return text.length > MAX_LINE_LENGTH ? text.replace(/([-–—])\s*/, '$1\n') : text;
 }
 
-type Props = Omit<TextFieldProps, 'label'> & {
+type FieldProps = Omit<TextFieldProps, 'label'> & {
   name: SubnetFieldName;
-  control: Control<SubnetAnswer>;
   cidr: Cidr;
   isChecked: boolean;
 };
 
-/** A labelled field. Once checked, an incorrect one shows the expected value and the likely mistake. */
-export function SubnetField({ name, control, cidr, isChecked, onLayout, ...fieldProps }: Props) {
-  function validateFormat(text: string) {
-    const grade = gradeSubnetField(cidr, name, text);
-    return grade.status === 'malformed' ? grade.message : true;
-  }
-
-  const { field, fieldState } = useController({
-    name,
-    control,
-    rules: { validate: validateFormat },
-  });
-  const grade = isChecked ? gradeSubnetField(cidr, name, field.value) : undefined;
+/** Memoized, because the form renders all its controllers again whenever it is submitted or reset. */
+const FieldView = memo(function FieldView({
+  name,
+  cidr,
+  isChecked,
+  value,
+  onLayout,
+  ...fieldProps
+}: FieldProps & { value: string }) {
+  const grade = isChecked ? gradeSubnetField(cidr, name, value) : undefined;
   const { isWide } = useLayout();
-  const displayText = isChecked && !isWide ? wrapRange(field.value) : field.value;
+  const displayText = isChecked && !isWide ? wrapRange(value) : value;
   const fitting = useFittedVariant(displayText, 'label', true, getFieldInset(isChecked));
   return (
     <FieldRow label={FIELD_TEXTS[name].label} onLayout={onLayout}>
@@ -56,12 +53,11 @@ export function SubnetField({ name, control, cidr, isChecked, onLayout, ...field
           {...fieldProps}
           {...FIELD_TEXTS[name]}
           value={displayText}
-          multiline={displayText !== field.value}
+          multiline={displayText !== value}
           // iOS loses this prop when `multiline` changes, unless it changes in the same update.
           showSoftInputOnFocus={isChecked}
           variant={fitting.variant}
           editable={!isChecked}
-          errorMessage={fieldState.error?.message}
           isCorrect={grade && grade.status === 'correct'}
           submitBehavior="submit"
         />
@@ -76,4 +72,24 @@ export function SubnetField({ name, control, cidr, isChecked, onLayout, ...field
       </Stack>
     </FieldRow>
   );
+});
+
+/** A labelled field. Once checked, an incorrect one shows the expected value and the likely mistake. */
+export function SubnetField({
+  control,
+  ...props
+}: FieldProps & { control: Control<SubnetAnswer> }) {
+  const { name, cidr } = props;
+
+  function validateFormat(text: string) {
+    const grade = gradeSubnetField(cidr, name, text);
+    return grade.status === 'malformed' ? grade.message : true;
+  }
+
+  const { field, fieldState } = useController({
+    name,
+    control,
+    rules: { validate: validateFormat },
+  });
+  return <FieldView {...props} value={field.value} errorMessage={fieldState.error?.message} />;
 }

@@ -1,9 +1,10 @@
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Question } from '../../../domain/content/question';
+import { AnimatedView } from '../../../ui/AnimatedView';
 import { Deferred } from '../../../ui/Deferred';
 import { Stack } from '../../../ui/Stack';
 import { DURATIONS_MS, SIZES } from '../../../ui/theme/themes';
@@ -68,19 +69,19 @@ export function Flashcard({ question, isRevealed, onReveal, onSwipe }: Props) {
       <View style={styles.lowerCard(2)} />
       <View style={styles.lowerCard(1)} />
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={[FILL_STYLE, swipeStyle]}>
-          <Animated.View aria-hidden={isRevealed} style={[FACE_STYLE, frontStyle]}>
+        <AnimatedView style={[FILL_STYLE, swipeStyle]}>
+          <AnimatedView aria-hidden={isRevealed} style={[FACE_STYLE, frontStyle]}>
             <CardFront question={question} isDisabled={isRevealed} onPress={revealUnlessDragged} />
-          </Animated.View>
+          </AnimatedView>
           {isRevealed && (
-            <Animated.View style={[FACE_STYLE, backStyle]}>
+            <AnimatedView style={[FACE_STYLE, backStyle]}>
               {/* The back is invisible for the first half of the flip. */}
               <Deferred>
                 <CardBack question={question} />
               </Deferred>
-            </Animated.View>
+            </AnimatedView>
           )}
-        </Animated.View>
+        </AnimatedView>
       </GestureDetector>
     </Stack>
   );
