@@ -16,18 +16,9 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabParams>();
 const HomeStack = createNativeStackNavigator<HomeStackParams>();
 
-type LayoutProps = { children: ReactNode };
-
-function renderScreen({ children }: LayoutProps) {
+function renderScreen({ children }: { children: ReactNode }) {
   return <ScreenAppearance>{children}</ScreenAppearance>;
 }
-
-/** Mounts a tab in the background after launch, so that its first visit only has to show it. */
-const PRELOADED_TAB = {
-  options: { lazy: false },
-  layout: ({ children }: LayoutProps) =>
-    renderScreen({ children: <Deferred>{children}</Deferred> }),
-};
 
 function HomeNavigator() {
   return (
@@ -47,10 +38,16 @@ export function TabNavigator() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="HomeTab" component={HomeNavigator} />
-      <Tabs.Screen name="StudyTab" component={StudyNavigator} {...PRELOADED_TAB} />
+      {/* A nested stack and a list take too long to mount within a tap. */}
+      <Tabs.Screen
+        name="StudyTab"
+        component={StudyNavigator}
+        options={{ lazy: false }}
+        layout={({ children }) => renderScreen({ children: <Deferred>{children}</Deferred> })}
+      />
       <Tabs.Screen name="DrillsTab" component={DrillsScreen} />
       <Tabs.Screen name="ExamsTab" component={ExamsScreen} />
-      <Tabs.Screen name="StatsTab" component={StatsScreen} {...PRELOADED_TAB} />
+      <Tabs.Screen name="StatsTab" component={StatsScreen} />
     </Tabs.Navigator>
   );
 }

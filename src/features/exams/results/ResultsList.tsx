@@ -1,6 +1,6 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ItemResultRow } from '../../../components/ItemResultRow';
@@ -32,6 +32,9 @@ export function ResultsList({ exam, summary }: { exam: ScoredExam; summary: Reac
   const [chosenFilterName, setChosenFilterName] = useState<FilterName | null>(null);
   const filterName = chosenFilterName ?? 'All';
   const itemIndexes = exam.items.flatMap((item, index) => (FILTERS[filterName](item) ? index : []));
+
+  // The rows start below `summary`, so they mount after the first paint.
+  const hasRows = useDeferredValue(true, false);
 
   useEffect(() => {
     // The old offset can lie past the end of a shorter list, which would show no rows.
@@ -92,7 +95,7 @@ export function ResultsList({ exam, summary }: { exam: ScoredExam; summary: Reac
   return (
     <List<number | 'filter'>
       listRef={listRef}
-      rows={['filter', ...itemIndexes]}
+      rows={hasRows ? ['filter', ...itemIndexes] : []}
       getKey={String}
       estimatedRowHeight={100}
       isFirstRowSticky
