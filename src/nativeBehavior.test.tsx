@@ -1,4 +1,4 @@
-import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, Appearance, Dimensions, Platform, TextInput } from 'react-native';
 import { UnistylesRuntime } from 'react-native-unistyles';
