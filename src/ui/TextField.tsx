@@ -13,18 +13,17 @@ import { getVerdictAppearance } from './Verdict';
 const PADDING = 10;
 const ICON_GAP = 8;
 const VERDICT_ICON_SIZE = 18;
-const INPUT_STYLE: TextStyle = {
+/** A text input that fills its row, inside a frame that the caller draws. */
+export const UNFRAMED_INPUT_STYLE = {
   // On iOS, a line height shifts the text of a single-line input downward.
   lineHeight: undefined,
   flex: 1,
   minWidth: 0,
   minHeight: SIZES.touchTarget,
   paddingHorizontal: 0,
-  paddingVertical: 10,
-  // The frame draws the focus ring.
   outlineWidth: 0,
   outlineStyle: 'solid',
-};
+} as const;
 
 /** The width that a regular field's border, padding and verdict icon take from its text. */
 export function getFieldInset(hasVerdict: boolean): number {
@@ -78,7 +77,8 @@ export function TextField({
   };
   const inputStyle: TextStyle = {
     ...getFontStyle(theme, { variant, isMonospace, weight: 'medium' }, textScale),
-    ...INPUT_STYLE,
+    ...UNFRAMED_INPUT_STYLE,
+    paddingVertical: 10,
     color: theme.colors[verdict?.tone ?? 'text'],
     textAlign: isCentered ? 'center' : 'left',
   };

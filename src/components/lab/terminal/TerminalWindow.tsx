@@ -6,6 +6,7 @@ import { Row } from '../../../ui/Stack';
 import { Surface } from '../../../ui/Surface';
 import { Terminal, type TerminalLine } from '../../../ui/Terminal';
 import { Text } from '../../../ui/Text';
+import { UNFRAMED_INPUT_STYLE } from '../../../ui/TextField';
 import { SIZES } from '../../../ui/theme/themes';
 import { getFontStyle } from '../../../ui/theme/typography';
 import { Touchable } from '../../../ui/Touchable';
@@ -119,14 +120,8 @@ const styles = StyleSheet.create((theme) => ({
   },
   input: (textScale: number) => ({
     ...getFontStyle(theme, TYPOGRAPHY, textScale),
-    // On iOS, a line height shifts the text of a single-line input downward.
-    lineHeight: undefined,
-    flex: 1,
-    minWidth: 0,
-    minHeight: SIZES.touchTarget,
-    padding: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
+    ...UNFRAMED_INPUT_STYLE,
+    paddingVertical: 0,
     color: theme.colors.terminalText,
   }),
 }));

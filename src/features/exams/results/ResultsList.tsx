@@ -1,6 +1,6 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ItemResultRow } from '../../../components/ItemResultRow';
@@ -9,6 +9,7 @@ import { hasLostPoints, type ScoredExam } from '../../../domain/exam/scoring';
 import type { ExamItem } from '../../../domain/history/session';
 import { formatDuration } from '../../../domain/time/format';
 import { useAppNavigation } from '../../../routes';
+import { useHasPainted } from '../../../ui/Deferred';
 import { EmptyState } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
 import { ListCardSegment } from '../../../ui/ListCard';
@@ -34,7 +35,7 @@ export function ResultsList({ exam, summary }: { exam: ScoredExam; summary: Reac
   const itemIndexes = exam.items.flatMap((item, index) => (FILTERS[filterName](item) ? index : []));
 
   // The rows start below `summary`, so they mount after the first paint.
-  const hasRows = useDeferredValue(true, false);
+  const hasRows = useHasPainted();
 
   useEffect(() => {
     // The old offset can lie past the end of a shorter list, which would show no rows.
